@@ -1,0 +1,73 @@
+import { z } from 'zod'
+
+import { CLIP_GAIN_DB_RANGE, LOOP_COUNT_RANGE } from '@/config/limits'
+
+import { createId, idSchema } from './id'
+import { type Pattern, patternSchema } from './pattern/pattern'
+import { createRangeSchema } from './range'
+import type { Sample } from './sample'
+
+const baseClipSchema = z.object({
+  id: idSchema,
+  sampleId: idSchema,
+  startBeat: z.number().nonnegative(),
+  /** How many times the trimmed range plays, back to back. */
+  loopCount: createRangeSchema(LOOP_COUNT_RANGE).int(),
+  gainDb: createRangeSchema(CLIP_GAIN_DB_RANGE),
+  /** The fades apply to the whole clip, not to each repeat. */
+  fadeInBeats: z.number().nonnegative(),
+  fadeOutBeats: z.number().nonnegative(),
+  reversed: z.boolean(),
+})
+type BaseClip = z.infer<typeof baseClipSchema>
+
+const audioClipSchema = baseClipSchema
+  .extend({
+    kind: z.literal('audio'),
+    /** Both trims are positions in the unstretched, unreversed sample. */
+    trimStartMs: z.number().nonnegative(),
+    trimEndMs: z.number().positive(),
+  })
+  .refine((clip) => clip.trimStartMs < clip.trimEndMs)
+export type AudioClip = z.infer<typeof audioClipSchema>
+
+const patternClipSchema = baseClipSchema
+  .extend({
+    kind: z.literal('pattern'),
+    pattern: patternSchema,
+    /** Both trims are positions in the pattern. */
+    trimStartBeat: z.number().nonnegative(),
+    trimEndBeat: z.number().positive(),
+  })
+  .refine((clip) => clip.trimStartBeat < clip.trimEndBeat)
+export type PatternClip = z.infer<typeof patternClipSchema>
+
+export const clipSchema = z.discriminatedUnion('kind', [audioClipSchema, patternClipSchema])
+export type Clip = AudioClip | PatternClip
+
+function createBaseClip(sampleId: string, startBeat: number): BaseClip {
+  return {
+    id: createId(),
+    sampleId,
+    startBeat,
+    loopCount: 1,
+    gainDb: 0,
+    fadeInBeats: 0,
+    fadeOutBeats: 0,
+    reversed: false,
+  }
+}
+
+export function createAudioClip(sample: Sample, startBeat: number): AudioClip {
+  return { ...createBaseClip(sample.id, startBeat), kind: 'audio', trimStartMs: 0, trimEndMs: sample.durationMs }
+}
+
+export function createPatternClip(sampleId: string, startBeat: number, pattern: Pattern): PatternClip {
+  return {
+    ...createBaseClip(sampleId, startBeat),
+    kind: 'pattern',
+    pattern,
+    trimStartBeat: 0,
+    trimEndBeat: pattern.lengthBeats,
+  }
+}

@@ -1,0 +1,36 @@
+import { z } from 'zod'
+
+import { midiNoteSchema } from '../key'
+import { nameSchema } from '../name'
+import { createRangeSchema, UNIT_RANGE } from '../range'
+
+const rollSchema = z.object({
+  hitCount: z.literal([2, 3, 4, 6, 8]),
+  ramp: z.enum(['none', 'volumeUp', 'volumeDown', 'pitchUp', 'pitchDown']),
+})
+export type Roll = z.infer<typeof rollSchema>
+
+/** The `pitch` at which a sample without `rootNote` plays unchanged. */
+export const DEFAULT_ROOT_NOTE = 60
+
+const noteSchema = z.object({
+  /** Relative to the start of the pattern. */
+  startBeat: z.number().nonnegative(),
+  lengthBeats: z.number().positive(),
+  pitch: midiNoteSchema,
+  velocity: createRangeSchema(UNIT_RANGE),
+  /** Whether the pitch slides from that of the previous note. */
+  glide: z.boolean(),
+  /** Divides `lengthBeats` into evenly spaced hits. */
+  roll: rollSchema.nullable(),
+})
+export type Note = z.infer<typeof noteSchema>
+
+export const patternSchema = z.object({
+  name: nameSchema,
+  lengthBeats: z.number().positive(),
+  /** The step editor's grid: 4 for sixteenths, 3 for triplets. */
+  stepsPerBeat: z.literal([3, 4]),
+  notes: z.array(noteSchema),
+})
+export type Pattern = z.infer<typeof patternSchema>
