@@ -1,0 +1,27 @@
+import { type ReactElement, useId } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg'
+
+export type GradientColors = readonly [topLeft: string, bottomRight: string]
+
+export function getHueGradient(hue: number): GradientColors {
+  return [`hsl(${hue}, 46%, 44%)`, `hsl(${hue}, 42%, 16%)`]
+}
+
+/** Fills its parent with a diagonal gradient. */
+export function GradientFill({ colors }: { colors: GradientColors }): ReactElement {
+  const gradientId = useId()
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%" viewBox="0 0 100 100" preserveAspectRatio="none">
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="1">
+            <Stop offset="0" stopColor={colors[0]} />
+            <Stop offset="1" stopColor={colors[1]} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={100} height={100} fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  )
+}

@@ -1,0 +1,17 @@
+import type { LucideIcon } from 'lucide-react-native'
+import type { ReactElement } from 'react'
+
+import type { ColorRole } from '@/theme/palette'
+import { useTheme } from '@/theme/theme'
+
+interface IconProps {
+  source: LucideIcon
+  color?: ColorRole
+  size?: number
+  isFilled?: boolean
+}
+
+export function Icon({ source: Source, color = 'textPrimary', size = 20, isFilled = false }: IconProps): ReactElement {
+  const { colors } = useTheme()
+  return <Source size={size} color={colors[color]} fill={isFilled ? colors[color] : 'none'} strokeWidth={2} />
+}

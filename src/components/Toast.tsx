@@ -1,0 +1,79 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import { type ReactElement, useEffect } from 'react'
+import { AccessibilityInfo, View } from 'react-native'
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated'
+
+import { getGlassStyle } from '@/theme/glass'
+import { MAX_OVERLAY_WIDTH, SCREEN_MARGIN, SPRING_CONFIG, TOUCH_TARGET_SIZE } from '@/theme/metrics'
+import { createThemedStyles } from '@/theme/theme'
+
+import { Button } from './Button'
+import { useDockClearance } from './Dock'
+import { Icon } from './Icon'
+import { Text } from './Text'
+
+const ENTRY_DISTANCE = 16
+
+interface ToastProps {
+  text: string
+  tone: 'neutral' | 'error'
+  action?: { label: string; onPress: () => void }
+}
+
+/** A message above the dock. Only its action takes touches. */
+export function Toast({ text, tone, action }: ToastProps): ReactElement {
+  const styles = useStyles()
+  const bottom = useDockClearance()
+  const progress = useSharedValue(0)
+  const entryStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateY: (1 - progress.get()) * ENTRY_DISTANCE }],
+  }))
+  useEffect(() => progress.set(withSpring(1, SPRING_CONFIG)), [progress])
+  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text])
+
+  return (
+    <View style={[styles.frame, { bottom }]}>
+      <Animated.View role="status" pointerEvents="box-none" style={[styles.capsule, entryStyle]}>
+        <View style={styles.message}>
+          {tone === 'error' && <Icon source={CircleAlert} color="error" size={18} />}
+          <Text variant="label" style={styles.text}>
+            {text}
+          </Text>
+        </View>
+        {action && <Button label={action.label} tone="tonal" size="small" onPress={action.onPress} />}
+      </Animated.View>
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: {
+    position: 'absolute',
+    left: SCREEN_MARGIN,
+    right: SCREEN_MARGIN,
+    flexDirection: 'row',
+    justifyContent: 'center',
+    pointerEvents: 'box-none',
+  },
+  capsule: {
+    ...getGlassStyle(colors, 'high'),
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    maxWidth: MAX_OVERLAY_WIDTH,
+    minHeight: TOUCH_TARGET_SIZE,
+    paddingHorizontal: 6,
+    borderRadius: TOUCH_TARGET_SIZE / 2,
+  },
+  message: {
+    flexDirection: 'row',
+    flexShrink: 1,
+    alignItems: 'center',
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 10,
+    pointerEvents: 'none',
+  },
+  text: { flexShrink: 1 },
+}))

@@ -1,0 +1,19 @@
+import { useWindowDimensions } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/theme/metrics'
+
+interface ContentStyle {
+  paddingHorizontal: number
+  paddingBottom: number
+}
+
+/** Returns the padding that centers a screen's scrolling content on a wide window and clears the home indicator. */
+export function useContentStyle(): ContentStyle {
+  const { left, right, bottom } = useSafeAreaInsets()
+  const availableWidth = useWindowDimensions().width - left - right
+  return {
+    paddingHorizontal: Math.max(SCREEN_MARGIN, (availableWidth - MAX_CONTENT_WIDTH) / 2),
+    paddingBottom: bottom + SCREEN_MARGIN,
+  }
+}
