@@ -1,0 +1,1 @@
+export { createFakeAccountServices as createBrowserAccountServices } from '../../accounts/fakeAccountServices'

@@ -1,0 +1,1 @@
+export { createWasmAudioBackend as createBrowserAudioBackend } from '../../wasm/wasmAudioBackend'

@@ -1,0 +1,1 @@
+export { createFakeSharingServices as createBrowserSharingServices } from '../../sharing/fakeSharingServices'
