@@ -1,11 +1,14 @@
 import { createStore, type StoreApi } from 'zustand'
 
-import type { LoadStatus } from './loadStatus'
+import type { AccountKind } from '@/services/accounts/accountServices'
 
-export interface ConnectionsState {
-  status: LoadStatus
-}
+export type ConnectionState =
+  /** `unavailable`: the build has no client id for the service. */
+  | { status: 'loading' | 'unavailable' | 'disconnected' | 'connecting' }
+  | { status: 'connected' | 'expired'; accountLabel: string }
+
+export type ConnectionsState = Record<AccountKind, ConnectionState>
 
 export function createConnectionsStore(): StoreApi<ConnectionsState> {
-  return createStore<ConnectionsState>(() => ({ status: 'loading' }))
+  return createStore<ConnectionsState>(() => ({ cloudFiles: { status: 'loading' }, audioShare: { status: 'loading' } }))
 }

@@ -1,6 +1,6 @@
 import type { App } from '../app'
+import { restoreConnection } from './connections'
 
-export function initializeConnections(app: App): Promise<void> {
-  app.stores.connections.setState({ status: 'ready' })
-  return Promise.resolve()
+export async function initializeConnections(app: App): Promise<void> {
+  await Promise.all([restoreConnection(app, 'cloudFiles'), restoreConnection(app, 'audioShare')])
 }

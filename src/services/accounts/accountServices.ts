@@ -1,3 +1,6 @@
+import type { AudioShare } from './audioShare'
+import type { CloudFiles } from './cloudFiles'
+
 export interface SignInParams {
   serviceName: string
   authorizationUrl: string
@@ -8,6 +11,8 @@ export interface SignInParams {
 
 /** A service is null when the build configuration has no client id for it. */
 export interface AccountServices {
-  cloudFiles: null
-  audioShare: null
+  cloudFiles: CloudFiles | null
+  audioShare: AudioShare | null
 }
+
+export type AccountKind = 'cloudFiles' | 'audioShare'
