@@ -1,6 +1,9 @@
-import type { App } from '../app'
+import { deleteOrphanedExportFiles } from '@/services/exportRepository'
 
-export function initializeExports(app: App): Promise<void> {
-  app.stores.exports.setState({ status: 'ready' })
-  return Promise.resolve()
+import type { App } from '../app'
+import { restoreExports, saveUnsavedExports } from './exportRecords'
+
+export async function initializeExports(app: App): Promise<void> {
+  app.services.lifecycle.subscribeToBackground(() => void saveUnsavedExports(app))
+  await Promise.all([restoreExports(app), deleteOrphanedExportFiles(app.services)])
 }
