@@ -1,11 +1,11 @@
 import { createStore, type StoreApi } from 'zustand'
 
-import type { LoadStatus } from './loadStatus'
+import type { LocalPack } from '@/domain/library/packSamples'
 
 export interface PacksState {
-  status: LoadStatus
+  localPacks: readonly LocalPack[]
 }
 
 export function createPacksStore(): StoreApi<PacksState> {
-  return createStore<PacksState>(() => ({ status: 'loading' }))
+  return createStore<PacksState>(() => ({ localPacks: [] }))
 }

@@ -1,6 +1,34 @@
+import { indexSamplesById, listPackSamples } from '@/domain/library/packSamples'
+import { loadFavoriteIds, loadUserSamples } from '@/services/library/sampleRepository'
+import { loadDownloadedPacks, loadIncludedPacks } from '@/services/packs/packRepository'
+
 import type { App } from '../app'
 
+/** Loads the records of all samples. Reads no audio or peaks. */
+export async function restoreLibrary(app: App): Promise<void> {
+  const { fileSystem, keyValueStore, logError } = app.services
+  app.stores.library.setState({ status: 'loading' })
+  try {
+    const [includedPacks, downloadedPacks, userSamples, favoriteIds] = await Promise.all([
+      loadIncludedPacks(fileSystem),
+      loadDownloadedPacks(keyValueStore),
+      loadUserSamples(keyValueStore),
+      loadFavoriteIds(keyValueStore),
+    ])
+    const localPacks = [...includedPacks, ...downloadedPacks]
+    app.stores.packs.setState({ localPacks })
+    app.stores.library.setState({
+      status: 'ready',
+      samples: indexSamplesById([...localPacks.flatMap(listPackSamples), ...userSamples.documents]),
+      unreadableSamples: userSamples.unreadableDocuments,
+      favoriteIds,
+    })
+  } catch (error) {
+    logError(error)
+    app.stores.library.setState({ status: 'failed' })
+  }
+}
+
 export function initializeLibrary(app: App): Promise<void> {
-  app.stores.library.setState({ status: 'ready' })
-  return Promise.resolve()
+  return restoreLibrary(app)
 }

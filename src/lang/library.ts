@@ -1,0 +1,3 @@
+export const libraryText = {
+  deleteFailed: "Couldn't delete the sample. Try again.",
+}
