@@ -1,11 +1,13 @@
 import { createStore, type StoreApi } from 'zustand'
 
-import type { LoadStatus } from './loadStatus'
+import type { SnapMode } from '@/domain/edits/snap'
 
 export interface ArrangerState {
-  status: LoadStatus
+  snapMode: SnapMode
+  /** Whether the timeline scrolls to keep the playhead in view during playback. */
+  followsPlayhead: boolean
 }
 
 export function createArrangerStore(): StoreApi<ArrangerState> {
-  return createStore<ArrangerState>(() => ({ status: 'loading' }))
+  return createStore<ArrangerState>(() => ({ snapMode: 'beat', followsPlayhead: true }))
 }

@@ -1,0 +1,71 @@
+import { LOOP_COUNT_RANGE, MIN_TRIMMED_DURATION_MS } from '@/config/limits'
+
+import type { AudioClip, Clip, PatternClip } from '../clip'
+import { createUniqueName } from '../name'
+import { DEFAULT_ROOT_NOTE } from '../pattern/pattern'
+import type { Project } from '../project'
+import { updateTrack } from '../projectTree'
+import { clampToRange } from '../range'
+import type { Sample, SamplesById } from '../sample'
+import { getClipDurationMs } from '../timeline'
+import { createTrack, type Track } from '../track'
+
+const SEMITONES_PER_OCTAVE = 12
+const MIDI_NOTE_RANGE = { min: 0, max: 127 }
+
+/** Keeps notes near the new root note. Between pitched samples the shift is whole octaves, which keeps the key. */
+function getTransposition(oldSample: Sample | undefined, newSample: Sample): number {
+  const oldRootNote = oldSample?.rootNote ?? null
+  const semitones = (newSample.rootNote ?? DEFAULT_ROOT_NOTE) - (oldRootNote ?? DEFAULT_ROOT_NOTE)
+  if (oldRootNote === null || newSample.rootNote === null) return semitones
+  return Math.round(semitones / SEMITONES_PER_OCTAVE) * SEMITONES_PER_OCTAVE
+}
+
+function replacePatternSample(clip: PatternClip, oldSample: Sample | undefined, newSample: Sample): Clip {
+  const semitones = getTransposition(oldSample, newSample)
+  const notes = clip.pattern.notes.map((note) => ({
+    ...note,
+    pitch: clampToRange(note.pitch + semitones, MIDI_NOTE_RANGE),
+  }))
+  return { ...clip, sampleId: newSample.id, pattern: { ...clip.pattern, notes } }
+}
+
+/** A loop that replaces a loop fills the same beats. Any other sample plays untrimmed. */
+function replaceAudioSample(clip: AudioClip, oldSample: Sample | undefined, newSample: Sample): Clip {
+  const untrimmedClip = { ...clip, sampleId: newSample.id, trimStartMs: 0, trimEndMs: newSample.durationMs }
+  if (newSample.originalBpm === null || (oldSample?.originalBpm ?? null) === null) return untrimmedClip
+  const spanMs = getClipDurationMs(clip, oldSample, newSample.originalBpm)
+  const trimEndMs = clampToRange(spanMs, { min: MIN_TRIMMED_DURATION_MS, max: newSample.durationMs })
+  return { ...untrimmedClip, trimEndMs, loopCount: clampToRange(Math.round(spanMs / trimEndMs), LOOP_COUNT_RANGE) }
+}
+
+/** Returns the track's own sample, or that of its first clip if no clip plays the track's own. */
+export function getMainSampleId(track: Track): string {
+  const mainClip = track.clips.find((clip) => clip.sampleId === track.sampleId) ?? track.clips[0]
+  return mainClip?.sampleId ?? track.sampleId
+}
+
+/** Replaces the track's main sample in every clip that plays it. A name that the user chose is kept. */
+export function replaceTrackSample(
+  project: Project,
+  trackId: string,
+  newSample: Sample,
+  samples: SamplesById,
+): Project {
+  return updateTrack(project, trackId, (track) => {
+    const oldSampleId = getMainSampleId(track)
+    if (oldSampleId === newSample.id) return track
+    const oldSample = samples[oldSampleId]
+    const clips = track.clips.map((clip) => {
+      if (clip.sampleId !== oldSampleId) return clip
+      return clip.kind === 'pattern'
+        ? replacePatternSample(clip, oldSample, newSample)
+        : replaceAudioSample(clip, oldSample, newSample)
+    })
+    const hasDefaultName = [track.name, track.name.replace(/ \d+$/, '')].some((name) => name === oldSample?.name)
+    const otherNames = project.tracks.filter((other) => other !== track).map((other) => other.name)
+    const name = hasDefaultName ? createUniqueName(newSample.name, otherNames) : track.name
+    const { kind, sampleId, category } = createTrack(newSample)
+    return { ...track, name, kind, sampleId, category, clips }
+  })
+}
