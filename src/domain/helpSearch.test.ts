@@ -1,0 +1,29 @@
+import { createHelpSearch } from './helpSearch'
+import { parseHelpTopic } from './helpTopic'
+
+const searchHelp = createHelpSearch([
+  parseHelpTopic('tempo', '# Tempo\n\nSet the speed.\n\nEvery **loop** follows it. The metronome does too.'),
+  parseHelpTopic('trimming', '# Trim and loop\n\nShorten a clip.\n\n- Drag the [loop handle](tempo) to repeat it.'),
+])
+
+const listTopicIds = (query) => searchHelp(query).map((match) => match.topic.id)
+
+test('ranks a match in the title above one in the text', () => {
+  expect(listTopicIds('loop')).toEqual(['trimming', 'tempo'])
+})
+
+test('matches an incomplete word', () => {
+  expect(listTopicIds('metr')).toEqual(['tempo'])
+})
+
+test('matches a misspelled word', () => {
+  expect(listTopicIds('metronom3')).toEqual(['tempo'])
+})
+
+test('ignores letter case, punctuation and stop words', () => {
+  expect(listTopicIds('  How do I SHORTEN it? ')).toEqual(['trimming'])
+})
+
+test('excerpts the matching sentence without its markup', () => {
+  expect(searchHelp('repeat')[0].excerpt).toBe('Drag the loop handle to repeat it.')
+})
