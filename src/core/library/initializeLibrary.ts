@@ -3,6 +3,8 @@ import { loadFavoriteIds, loadUserSamples } from '@/services/library/sampleRepos
 import { loadDownloadedPacks, loadIncludedPacks } from '@/services/packs/packRepository'
 
 import type { App } from '../app'
+import { restorePackDownloads, watchConnection } from '../packs/packDownloads'
+import { restorePackIndex } from '../packs/packIndex'
 
 /** Loads the records of all samples. Reads no audio or peaks. */
 export async function restoreLibrary(app: App): Promise<void> {
@@ -11,7 +13,7 @@ export async function restoreLibrary(app: App): Promise<void> {
   try {
     const [includedPacks, downloadedPacks, userSamples, favoriteIds] = await Promise.all([
       loadIncludedPacks(fileSystem),
-      loadDownloadedPacks(keyValueStore),
+      loadDownloadedPacks(app.services),
       loadUserSamples(keyValueStore),
       loadFavoriteIds(keyValueStore),
     ])
@@ -29,6 +31,8 @@ export async function restoreLibrary(app: App): Promise<void> {
   }
 }
 
-export function initializeLibrary(app: App): Promise<void> {
-  return restoreLibrary(app)
+export async function initializeLibrary(app: App): Promise<void> {
+  watchConnection(app)
+  await restoreLibrary(app)
+  await Promise.all([restorePackIndex(app), restorePackDownloads(app)])
 }

@@ -1,0 +1,14 @@
+import { readServerConfig } from './config'
+import { createPackServer } from './packServer'
+
+async function startServer(): Promise<void> {
+  const { host, port, ...options } = readServerConfig(process.env)
+  const server = createPackServer(options)
+  await server.listen({ host, port })
+  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close())
+}
+
+startServer().catch((error: unknown) => {
+  console.error(error instanceof Error ? error.message : error)
+  process.exitCode = 1
+})
