@@ -4,10 +4,13 @@ import { midiNoteSchema } from '../key'
 import { nameSchema } from '../name'
 import { createRangeSchema, UNIT_RANGE } from '../range'
 
-const rollSchema = z.object({
-  hitCount: z.literal([2, 3, 4, 6, 8]),
-  ramp: z.enum(['none', 'volumeUp', 'volumeDown', 'pitchUp', 'pitchDown']),
-})
+/** Triplet positions are inexact in floating point, so positions closer than this are equal. */
+export const BEAT_TOLERANCE = 1e-6
+
+export const ROLL_HIT_COUNTS = [2, 3, 4, 6, 8] as const
+export const ROLL_RAMPS = ['none', 'volumeUp', 'volumeDown', 'pitchUp', 'pitchDown'] as const
+
+const rollSchema = z.object({ hitCount: z.literal(ROLL_HIT_COUNTS), ramp: z.enum(ROLL_RAMPS) })
 export type Roll = z.infer<typeof rollSchema>
 
 /** The `pitch` at which a sample without `rootNote` plays unchanged. */
@@ -34,3 +37,7 @@ export const patternSchema = z.object({
   notes: z.array(noteSchema),
 })
 export type Pattern = z.infer<typeof patternSchema>
+
+export function createNote(fields: Pick<Note, 'startBeat' | 'lengthBeats' | 'pitch'> & Partial<Note>): Note {
+  return { velocity: 1, glide: false, roll: null, ...fields }
+}
