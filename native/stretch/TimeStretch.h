@@ -1,10 +1,85 @@
+// Changes the length of audio and keeps its pitch. Each attack moves to its new position unstretched, and a phase
+// vocoder stretches the residual. See docs/time-stretch.md.
 #pragma once
 
+#include <algorithm>
 #include <cstddef>
 #include <functional>
 #include <optional>
 #include <span>
 #include <vector>
+
+#include "AttackExtractor.h"
+#include "OnsetDetector.h"
+#include "PhaseVocoder.h"
+#include "Signal.h"
+#include "SpectralChange.h"
+#include "TimeMap.h"
+
+namespace trunkline::stretch {
+
+// An onset that brings this share of the power is an anchor. A weaker one, such as a hi-hat over an 808, does not
+// bend the time map of the notes under it.
+constexpr float MIN_ANCHOR_POWER_FRACTION = 0.02f;
+// Within the anchor's unstretched region, where the attack and the residual are in phase.
+constexpr int ANCHORED_ATTACK_FRAMES = 1536;
+constexpr int UNANCHORED_ATTACK_FRAMES = 4096;
+
+struct Onset {
+  int frame;
+  // The frame of the following onset, which in a loop can be in the next repeat.
+  int nextFrame;
+  bool isAnchor;
+};
+
+inline std::vector<Onset> findOnsets(const Signal &input, const CancellationCheck &isCancelled) {
+  const std::vector<int> frames = OnsetDetector(input).detectOnsets(isCancelled);
+  ChangeAnalyzer changeAnalyzer(input);
+  std::vector<Onset> onsets;
+  for (size_t index = 0; index < frames.size() && !isCancelled(); ++index) {
+    const int endFrame = input.getFrameCount() + (input.isLoop ? frames.front() : 0);
+    const int nextFrame = index + 1 < frames.size() ? frames[index + 1] : endFrame;
+    const bool isAnchor = changeAnalyzer.analyzeOnset(frames[index]).newPowerFraction >= MIN_ANCHOR_POWER_FRACTION;
+    onsets.push_back({frames[index], nextFrame, isAnchor});
+  }
+  return onsets;
+}
+
+// The residual under an unanchored attack is stretched, so the attack's decay is shortened on whichever side is
+// shorter. Its fade-out then still coincides with the residual's fade-in. `relativeLength` is the length of the side
+// in question, input or output, divided by that of the other.
+inline int getAttackDecayFrames(const Onset &onset, double relativeLength) {
+  if (onset.isAnchor) return ANCHORED_ATTACK_FRAMES;
+  return std::max(1, scaleFrame(UNANCHORED_ATTACK_FRAMES, std::min(1.0, relativeLength)));
+}
+
+// Subtracts each attack from `residual` and adds it to `output`.
+inline void moveAttacks(const Signal &input, const std::vector<Onset> &onsets, double ratio, Channels &residual,
+                        Channels &output, const CancellationCheck &isCancelled) {
+  AttackExtractor extractor(input);
+  for (const Onset &onset : onsets) {
+    if (isCancelled()) return;
+    const int intervalFrames = onset.nextFrame - onset.frame - ATTACK_PRE_ROLL_FRAMES;
+    const AttackEnvelope inputEnvelope{getAttackDecayFrames(onset, 1 / ratio), intervalFrames};
+    const AttackEnvelope outputEnvelope{getAttackDecayFrames(onset, ratio),
+                                        scaleFrame(intervalFrames, std::min(1.0, ratio))};
+    const Channels attack =
+        extractor.extractAttack(onset.frame, std::max(inputEnvelope.getFrameCount(), outputEnvelope.getFrameCount()));
+    mixAttack(attack, inputEnvelope, -1, onset.frame, input.isLoop, residual);
+    mixAttack(attack, outputEnvelope, 1, scaleFrame(onset.frame, ratio), input.isLoop, output);
+  }
+}
+
+inline std::vector<Anchor> createAnchors(const std::vector<Onset> &onsets, int inputFrameCount, double ratio) {
+  std::vector<Anchor> anchors{{0, 0}};
+  for (const Onset &onset : onsets) {
+    if (onset.isAnchor) anchors.push_back({onset.frame, scaleFrame(onset.frame, ratio)});
+  }
+  anchors.push_back({inputFrameCount, scaleFrame(inputFrameCount, ratio)});
+  return anchors;
+}
+
+}  // namespace trunkline::stretch
 
 namespace trunkline {
 
@@ -18,7 +93,25 @@ struct StretchInput {
 
 // Returns `input.channels` at `input.outputFrameCount` frames with the pitch unchanged, or nullopt as soon as
 // `isCancelled` returns true.
-std::optional<std::vector<std::vector<float>>> stretchAudio(const StretchInput &input,
-                                                            const std::function<bool()> &isCancelled);
+inline std::optional<std::vector<std::vector<float>>> stretchAudio(const StretchInput &input,
+                                                                   const std::function<bool()> &isCancelled) {
+  const stretch::Signal signal{input.channels, input.isLoop};
+  stretch::Channels residualChannels;
+  for (const std::span<const float> channel : input.channels)
+    residualChannels.emplace_back(channel.begin(), channel.end());
+  const double ratio = static_cast<double>(input.outputFrameCount) / signal.getFrameCount();
+  if (ratio == 1) return residualChannels;
+
+  stretch::Channels output(input.channels.size());
+  for (std::vector<float> &channel : output) channel.resize(input.outputFrameCount);
+  const std::vector<stretch::Onset> onsets = stretch::findOnsets(signal, isCancelled);
+  stretch::moveAttacks(signal, onsets, ratio, residualChannels, output, isCancelled);
+
+  const stretch::Signal residual{{residualChannels.begin(), residualChannels.end()}, input.isLoop};
+  const std::vector<stretch::Anchor> anchors = stretch::createAnchors(onsets, signal.getFrameCount(), ratio);
+  stretch::PhaseVocoder(signal, residual).renderGrains(stretch::planGrains(anchors), output, isCancelled);
+  if (isCancelled()) return std::nullopt;
+  return output;
+}
 
 }  // namespace trunkline
