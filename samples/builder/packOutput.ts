@@ -1,0 +1,39 @@
+import { createHash } from 'node:crypto'
+import { mkdirSync, writeFileSync } from 'node:fs'
+import path from 'node:path'
+
+import { zipSync } from 'fflate'
+
+import { PACK_MANIFEST_FILE_NAME, type PackIndexEntry, type PackManifest } from '@/domain/packManifest'
+
+import { createManifest, type Pack } from './pack'
+
+export const PACK_INDEX_FILE_NAME = 'index.json'
+
+/** A zip stores local time, so a date without a time zone gives the same bytes everywhere. */
+const ARCHIVE_TIMESTAMP = '2020-01-01T12:00:00'
+const CONTENT_HASH_LENGTH = 10
+
+/** Writes the pack's files to `<outputDirectory>/<pack id>/`. */
+export function writeBundledPack(pack: Pack, outputDirectory: string): PackManifest {
+  const packDirectory = path.join(outputDirectory, pack.summary.id)
+  mkdirSync(packDirectory, { recursive: true })
+  for (const [fileName, bytes] of pack.samples.flatMap((sample) => sample.files)) {
+    writeFileSync(path.join(packDirectory, fileName), bytes)
+  }
+  return createManifest(pack)
+}
+
+/** The archive's name contains a hash of its bytes, so that a cache cannot serve an outdated copy. */
+export function writePackArchive(pack: Pack, outputDirectory: string): PackIndexEntry {
+  const files = {
+    [PACK_MANIFEST_FILE_NAME]: Buffer.from(JSON.stringify(createManifest(pack))),
+    ...Object.fromEntries(pack.samples.flatMap((sample) => sample.files)),
+  }
+  const archive = zipSync(files, { level: 0, mtime: ARCHIVE_TIMESTAMP })
+  const contentHash = createHash('sha256').update(archive).digest('hex').slice(0, CONTENT_HASH_LENGTH)
+  const remoteKey = `${pack.summary.id}-${contentHash}.zip`
+  mkdirSync(outputDirectory, { recursive: true })
+  writeFileSync(path.join(outputDirectory, remoteKey), archive)
+  return { ...pack.summary, sampleCount: pack.samples.length, sizeBytes: archive.length, remoteKey }
+}
