@@ -11,7 +11,7 @@ import { ASSET_DIRECTORIES } from '../../dev/assetDirectories'
 export function listBundledSamples(): Sample[] {
   const catalogPath = path.join(ASSET_DIRECTORIES.bundledSamples, BUNDLED_CATALOG_FILE_NAME)
   const catalog = bundledCatalogSchema.parse(JSON.parse(readFileSync(catalogPath, 'utf8')))
-  return catalog.flatMap((manifest) => listPackSamples({ manifest, installation: 'bundled' }))
+  return catalog.flatMap((manifest) => listPackSamples({ manifest, installation: 'included', sizeBytes: 0 }))
 }
 
 export function getBundledSample(name: string): Sample {
