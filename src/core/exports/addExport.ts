@@ -1,4 +1,5 @@
-import type { AudioFormat, ExportFile, ExportRecord } from '@/domain/exports/exportRecord'
+import type { AudioFormat } from '@/domain/exports/audioFormat'
+import type { ExportFile, ExportRecord } from '@/domain/exports/exportRecord'
 import { createId } from '@/domain/id'
 import type { Project } from '@/domain/project'
 import { createExportName, formatStemMixName, formatStemName } from '@/lang/exportNames'

@@ -1,9 +1,7 @@
 import { z } from 'zod'
 
 import { idSchema } from '../id'
-
-export const AUDIO_FORMATS = ['wav', 'm4a'] as const
-export type AudioFormat = (typeof AUDIO_FORMATS)[number]
+import { AUDIO_FORMATS } from './audioFormat'
 
 const exportFileSchema = z.object({
   /** Relative to the documents directory. Contains none of the user's text. */
