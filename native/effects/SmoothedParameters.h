@@ -1,0 +1,53 @@
+#pragma once
+
+#include <cmath>
+#include <span>
+
+#include "effects/Effect.h"
+
+namespace trunkline::effects {
+
+// The length of every parameter ramp and slot fade: 20 ms.
+inline constexpr int TRANSITION_FRAME_COUNT = SAMPLE_RATE / 50;
+
+class SmoothedParameters {
+ public:
+  SmoothedParameters(std::span<const ParameterSpec> specs, const ParameterValues &values)
+      : specs_(specs), values_(values), targets_(values) {}
+
+  const ParameterValues &getValues() const { return values_; }
+  bool isSmoothing() const { return remainingFrameCount_ > 0; }
+
+  void setTargets(const ParameterValues &targets) {
+    if (targets == targets_) return;
+    targets_ = targets;
+    remainingFrameCount_ = TRANSITION_FRAME_COUNT;
+  }
+
+  void jumpToTargets() {
+    values_ = targets_;
+    remainingFrameCount_ = 0;
+  }
+
+  void advanceFrame() {
+    if (remainingFrameCount_ <= 1) return jumpToTargets();
+    const float fraction = 1.0f / static_cast<float>(remainingFrameCount_--);
+    for (size_t index = 0; index < specs_.size(); ++index) {
+      values_[index] = interpolateValue(values_[index], targets_[index], fraction, specs_[index].smoothing);
+    }
+  }
+
+ private:
+  static float interpolateValue(float value, float target, float fraction, Smoothing smoothing) {
+    if (value == target || smoothing == Smoothing::NONE) return target;
+    if (smoothing == Smoothing::LOGARITHMIC) return value * std::pow(target / value, fraction);
+    return value + (target - value) * fraction;
+  }
+
+  std::span<const ParameterSpec> specs_;
+  ParameterValues values_;
+  ParameterValues targets_;
+  int remainingFrameCount_ = 0;
+};
+
+}  // namespace trunkline::effects
