@@ -1,6 +1,54 @@
-import type { App } from '../app'
+import type { PlayerState } from '@/audio/projectPlayer'
+import { playbackText } from '@/lang/playback'
 
-export function initializePlayback(app: App): Promise<void> {
-  app.stores.playback.setState({ status: 'ready' })
-  return Promise.resolve()
+import type { App } from '../app'
+import { showErrorToast } from '../toast'
+import { realignAudition, stopAudition } from './audition'
+import { loadProject, reloadProject } from './loadedProject'
+import { stopMetronome } from './metronome'
+import { pausePlayback } from './transport'
+
+function reportUnreadableSample(app: App, state: PlayerState, previous: PlayerState): void {
+  const sample = state.unreadableSamples.find((candidate) => !previous.unreadableSamples.includes(candidate))
+  if (sample !== undefined) showErrorToast(app, playbackText.getSampleUnreadableText(sample.name))
+}
+
+function subscribeToPlayers(app: App): void {
+  app.audio.songPlayer.store.subscribe((state, previous) => {
+    const { isPlaying, transport, pausedBeat, preparingClipIds } = state
+    app.stores.playback.setState({ isPlaying, transport, pausedBeat, preparingClipIds })
+    reportUnreadableSample(app, state, previous)
+    if (transport !== previous.transport) realignAudition(app)
+  })
+  app.audio.auditionPlayer.store.subscribe((state, previous) => {
+    reportUnreadableSample(app, state, previous)
+    if (state.hasEnded && !previous.hasEnded) app.stores.playback.setState({ auditionId: null })
+  })
+}
+
+function subscribeToStores(app: App): void {
+  const { editor, projects, library, playback } = app.stores
+  editor.subscribe((state, previous) => {
+    if (state.projectId !== previous.projectId) loadProject(app, state.projectId)
+  })
+  projects.subscribe((state, previous) => {
+    const { projectId } = playback.getState()
+    if (projectId !== null && state.projects[projectId] !== previous.projects[projectId]) reloadProject(app)
+  })
+  library.subscribe((state, previous) => {
+    if (state.samples !== previous.samples) reloadProject(app)
+  })
+}
+
+function silenceOutput(app: App): void {
+  pausePlayback(app)
+  stopAudition(app)
+  stopMetronome(app)
+}
+
+export function initializePlayback(app: App): void {
+  subscribeToPlayers(app)
+  subscribeToStores(app)
+  app.services.audioSession.subscribeToInterruptions(() => silenceOutput(app))
+  app.services.lifecycle.subscribeToBackground(() => silenceOutput(app))
 }

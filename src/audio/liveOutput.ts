@@ -1,0 +1,71 @@
+import type { AudioBackend } from '@/services/audio/audioBackend'
+import type { BusNode, LiveGraph } from '@/services/audio/audioGraph'
+import type { ErrorLogger } from '@/services/device'
+
+/** Leaves headroom for the click, which bypasses the master's limiter. */
+export const MONITOR_GAIN = 0.7
+/** How far ahead of the clock a change is scheduled, so that it reaches every node before it is due. */
+export const SCHEDULING_LEAD_FRAMES = 2048
+/** How often JavaScript checks the clock for an end of playback. No sound is timed by it. */
+export const CLOCK_POLL_INTERVAL_MS = 50
+/** Long enough for an effect tail to end. */
+export const IDLE_TIMEOUT_MS = 15_000
+
+interface OutputGraph {
+  graph: LiveGraph
+  master: BusNode
+}
+
+export interface OutputLease extends OutputGraph {
+  release: () => void
+}
+
+export interface LiveOutput {
+  /** Resolves when the output runs. It keeps running until `IDLE_TIMEOUT_MS` after the last lease is released. */
+  acquireOutput: () => Promise<OutputLease>
+  /** Null before the first lease. */
+  getOutputGraph: () => OutputGraph | null
+}
+
+async function createOutputGraph(backend: AudioBackend): Promise<OutputGraph> {
+  const graph = await backend.createLiveGraph()
+  const master = graph.createBusNode()
+  master.setGain(MONITOR_GAIN)
+  master.connectTo('destination')
+  return { graph, master }
+}
+
+export function createLiveOutput(backend: AudioBackend, logError: ErrorLogger): LiveOutput {
+  const leases = new Set<OutputLease>()
+  let outputGraph: OutputGraph | null = null
+  let idleTimer: ReturnType<typeof setTimeout> | undefined
+  let lastTransition: Promise<unknown> = Promise.resolve()
+
+  /** Runs transitions one at a time, so that a slow suspend cannot finish after a later resume. */
+  function enqueueTransition<Result>(transition: () => Promise<Result>): Promise<Result> {
+    const result = lastTransition.then(transition, transition)
+    lastTransition = result
+    return result
+  }
+
+  async function suspendIfIdle(): Promise<void> {
+    if (leases.size === 0) await outputGraph?.graph.suspendOutput()
+  }
+
+  function releaseLease(lease: OutputLease): void {
+    leases.delete(lease)
+    clearTimeout(idleTimer)
+    idleTimer = setTimeout(() => void enqueueTransition(suspendIfIdle).catch(logError), IDLE_TIMEOUT_MS)
+  }
+
+  async function createLease(): Promise<OutputLease> {
+    outputGraph ??= await createOutputGraph(backend)
+    // Also with other leases held: the system can have stopped the output for an interruption.
+    await outputGraph.graph.resumeOutput()
+    const lease: OutputLease = { ...outputGraph, release: () => releaseLease(lease) }
+    leases.add(lease)
+    return lease
+  }
+
+  return { acquireOutput: () => enqueueTransition(createLease), getOutputGraph: () => outputGraph }
+}

@@ -1,0 +1,119 @@
+import { MAX_RENDER_DURATION_MS } from '@/config/limits'
+import type { Meter } from '@/domain/metronome'
+import { convertBeatToFrame, convertMsToFrames } from '@/domain/time'
+import type { AudioBackend } from '@/services/audio/audioBackend'
+import type { Recording } from '@/services/audio/audioGraph'
+import type { FileLocation } from '@/services/fileSystem'
+import type { Unsubscribe } from '@/services/subscription'
+
+import { type ClickPlayer, createClickPlayer } from './clickPlayer'
+import { CLOCK_POLL_INTERVAL_MS, type LiveOutput, type OutputLease, SCHEDULING_LEAD_FRAMES } from './liveOutput'
+import type { ProjectPlayer } from './projectPlayer'
+
+/** A take that reaches the end of the song continues this long, for the last sounds to ring out. */
+const TAIL_FRAMES = convertMsToFrames(2000)
+
+export interface TakeRequest {
+  file: FileLocation
+  meter: Meter
+  onStatusChange: (status: 'recording' | 'saving') => void
+}
+
+/** Records the master output while the song plays. Whatever pauses the song also ends the take. */
+export interface MixRecorder {
+  /** Plays after a one-bar count-in. Resolves with the number of frames written, 0 if it ended during the count-in. */
+  recordTake: (request: TakeRequest) => Promise<number>
+  setClickGain: (gain: number) => void
+  /** Negative during the count-in, and null when no take is running. */
+  getElapsedFrames: () => number | null
+}
+
+interface Take {
+  output: OutputLease
+  click: ClickPlayer
+  startFrame: number
+}
+
+export function createMixRecorder(player: ProjectPlayer, liveOutput: LiveOutput, backend: AudioBackend): MixRecorder {
+  let currentTake: Take | null = null
+  let clickGain = 0
+
+  /** Keeps the click on the song's beats through seeks, loop changes and tempo changes. */
+  function followTransport({ output, click, startFrame }: Take, { bpm, beatsPerBar }: Meter): Unsubscribe {
+    function syncClick(): void {
+      const { transport } = player.store.getState()
+      const countInFrames = output.graph.getCurrentFrame() < startFrame ? convertBeatToFrame(beatsPerBar, bpm) : 0
+      if (transport === null) click.setGain(0)
+      else click.followSong(transport, beatsPerBar, countInFrames)
+    }
+    syncClick()
+    return player.store.subscribe((state, previous) => {
+      if (state.transport !== previous.transport) syncClick()
+    })
+  }
+
+  /** Reports the status, and stops `recording` when the song pauses or has rung out. */
+  function watchRecording({ output, startFrame }: Take, recording: Recording, request: TakeRequest): Unsubscribe {
+    let endFrame = Infinity
+    function checkRecording(): void {
+      const { isPlaying, hasEnded } = player.store.getState()
+      const frame = output.graph.getCurrentFrame()
+      if (!isPlaying || endFrame !== Infinity) endFrame = Math.min(endFrame, hasEnded ? frame + TAIL_FRAMES : frame)
+      if (frame >= startFrame) request.onStatusChange(endFrame === Infinity ? 'recording' : 'saving')
+      if (frame >= endFrame) recording.stop()
+    }
+    const timer = setInterval(checkRecording, CLOCK_POLL_INTERVAL_MS)
+    // Timers do not run in the background, so a pause is handled by subscription.
+    const unsubscribe = player.store.subscribe(checkRecording)
+    checkRecording()
+    return () => {
+      clearInterval(timer)
+      unsubscribe()
+    }
+  }
+
+  async function captureTake(take: Take, request: TakeRequest): Promise<number> {
+    const subscriptions = [followTransport(take, request.meter)]
+    try {
+      const range = {
+        startFrame: take.startFrame,
+        endFrame: take.startFrame + convertMsToFrames(MAX_RENDER_DURATION_MS),
+      }
+      const recording = await take.output.master.startRecording(request.file, range)
+      subscriptions.push(watchRecording(take, recording, request))
+      return await recording.completion
+    } finally {
+      for (const unsubscribe of subscriptions) unsubscribe()
+    }
+  }
+
+  async function recordTake(request: TakeRequest): Promise<number> {
+    const countInFrames = convertBeatToFrame(request.meter.beatsPerBar, request.meter.bpm)
+    player.pausePlayback()
+    // The extra lead covers the setup of the click.
+    await player.startPlayback({ delayFrames: countInFrames + 2 * SCHEDULING_LEAD_FRAMES })
+    const output = await liveOutput.acquireOutput()
+    try {
+      const { transport } = player.store.getState()
+      if (transport === null) return 0
+      const click = createClickPlayer(output.graph, backend, clickGain)
+      currentTake = { output, click, startFrame: transport.contextFrame }
+      return await captureTake(currentTake, request)
+    } finally {
+      currentTake?.click.dispose()
+      currentTake = null
+      output.release()
+    }
+  }
+
+  function setClickGain(gain: number): void {
+    if (gain !== clickGain) currentTake?.click.setGain(gain)
+    clickGain = gain
+  }
+
+  function getElapsedFrames(): number | null {
+    return currentTake === null ? null : currentTake.output.graph.getCurrentFrame() - currentTake.startFrame
+  }
+
+  return { recordTake, setClickGain, getElapsedFrames }
+}

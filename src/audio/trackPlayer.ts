@@ -1,0 +1,125 @@
+import { getEffectSettings } from '@/domain/effects/effectSettings'
+import { retargetEvent } from '@/domain/events/bufferSource'
+import type { MixTrack } from '@/domain/events/mix'
+import type { TrackEvents } from '@/domain/events/trackEvents'
+import type { AudioGraph, BusNode, Sequence, TrackNode, Transport } from '@/services/audio/audioGraph'
+
+import type { BufferCache, BufferLease } from './bufferCache'
+
+export interface NodeTarget {
+  graph: AudioGraph
+  master: BusNode | 'destination'
+}
+
+/** Holds the buffers and the node of one track. */
+export interface TrackPlayer {
+  /** Starts loading the buffers. The node changes at the next `syncNode`. */
+  setTrack: (mixTrack: MixTrack) => void
+  /** Sends the node whatever changed since the previous call. */
+  syncNode: (target: NodeTarget, bpm: number, transport: Transport | null) => void
+  stopNode: () => void
+  getTrack: () => MixTrack
+  getLeases: () => readonly BufferLease[]
+  getNode: () => TrackNode | null
+  dispose: () => void
+}
+
+interface NodeState {
+  mixTrack: MixTrack
+  bpm: number
+  transport: Transport | null
+}
+
+/** Events whose buffer is not loaded resample a substitute, or are omitted if there is none. */
+function createSequence({ events, sources }: TrackEvents, cache: BufferCache): Sequence {
+  const lookups = sources.map((source) => cache.findBuffer(source))
+  const loadedBuffers = lookups.filter((loaded) => loaded !== undefined)
+  const buffers = loadedBuffers.map((loaded) => loaded.buffer)
+  if (lookups.every((loaded, index) => loaded?.source === sources[index])) return { events, buffers }
+  const playableEvents = events.flatMap((event) => {
+    const source = sources[event.bufferIndex]
+    const loaded = lookups[event.bufferIndex]
+    if (source === undefined || loaded === undefined) return []
+    return { ...retargetEvent(event, source, loaded.source), bufferIndex: loadedBuffers.indexOf(loaded) }
+  })
+  return { events: playableEvents, buffers }
+}
+
+function syncChannel(node: TrackNode, { mixTrack, bpm }: NodeState, previous: NodeState | null): void {
+  const { track, gain, duckingEnvelope } = mixTrack
+  if (track.effects !== previous?.mixTrack.track.effects || bpm !== previous.bpm) {
+    node.setEffects(track.effects.map((slot) => getEffectSettings(slot, bpm)))
+  }
+  if (gain !== previous?.mixTrack.gain) node.setGain(gain)
+  if (track.pan !== previous?.mixTrack.track.pan) node.setPan(track.pan)
+  if (duckingEnvelope !== previous?.mixTrack.duckingEnvelope) node.setGainEnvelope(duckingEnvelope)
+}
+
+/** Calls `onLoad` each time one of the track's buffers finishes loading or fails to. */
+export function createTrackPlayer(initialTrack: MixTrack, cache: BufferCache, onLoad: () => void): TrackPlayer {
+  let mixTrack = initialTrack
+  let leases: BufferLease[] = []
+  let node: TrackNode | null = null
+  let nodeState: NodeState | null = null
+  let isSequenceStale = true
+
+  function handleLoad(lease: BufferLease): void {
+    if (!leases.includes(lease)) return
+    isSequenceStale = true
+    onLoad()
+  }
+
+  /** Acquires before it releases, so that a buffer that is still needed keeps loading. */
+  function replaceLeases(sources: TrackEvents['sources']): void {
+    const previousLeases = leases
+    leases = sources.map((source) => cache.acquireBuffer(source))
+    isSequenceStale = true
+    for (const lease of previousLeases) lease.release()
+    for (const lease of leases.filter(({ getStatus }) => getStatus() !== 'ready')) {
+      for (const stage of new Set([lease.decoding, lease.loading])) void stage.then(() => handleLoad(lease))
+    }
+  }
+
+  function setTrack(nextTrack: MixTrack): void {
+    if (nextTrack.trackEvents !== mixTrack.trackEvents) replaceLeases(nextTrack.trackEvents.sources)
+    mixTrack = nextTrack
+  }
+
+  function syncNode({ graph, master }: NodeTarget, bpm: number, transport: Transport | null): void {
+    const previousState = nodeState
+    const isTransportNew = transport !== (previousState?.transport ?? null)
+    node ??= graph.createTrackNode()
+    nodeState = { mixTrack, bpm, transport }
+    syncChannel(node, nodeState, previousState)
+    if (isTransportNew && (transport === null || !isSequenceStale)) node.setTransport(transport)
+    if (isSequenceStale) {
+      // The events are timed for the tempo of `transport`, so they must not take effect before it does.
+      const isDeferred = transport !== null && (isTransportNew || transport.contextFrame > graph.getCurrentFrame())
+      node.setSequence(createSequence(mixTrack.trackEvents, cache), isDeferred ? transport : undefined)
+      isSequenceStale = false
+    }
+    if (previousState === null) node.connectTo(master)
+  }
+
+  function stopNode(): void {
+    if (nodeState === null) return
+    if (nodeState.transport !== null) node?.setTransport(null)
+    nodeState = { ...nodeState, transport: null }
+  }
+
+  function dispose(): void {
+    replaceLeases([])
+    node?.dispose()
+  }
+
+  replaceLeases(mixTrack.trackEvents.sources)
+  return {
+    setTrack,
+    syncNode,
+    stopNode,
+    dispose,
+    getTrack: () => mixTrack,
+    getLeases: () => leases,
+    getNode: () => node,
+  }
+}

@@ -1,0 +1,20 @@
+import { useEffect } from 'react'
+
+import type { FocusedLoop } from '@/store/playbackStore'
+
+import { useApp, useStoreState } from '../appContext'
+import { startFocusedLoop, stopFocusedLoop } from './focusedLoop'
+
+/** Plays `loop` while it is non-null and the component is mounted, except during a take. */
+export function useFocusedLoop(loop: FocusedLoop | null): void {
+  const app = useApp()
+  const isRecording = useStoreState('playback', (state) => state.recordingStatus !== 'idle')
+  const isActive = loop !== null && !isRecording
+  const { startBeat = 0, endBeat = 0, soloTrackId = null } = loop ?? {}
+
+  useEffect(() => {
+    if (isActive) void startFocusedLoop(app, { startBeat, endBeat, soloTrackId })
+  }, [app, isActive, startBeat, endBeat, soloTrackId])
+
+  useEffect(() => (isActive ? () => stopFocusedLoop(app) : undefined), [app, isActive])
+}

@@ -1,0 +1,34 @@
+export const playbackText = {
+  play: 'Play',
+  pause: 'Pause',
+  playFailed: "Couldn't start the sound. Try again.",
+  fileUnreadable: "Couldn't play that file.",
+  nothingToPlay: 'Add a sound first.',
+  getSampleUnreadableText: (name: string): string => `Couldn't read “${name}”, so it stays silent.`,
+}
+
+export const recordingText = {
+  record: 'Record',
+  stopRecording: 'Stop recording',
+  countIn: 'Get ready',
+  recording: 'Recording',
+  saving: 'Saving your take…',
+  saved: 'Take saved to your exports',
+  show: 'Show',
+  failed: "Couldn't save the take — storage full?",
+}
+
+export const metronomeText = {
+  title: 'Metronome',
+  tempo: 'Metronome tempo',
+  beatsPerBar: 'Beats per bar',
+  followTempo: 'Follow the song’s tempo',
+  onRecord: 'Click while recording',
+  onSynth: 'Click in the synth',
+  volume: 'Volume',
+  listen: 'Listen to the click',
+  stopListening: 'Stop the click',
+  getRecordingNote: (bpm: number, beatsPerBar: number): string =>
+    `Recordings click at the song’s ${bpm} BPM, ${beatsPerBar} beats a bar.`,
+  getBeatDisplayLabel: (beatsPerBar: number): string => `${beatsPerBar} beats per bar`,
+}
