@@ -1,7 +1,6 @@
 #pragma once
 
 #include <array>
-#include <span>
 
 #include "effects/Effect.h"
 #include "effects/parts/HalfBandResampler.h"
@@ -26,18 +25,15 @@ class Distortion final : public Effect {
   }
 
   void processBlock(const StereoBlock &block, int64_t /*songFrame*/) override {
-    const std::span<FramePair> pairsAt2x(bufferAt2x_.data(), block.size());
-    const std::span<FramePair> pairsAt4x(bufferAt4x_.data(), 2 * block.size());
-    const std::span<FramePair> pairsAt8x(bufferAt8x_.data(), 4 * block.size());
-
+    const auto shapeAt8x = [mode = mode_](FramePair pair) { return shapeSamples(pair, mode); };
+    const auto processAt4x = [&](FramePair pair) { return resamplerTo8x_.processOversampled(pair, shapeAt8x); };
+    std::array<FramePair, MAX_BLOCK_FRAMES> pairsAt2x;
     for (size_t frame = 0; frame < block.size(); ++frame) {
       pairsAt2x[frame] = resamplerTo2x_.upsampleFrame(driveGain_ * readFrame(block, frame) + SUBNORMAL_GUARD);
     }
-    resamplerTo4x_.upsamplePairs(pairsAt2x, pairsAt4x);
-    resamplerTo8x_.upsamplePairs(pairsAt4x, pairsAt8x);
-    for (FramePair &pair : pairsAt8x) pair = shapeSamples(pair, mode_);
-    resamplerTo8x_.downsamplePairs(pairsAt8x, pairsAt4x);
-    resamplerTo4x_.downsamplePairs(pairsAt4x, pairsAt2x);
+    for (size_t frame = 0; frame < block.size(); ++frame) {
+      pairsAt2x[frame] = resamplerTo4x_.processOversampled(pairsAt2x[frame], processAt4x);
+    }
     for (size_t frame = 0; frame < block.size(); ++frame) {
       writeFrame(block, frame, outputGain_ * tone_.processFrame(resamplerTo2x_.downsamplePair(pairsAt2x[frame])));
     }
@@ -75,9 +71,6 @@ class Distortion final : public Effect {
       {0.037358376f, 0.139338701f, 0.281305365f, 0.436209951f, 0.584407548f, 0.717019088f, 0.834550108f, 0.944292118f}};
   HalfBandResampler<2> resamplerTo4x_{{0.043646930f, 0.174628081f, 0.399125647f, 0.749510679f}};
   HalfBandResampler<1> resamplerTo8x_{{0.112484668f, 0.540805537f}};
-  std::array<FramePair, MAX_BLOCK_FRAMES> bufferAt2x_{};
-  std::array<FramePair, 2 * MAX_BLOCK_FRAMES> bufferAt4x_{};
-  std::array<FramePair, 4 * MAX_BLOCK_FRAMES> bufferAt8x_{};
 };
 
 }  // namespace trunkline::effects

@@ -41,6 +41,8 @@ class Reverb final : public Effect {
     // Blocks are aligned to the song, so the output does not depend on when playback started.
     bufferedFrameCount_ = static_cast<uint64_t>(songFrame) % REVERB_BLOCK_FRAMES;
     for (BlockDelayLine &line : preDelays_) line.finishCrossfade();
+    diffuser_.setScale(room_.scale);
+    diffuser_.finishCrossfade();
     network_.setRoom(room_);
     network_.resumeAt(songFrame - static_cast<int64_t>(bufferedFrameCount_));
   }
@@ -86,6 +88,7 @@ class Reverb final : public Effect {
   void renderWetBlock() {
     const QuadBlock delayed = {preDelays_[0].readOutputBlock(), preDelays_[1].readOutputBlock(), SILENT_BLOCK,
                                SILENT_BLOCK};
+    diffuser_.setScale(room_.scale);
     network_.setRoom(room_);
     wetBlock_ = network_.processBlock(diffuser_.processBlock(delayed));
     for (BlockDelayLine &line : preDelays_) line.advanceBlock();

@@ -1,7 +1,6 @@
 #pragma once
 
 #include <array>
-#include <span>
 
 #include "effects/parts/Float4.h"
 
@@ -34,21 +33,12 @@ class HalfBandResampler {
     return 0.5f * (filtered + getSecondFrame(filtered));
   }
 
-  // `output` is twice as long as `input`.
-  void upsamplePairs(std::span<const FramePair> input, std::span<FramePair> output) {
-    for (size_t index = 0; index < input.size(); ++index) {
-      output[2 * index] = upsampleFrame(input[index]);
-      output[2 * index + 1] = upsampleFrame(getSecondFrame(input[index]));
-    }
-  }
-
-  // `output` is half as long as `input`.
-  void downsamplePairs(std::span<const FramePair> input, std::span<FramePair> output) {
-    for (size_t index = 0; index < output.size(); ++index) {
-      const StereoFrame first = downsamplePair(input[2 * index]);
-      const StereoFrame second = downsamplePair(input[2 * index + 1]);
-      output[index] = __builtin_shufflevector(first, second, 0, 1, 4, 5);
-    }
+  // Applies `process`, a function of a FramePair, at twice the sample rate of `pair`.
+  template <typename Process>
+  FramePair processOversampled(FramePair pair, Process process) {
+    const StereoFrame first = downsamplePair(process(upsampleFrame(pair)));
+    const StereoFrame second = downsamplePair(process(upsampleFrame(getSecondFrame(pair))));
+    return __builtin_shufflevector(first, second, 0, 1, 4, 5);
   }
 
  private:

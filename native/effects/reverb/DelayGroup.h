@@ -86,7 +86,7 @@ class DelayGroup {
   Float4 targetPoles_{};
   Float4 targetGains_{};
   Float4 states_{};
-  float output_[LANE_COUNT][REVERB_BLOCK_FRAMES]{};
+  alignas(Float4) float output_[LANE_COUNT][REVERB_BLOCK_FRAMES]{};
   std::vector<BlockDelayLine> lines_;
 };
 

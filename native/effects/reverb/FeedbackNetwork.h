@@ -23,8 +23,8 @@ class FeedbackNetwork {
   // Returns the ratio of output to input level for a continuous signal.
   static float getGain(const Room &room) {
     const float powerPerPass = std::exp(-2 * MEAN_DELAY_FRAMES * room.scale * room.decayNepersPerFrame);
-    // The outputs carry half of the input's power at once, and a quarter of what remains after each pass.
-    return std::sqrt(0.5f + 0.25f * powerPerPass / (1 - powerPerPass));
+    // The outputs carry half of the input's power in each pass.
+    return std::sqrt(0.5f / (1 - powerPerPass));
   }
 
   void setRoom(const Room &room) {
@@ -77,8 +77,9 @@ class FeedbackNetwork {
     for (size_t line = 0; line < LANE_COUNT; ++line) lineInputs[line] = groups_[group].getLine(line).getInputBlock();
     for (int frame = 0; frame < REVERB_BLOCK_FRAMES; frame += LANE_COUNT) {
       const auto [a, b, c, d] = loadChannels(feedback, frame);
-      const Float4 rotatedA = cosine * a - sine * b + loadLanes(input + frame);
-      const Float4 rotatedB = cosine * b + sine * a;
+      const Float4 inputSamples = loadLanes(input + frame);
+      const Float4 rotatedA = cosine * a - sine * b + inputSamples;
+      const Float4 rotatedB = cosine * b + sine * a - inputSamples;
       const Float4 rotatedC = cosine * c + sine * d;
       const Float4 rotatedD = cosine * d - sine * c;
       storeLanes(lineInputs[0] + frame, rotatedA + rotatedC);

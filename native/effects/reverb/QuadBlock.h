@@ -11,12 +11,14 @@ inline constexpr int REVERB_BLOCK_FRAMES = 128;
 // A loop over a block advances by LANE_COUNT frames per step.
 inline constexpr float BLOCK_FRACTION_PER_STEP = static_cast<float>(LANE_COUNT) / REVERB_BLOCK_FRAMES;
 
+inline constexpr size_t QUAD_CHANNEL_COUNT = 4;
+
 // Four channels of REVERB_BLOCK_FRAMES samples.
-using QuadBlock = std::array<const float *, 4>;
+using QuadBlock = std::array<const float *, QUAD_CHANNEL_COUNT>;
 
 // An orthogonal mix in which every input reaches every output. It is not normalized: its gain is 2.
 inline std::array<Float4, 4> applyHadamardMatrix(const std::array<Float4, 4> &inputs) {
-  const auto [a, b, c, d] = inputs;
+  const auto &[a, b, c, d] = inputs;
   return {(a + b) + (c + d), (a - b) + (c - d), (a + b) - (c + d), (a - b) - (c - d)};
 }
 
