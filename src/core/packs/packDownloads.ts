@@ -1,4 +1,4 @@
-import type { PackDownload, PackFailureReason } from '@/domain/library/samplePack'
+import { getDownloadProgress, type PackDownload, type PackFailureReason } from '@/domain/library/samplePack'
 import { packsText } from '@/lang/packs'
 import { downloadArchive } from '@/services/packs/downloadArchive'
 import { installArchive } from '@/services/packs/installArchive'
@@ -14,9 +14,8 @@ function setDownload(app: App, packId: string, download: PackDownload): void {
   app.stores.packs.setState((state) => ({ downloads: { ...state.downloads, [packId]: download } }))
 }
 
-function getDownloadProgress(app: App, packId: string): number {
-  const download = app.stores.packs.getState().downloads[packId]
-  return download?.state === 'installing' ? 1 : (download?.progress ?? 0)
+function getCurrentProgress(app: App, packId: string): number {
+  return getDownloadProgress(app.stores.packs.getState().downloads[packId]) ?? 0
 }
 
 async function discardDownload(app: App, packId: string): Promise<void> {
@@ -42,7 +41,7 @@ async function downloadAndInstall(app: App, packId: string, signal: AbortSignal)
   if (serverUrl === null || pack === undefined) throw new PackError('server', `No server lists pack "${packId}"`)
 
   const onProgress = (progress: number): void => setDownload(app, packId, { state: 'downloading', progress })
-  onProgress(getDownloadProgress(app, packId))
+  onProgress(getCurrentProgress(app, packId))
   await downloadArchive(app.services, { serverUrl, pack, signal, onProgress })
   setDownload(app, packId, { state: 'installing' })
   putLocalPack(app, await installArchive(app.services, packId, app.stores.library.getState().samples))
@@ -63,7 +62,7 @@ async function runDownload(app: App, packId: string, signal: AbortSignal): Promi
     if (reason === 'corrupt') await discardDownload(app, packId)
     // The archive may have been republished under another remoteKey.
     if (reason === 'server') await refreshPackIndex(app)
-    setDownload(app, packId, { state: 'failed', reason, progress: getDownloadProgress(app, packId) })
+    setDownload(app, packId, { state: 'failed', reason, progress: getCurrentProgress(app, packId) })
     if (reason !== 'interrupted') reportFailure(app, error, packsText.failureMessages[reason])
   }
 }

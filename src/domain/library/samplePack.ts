@@ -25,6 +25,12 @@ export function isPackPlayable({ status }: SamplePack): boolean {
   return status.state === 'included' || status.state === 'ready'
 }
 
+/** Returns the received fraction of the archive, or null if no download is running or failed. */
+export function getDownloadProgress(status: PackStatus | undefined): number | null {
+  if (status?.state === 'installing') return 1
+  return status?.state === 'downloading' || status?.state === 'failed' ? status.progress : null
+}
+
 function describeLocalPack({ manifest, installation, sizeBytes }: LocalPack): SamplePack {
   const { id, title, description, artwork, samples } = manifest
   const status = { state: STATES_BY_INSTALLATION[installation] }

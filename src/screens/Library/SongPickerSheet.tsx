@@ -1,0 +1,56 @@
+import Plus from 'lucide-react-native/icons/plus'
+import type { ReactElement } from 'react'
+
+import { IconTile } from '@/components/IconTile'
+import { ListRow } from '@/components/ListRow'
+import { RowGroup } from '@/components/RowGroup'
+import { Sheet } from '@/components/Sheet'
+import { SongCover } from '@/components/SongCover'
+import { useApp, useStoreState } from '@/core/appContext'
+import { addSampleToSong, createSongFromSample } from '@/core/library/addToSong'
+import { type Project, sortNewestFirst } from '@/domain/project'
+import type { Sample } from '@/domain/sample'
+import { libraryText } from '@/lang/library'
+
+import { useSongSummary } from '../Songs/useSongSummary'
+
+const COVER_SIZE = 42
+
+function SongOption({ project, onPress }: { project: Project; onPress: () => void }): ReactElement {
+  const { cover, detailsText } = useSongSummary(project)
+  const leading = <SongCover cover={cover} size={COVER_SIZE} />
+  return (
+    <ListRow title={project.name} label={project.name} subtitle={detailsText} leading={leading} onPress={onPress} />
+  )
+}
+
+export function SongPickerSheet({ sample, onClose }: { sample: Sample; onClose: () => void }): ReactElement {
+  const app = useApp()
+  const projects = useStoreState('projects', (state) => state.projects)
+
+  function chooseSong(project: Project | null): void {
+    onClose()
+    if (project === null) createSongFromSample(app, sample)
+    else addSampleToSong(app, sample, project)
+  }
+
+  return (
+    <Sheet
+      title={libraryText.songPickerTitle}
+      subtitle={libraryText.getSongPickerSubtitle(sample.name)}
+      helpTopicId="library"
+      onClose={onClose}
+    >
+      <RowGroup tone="inset">
+        <ListRow
+          title={libraryText.newSong}
+          leading={<IconTile icon={Plus} size={COVER_SIZE} />}
+          onPress={() => chooseSong(null)}
+        />
+        {sortNewestFirst(Object.values(projects)).map((project) => (
+          <SongOption key={project.id} project={project} onPress={() => chooseSong(project)} />
+        ))}
+      </RowGroup>
+    </Sheet>
+  )
+}

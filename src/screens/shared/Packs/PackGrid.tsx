@@ -1,0 +1,71 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { IconButton } from '@/components/IconButton'
+import type { SamplePack } from '@/domain/library/samplePack'
+import { commonText } from '@/lang/common'
+import { packsText } from '@/lang/packs'
+
+import { PackTile } from './PackTile'
+import { usePackAction } from './usePackAction'
+
+const COLUMN_GAP = 12
+const MIN_COLUMN_COUNT = 2
+const MIN_WIDE_COLUMN_WIDTH = 160
+
+interface PackCallbacks {
+  onOpenPack: (packId: string) => void
+  onOpenMenu: (packId: string) => void
+}
+
+function PackGridCell({
+  pack,
+  size,
+  onOpenPack,
+  onOpenMenu,
+}: PackCallbacks & { pack: SamplePack; size: number }): ReactElement {
+  const action = usePackAction(pack)
+  return (
+    <View>
+      <PackTile pack={pack} size={size} onPress={() => onOpenPack(pack.id)} />
+      {action && (
+        <IconButton
+          {...action}
+          label={packsText.getActionLabel(action.label, pack.title)}
+          style={styles.cornerButton}
+        />
+      )}
+      {pack.status.state === 'ready' && (
+        <IconButton
+          label={commonText.getMoreLabel(pack.title)}
+          icon={Ellipsis}
+          onPress={() => onOpenMenu(pack.id)}
+          style={styles.cornerButton}
+        />
+      )}
+    </View>
+  )
+}
+
+interface PackGridProps extends PackCallbacks {
+  packs: readonly SamplePack[]
+  width: number
+}
+
+export function PackGrid({ packs, width, ...callbacks }: PackGridProps): ReactElement {
+  const columnCount = Math.max(MIN_COLUMN_COUNT, Math.floor(width / MIN_WIDE_COLUMN_WIDTH))
+  const size = Math.floor((width - COLUMN_GAP * (columnCount - 1)) / columnCount)
+  return (
+    <View style={styles.grid}>
+      {packs.map((pack) => (
+        <PackGridCell key={pack.id} pack={pack} size={size} {...callbacks} />
+      ))}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: COLUMN_GAP, rowGap: 16, paddingTop: 4 },
+  cornerButton: { position: 'absolute', top: 4, right: 4 },
+})

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { SearchField } from '@/components/SearchField'
+import { SegmentedControl } from '@/components/SegmentedControl'
+import { LIBRARY_TABS, type SampleFilter } from '@/domain/library/sampleFilter'
+import { libraryText, tabNames } from '@/lang/library'
+
+const TAB_OPTIONS = LIBRARY_TABS.map((tab) => ({ value: tab, label: tabNames[tab] }))
+const MIN_SIDE_BY_SIDE_WIDTH = 500
+
+export interface FilterProps {
+  filter: SampleFilter
+  onFilterChange: (filter: SampleFilter) => void
+}
+
+/** The tabs and the search field. */
+export function BrowserControls({ filter, onFilterChange, width }: FilterProps & { width: number }): ReactElement {
+  const isSideBySide = width >= MIN_SIDE_BY_SIDE_WIDTH
+  return (
+    <View style={[styles.controls, isSideBySide && styles.sideBySide, { width }]}>
+      <SegmentedControl
+        kind="tabs"
+        label={libraryText.title}
+        options={TAB_OPTIONS}
+        value={filter.tab}
+        onChange={(tab) => onFilterChange({ ...filter, tab, subset: 'all' })}
+        style={isSideBySide && styles.tabs}
+      />
+      <View style={isSideBySide && styles.search}>
+        <SearchField
+          label={libraryText.search}
+          query={filter.query}
+          onChange={(query) => onFilterChange({ ...filter, query })}
+        />
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  controls: { alignSelf: 'center', gap: 10, paddingBottom: 4 },
+  sideBySide: { flexDirection: 'row' },
+  tabs: { flex: 3 },
+  search: { flex: 2 },
+})

@@ -1,0 +1,77 @@
+import { type ReactElement, type ReactNode, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Sheet } from '@/components/Sheet'
+import type { SampleFilter } from '@/domain/library/sampleFilter'
+import { SCREEN_MARGIN } from '@/theme/metrics'
+import { createThemedStyles } from '@/theme/theme'
+
+import { BrowserOverlay, type BrowserOverlayState } from './BrowserOverlay'
+import { SampleBrowser } from './SampleBrowser'
+import type { SampleListProps } from './SampleList'
+
+interface BrowserSheetProps extends Pick<SampleListProps, 'getAction' | 'firstRole' | 'drag'> {
+  title: string
+  subtitle: string
+  initialFilter: SampleFilter
+  buttons: ReactNode
+  /** A sheet that the caller opened above this one. */
+  overlay?: ReactNode
+  onClose: () => void
+}
+
+/** A full-height sheet around the browser, above which the browser's menus open. */
+export function BrowserSheet({
+  title,
+  subtitle,
+  initialFilter,
+  buttons,
+  overlay,
+  onClose,
+  ...browserProps
+}: BrowserSheetProps): ReactElement {
+  const styles = useStyles()
+  const [filter, setFilter] = useState(initialFilter)
+  const [browserOverlay, setBrowserOverlay] = useState<BrowserOverlayState | null>(null)
+  return (
+    <>
+      <View
+        collapsable={false}
+        aria-hidden={browserOverlay !== null || Boolean(overlay)}
+        style={StyleSheet.absoluteFill}
+      >
+        <Sheet
+          title={title}
+          subtitle={subtitle}
+          helpTopicId="library"
+          layout="fill"
+          isRetracted={browserProps.drag?.isActive}
+          onClose={onClose}
+        >
+          <SampleBrowser
+            {...browserProps}
+            filter={filter}
+            onFilterChange={setFilter}
+            onOpenOverlay={setBrowserOverlay}
+            cardTone="inset"
+            paddingBottom={SCREEN_MARGIN}
+          />
+          <View style={styles.buttons}>{buttons}</View>
+        </Sheet>
+      </View>
+      {browserOverlay && <BrowserOverlay overlay={browserOverlay} onChange={setBrowserOverlay} />}
+      {overlay}
+    </>
+  )
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  buttons: {
+    flexDirection: 'row',
+    gap: 8,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingVertical: 6,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+}))

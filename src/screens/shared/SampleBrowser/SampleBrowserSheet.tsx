@@ -1,0 +1,92 @@
+import ListMusic from 'lucide-react-native/icons/list-music'
+import Piano from 'lucide-react-native/icons/piano'
+import { type ReactElement, useState } from 'react'
+import { Keyboard, StyleSheet } from 'react-native'
+
+import { Button } from '@/components/Button'
+import { useScreenHost } from '@/components/screenHost'
+import { useApp, useStoreState } from '@/core/appContext'
+import { addSampleToProject } from '@/core/editor/sampleEditing'
+import { DEFAULT_SAMPLE_FILTER } from '@/domain/library/sampleFilter'
+import type { Sample } from '@/domain/sample'
+import { libraryText } from '@/lang/library'
+
+import { BrowserSheet } from './BrowserSheet'
+import { DraggedSampleChip } from './DraggedSampleChip'
+import type { DragPoint, SampleDrag } from './sampleDrag'
+import { createAddAction } from './SampleRow'
+import { TrackPickerSheet } from './TrackPickerSheet'
+import { useAddTarget } from './useAddTarget'
+
+interface SampleBrowserSheetProps {
+  /** Null adds to a new track. */
+  initialTrackId: string | null
+  drag: SampleDrag
+  onClose: () => void
+}
+
+/** Adds one sound to the open project, by its "Add" button or by a drag onto the timeline. */
+export function SampleBrowserSheet({ initialTrackId, drag, onClose }: SampleBrowserSheetProps): ReactElement {
+  const app = useApp()
+  const { playHaptic } = useScreenHost()
+  const target = useAddTarget(initialTrackId)
+  const firstPackId = useStoreState('packs', (state) => state.localPacks[0]?.manifest.id ?? null)
+  const latestPackId = useStoreState('library', (state) => state.samples[target.tracks.at(-1)?.sampleId ?? '']?.packId)
+  const [isPickingTrack, setIsPickingTrack] = useState(false)
+  const [draggedSample, setDraggedSample] = useState<Sample | null>(null)
+
+  function addSample(sample: Sample): void {
+    addSampleToProject(app, sample, { trackId: target.trackId })
+    onClose()
+  }
+
+  function openSynth(): void {
+    onClose()
+    app.services.navigator.pushScreen('synth', {})
+  }
+
+  function liftSample(sample: Sample): void {
+    Keyboard.dismiss()
+    playHaptic('impact')
+    setDraggedSample(sample)
+    drag.onStart(sample)
+  }
+
+  function releaseSample(sample: Sample, point: DragPoint | null): void {
+    const isPlaced = point !== null && drag.onDrop(sample, point)
+    drag.onEnd()
+    if (isPlaced) onClose()
+    else setDraggedSample(null)
+  }
+
+  const buttonProps = { size: 'small', tone: 'neutral', style: styles.button } as const
+  return (
+    <>
+      <BrowserSheet
+        title={libraryText.addTitle}
+        subtitle={target.description}
+        initialFilter={{ ...DEFAULT_SAMPLE_FILTER, packId: latestPackId ?? firstPackId }}
+        getAction={(sample) => createAddAction(sample, addSample)}
+        drag={{ x: drag.x, y: drag.y, isActive: draggedSample !== null, onLift: liftSample, onRelease: releaseSample }}
+        buttons={
+          <>
+            {target.tracks.length > 0 && (
+              <Button
+                {...buttonProps}
+                label={libraryText.changeTrack}
+                icon={ListMusic}
+                onPress={() => setIsPickingTrack(true)}
+              />
+            )}
+            <Button {...buttonProps} label={libraryText.synth} icon={Piano} onPress={openSynth} />
+          </>
+        }
+        overlay={isPickingTrack && <TrackPickerSheet target={target} onClose={() => setIsPickingTrack(false)} />}
+        onClose={onClose}
+      />
+      {draggedSample && <DraggedSampleChip sample={draggedSample} x={drag.x} y={drag.y} />}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } })

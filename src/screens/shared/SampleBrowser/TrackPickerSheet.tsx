@@ -1,0 +1,43 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines'
+import Check from 'lucide-react-native/icons/check'
+import Plus from 'lucide-react-native/icons/plus'
+import type { ReactElement } from 'react'
+
+import { Icon } from '@/components/Icon'
+import { IconTile } from '@/components/IconTile'
+import { ListRow } from '@/components/ListRow'
+import { RowGroup } from '@/components/RowGroup'
+import { Sheet } from '@/components/Sheet'
+import { libraryText } from '@/lang/library'
+
+import type { AddTarget } from './useAddTarget'
+
+export function TrackPickerSheet({ target, onClose }: { target: AddTarget; onClose: () => void }): ReactElement {
+  function chooseTrack(trackId: string | null): void {
+    target.setTrackId(trackId)
+    onClose()
+  }
+
+  function renderOption(trackId: string | null, title: string, leading: ReactElement): ReactElement {
+    return (
+      <ListRow
+        key={trackId}
+        title={title}
+        leading={leading}
+        accessory={trackId === target.trackId && <Icon source={Check} color="accent" />}
+        onPress={() => chooseTrack(trackId)}
+      />
+    )
+  }
+
+  return (
+    <Sheet title={libraryText.trackPickerTitle} subtitle={target.description} helpTopicId="library" onClose={onClose}>
+      <RowGroup tone="inset">
+        {renderOption(null, libraryText.newTrack, <IconTile icon={Plus} />)}
+        {target.tracks.map((track) =>
+          renderOption(track.id, track.name, <IconTile icon={AudioLines} color={track.category} />),
+        )}
+      </RowGroup>
+    </Sheet>
+  )
+}

@@ -1,0 +1,34 @@
+import type { SampleSection } from '@/core/library/sampleSections'
+import type { Sample } from '@/domain/sample'
+import type { UnreadableDocument } from '@/services/documents'
+
+/** Width of a sample row's play tile, buttons and gaps. */
+const CONTROLS_WIDTH = 152
+/** Fits the usual name and description on one line each, at font scale 1. */
+const MIN_TEXT_WIDTH = 136
+const WAVEFORM_WIDTH_RANGE = { min: 24, max: 160 }
+
+export type BrowserRow = { key: string } & (
+  | { kind: 'heading'; title: string }
+  | { kind: 'sample'; sample: Sample }
+  | { kind: 'unreadable'; document: UnreadableDocument }
+)
+
+export function listBrowserRows(
+  sections: readonly SampleSection[],
+  unreadableSamples: readonly UnreadableDocument[],
+): BrowserRow[] {
+  const rows: BrowserRow[] = []
+  for (const { title, samples } of sections) {
+    rows.push({ key: `heading/${title}`, kind: 'heading', title })
+    for (const sample of samples) rows.push({ key: sample.id, kind: 'sample', sample })
+  }
+  for (const document of unreadableSamples) rows.push({ key: document.key, kind: 'unreadable', document })
+  return rows
+}
+
+/** Returns the width that a row of `rowWidth` has left for its waveform, or 0 if that is too little. */
+export function getWaveformWidth(rowWidth: number, fontScale: number): number {
+  const freeWidth = rowWidth - CONTROLS_WIDTH - MIN_TEXT_WIDTH * fontScale
+  return freeWidth < WAVEFORM_WIDTH_RANGE.min ? 0 : Math.min(freeWidth, WAVEFORM_WIDTH_RANGE.max)
+}

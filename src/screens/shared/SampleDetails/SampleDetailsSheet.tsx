@@ -1,0 +1,69 @@
+import { type ReactElement, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Button } from '@/components/Button'
+import { Chip } from '@/components/Chip'
+import { NameField, useNameInput } from '@/components/NameField'
+import { SectionLabel } from '@/components/SectionLabel'
+import { Sheet } from '@/components/Sheet'
+import { useApp } from '@/core/appContext'
+import { updateUserSample } from '@/core/library/userSamples'
+import { type Sample, SAMPLE_CATEGORIES } from '@/domain/sample'
+import { commonText } from '@/lang/common'
+import { sampleDetailsText } from '@/lang/library'
+import { categoryNames } from '@/lang/music'
+
+import { RootNoteField } from './RootNoteField'
+import { TimingField, useTimingInput } from './TimingField'
+
+/** Edits one of the user's own samples. */
+export function SampleDetailsSheet({ sample, onClose }: { sample: Sample; onClose: () => void }): ReactElement {
+  const app = useApp()
+  const nameInput = useNameInput(sample.name)
+  const timingInput = useTimingInput(sample)
+  const [category, setCategory] = useState(sample.category)
+  const [rootNote, setRootNote] = useState(sample.rootNote)
+  const { originalBpm } = timingInput
+  const hasChanges =
+    nameInput.text !== sample.name ||
+    category !== sample.category ||
+    originalBpm !== sample.originalBpm ||
+    rootNote !== sample.rootNote
+
+  async function saveDetails(): Promise<void> {
+    const name = nameInput.validateName()
+    if (name === null || !timingInput.isValid) return
+    if (await updateUserSample(app, sample.id, { name, category, originalBpm, rootNote })) onClose()
+  }
+
+  return (
+    <Sheet
+      title={sampleDetailsText.title}
+      helpTopicId="my-samples"
+      hasUnsavedInput={hasChanges}
+      footer={<Button label={commonText.save} onPress={() => void saveDetails()} />}
+      onClose={onClose}
+    >
+      <NameField label={commonText.name} input={nameInput} onSubmit={() => void saveDetails()} />
+      <SectionLabel>{sampleDetailsText.timing}</SectionLabel>
+      <TimingField input={timingInput} durationMs={sample.durationMs} />
+      <SectionLabel>{sampleDetailsText.category}</SectionLabel>
+      <View role="radiogroup" aria-label={sampleDetailsText.category} style={styles.categories}>
+        {SAMPLE_CATEGORIES.map((option) => (
+          <Chip
+            key={option}
+            label={categoryNames[option]}
+            dotColor={option}
+            isSelected={option === category}
+            onPress={() => setCategory(option)}
+          />
+        ))}
+      </View>
+      <RootNoteField rootNote={rootNote} onChange={setRootNote} />
+    </Sheet>
+  )
+}
+
+const styles = StyleSheet.create({
+  categories: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginTop: -8 },
+})
