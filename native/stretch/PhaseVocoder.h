@@ -35,7 +35,9 @@ class PhaseVocoder {
 
       Stft &stft = selectStft(grain);
       stft.analyzeSignal(residual_, grain.inputFrame, spectrum_);
-      phaseLocker_.rotatePhases(spectrum_, constraints);
+      // The last grain of a loop is its first grain again, which has no rotation.
+      const bool closesLoop = residual_.isLoop && remainingOutputFrames == 0;
+      if (!closesLoop) phaseLocker_.rotatePhases(spectrum_, constraints);
       mixGrain(stft, grain.outputFrame, fadeInFrames, fadeOutFrames, output);
     }
   }

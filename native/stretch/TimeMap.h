@@ -31,12 +31,16 @@ constexpr double MAX_UNSTRETCHED_FRACTION = 0.45;
 
 inline int scaleFrame(int frame, double ratio) { return static_cast<int>(std::lround(frame * ratio)); }
 
+inline int getUnstretchedFrames(int inputLength, int outputLength) {
+  const int shorterLength = std::min(inputLength, outputLength);
+  return std::min(MAX_UNSTRETCHED_FRAMES, static_cast<int>(MAX_UNSTRETCHED_FRACTION * shorterLength));
+}
+
 // Returns the grain at `outputFrame`, which is in [start.outputFrame, end.outputFrame).
 inline Grain createGrain(Anchor start, Anchor end, int outputFrame) {
   const int inputLength = end.inputFrame - start.inputFrame;
   const int outputLength = end.outputFrame - start.outputFrame;
-  const int unstretchedFrames = std::min(
-      MAX_UNSTRETCHED_FRAMES, static_cast<int>(MAX_UNSTRETCHED_FRACTION * std::min(inputLength, outputLength)));
+  const int unstretchedFrames = getUnstretchedFrames(inputLength, outputLength);
 
   const int framesAfterStart = outputFrame - start.outputFrame;
   if (framesAfterStart <= unstretchedFrames) {

@@ -45,12 +45,23 @@ inline std::vector<Onset> findOnsets(const Signal &input, const CancellationChec
   return onsets;
 }
 
-// The residual under an unanchored attack is stretched, so the attack's decay is shortened on whichever side is
-// shorter. Its fade-out then still coincides with the residual's fade-in. `relativeLength` is the length of the side
-// in question, input or output, divided by that of the other.
-inline int getAttackDecayFrames(const Onset &onset, double relativeLength) {
-  if (onset.isAnchor) return ANCHORED_ATTACK_FRAMES;
-  return std::max(1, scaleFrame(UNANCHORED_ATTACK_FRAMES, std::min(1.0, relativeLength)));
+struct AttackEnvelopes {
+  AttackEnvelope input;
+  AttackEnvelope output;
+};
+
+// The attack must fade out of the output while the stretched residual fades in, so its decay is shortened on the
+// shorter side, except within an anchor's unstretched region.
+inline AttackEnvelopes createAttackEnvelopes(const Onset &onset, double ratio) {
+  const int inputInterval = onset.nextFrame - onset.frame;
+  const int outputInterval = scaleFrame(inputInterval, ratio);
+  const int unstretchedFrames = onset.isAnchor ? getUnstretchedFrames(inputInterval, outputInterval) : 0;
+  const int decayFrames = onset.isAnchor ? ANCHORED_ATTACK_FRAMES : UNANCHORED_ATTACK_FRAMES;
+  const int scaledDecayFrames = scaleFrame(decayFrames, std::min(ratio, 1 / ratio));
+  const int shortDecayFrames = std::clamp(std::max(scaledDecayFrames, unstretchedFrames), 1, decayFrames);
+  const int inputCutoff = inputInterval - ATTACK_PRE_ROLL_FRAMES;
+  if (ratio > 1) return {{shortDecayFrames, inputCutoff}, {decayFrames, inputCutoff}};
+  return {{decayFrames, inputCutoff}, {shortDecayFrames, scaleFrame(inputCutoff, ratio)}};
 }
 
 // Subtracts each attack from `residual` and adds it to `output`.
@@ -59,10 +70,7 @@ inline void moveAttacks(const Signal &input, const std::vector<Onset> &onsets, d
   AttackExtractor extractor(input);
   for (const Onset &onset : onsets) {
     if (isCancelled()) return;
-    const int intervalFrames = onset.nextFrame - onset.frame - ATTACK_PRE_ROLL_FRAMES;
-    const AttackEnvelope inputEnvelope{getAttackDecayFrames(onset, 1 / ratio), intervalFrames};
-    const AttackEnvelope outputEnvelope{getAttackDecayFrames(onset, ratio),
-                                        scaleFrame(intervalFrames, std::min(1.0, ratio))};
+    const auto [inputEnvelope, outputEnvelope] = createAttackEnvelopes(onset, ratio);
     const Channels attack =
         extractor.extractAttack(onset.frame, std::max(inputEnvelope.getFrameCount(), outputEnvelope.getFrameCount()));
     mixAttack(attack, inputEnvelope, -1, onset.frame, input.isLoop, residual);
