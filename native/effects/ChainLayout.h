@@ -6,8 +6,8 @@
 #include <memory>
 #include <vector>
 
-#include "effects/EffectSlot.h"
-#include "effects/EffectTypes.h"
+#include "EffectSlot.h"
+#include "EffectTypes.h"
 
 namespace trunkline {
 

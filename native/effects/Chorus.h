@@ -1,10 +1,10 @@
 #pragma once
 
-#include "effects/Effect.h"
-#include "effects/parts/DelayLine.h"
-#include "effects/parts/Lfo.h"
-#include "effects/parts/OnePoleFilter.h"
-#include "effects/parts/Units.h"
+#include "Effect.h"
+#include "parts/DelayLine.h"
+#include "parts/Lfo.h"
+#include "parts/OnePoleFilter.h"
+#include "parts/Units.h"
 
 namespace trunkline::effects {
 

@@ -4,8 +4,8 @@
 #include <atomic>
 #include <cmath>
 
-#include "effects/Effect.h"
-#include "effects/parts/Units.h"
+#include "Effect.h"
+#include "parts/Units.h"
 
 namespace trunkline::effects {
 

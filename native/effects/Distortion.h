@@ -2,11 +2,11 @@
 
 #include <array>
 
-#include "effects/Effect.h"
-#include "effects/parts/HalfBandResampler.h"
-#include "effects/parts/Lfo.h"
-#include "effects/parts/StateVariableFilter.h"
-#include "effects/parts/Units.h"
+#include "Effect.h"
+#include "parts/HalfBandResampler.h"
+#include "parts/Lfo.h"
+#include "parts/StateVariableFilter.h"
+#include "parts/Units.h"
 
 namespace trunkline::effects {
 

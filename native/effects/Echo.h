@@ -1,11 +1,11 @@
 #pragma once
 
-#include "effects/Effect.h"
-#include "effects/parts/DelayCrossfade.h"
-#include "effects/parts/DelayLine.h"
-#include "effects/parts/FeedbackTail.h"
-#include "effects/parts/OnePoleFilter.h"
-#include "effects/parts/Units.h"
+#include "Effect.h"
+#include "parts/DelayCrossfade.h"
+#include "parts/DelayLine.h"
+#include "parts/FeedbackTail.h"
+#include "parts/OnePoleFilter.h"
+#include "parts/Units.h"
 
 namespace trunkline::effects {
 

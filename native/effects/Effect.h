@@ -3,7 +3,7 @@
 #include <array>
 #include <cstdint>
 
-#include "dsp/StereoBlock.h"
+#include "../dsp/StereoBlock.h"
 
 namespace trunkline::effects {
 

@@ -5,8 +5,8 @@
 #include <utility>
 #include <vector>
 
-#include "dsp/StereoBlock.h"
-#include "effects/ChainLayout.h"
+#include "../dsp/StereoBlock.h"
+#include "ChainLayout.h"
 
 namespace trunkline {
 

@@ -4,10 +4,10 @@
 #include <memory>
 #include <utility>
 
-#include "effects/Effect.h"
-#include "effects/SmoothedParameters.h"
-#include "effects/parts/DelayCrossfade.h"
-#include "effects/parts/Float4.h"
+#include "Effect.h"
+#include "SmoothedParameters.h"
+#include "parts/DelayCrossfade.h"
+#include "parts/Float4.h"
 
 namespace trunkline::effects {
 

@@ -4,14 +4,14 @@
 #include <memory>
 #include <span>
 
-#include "effects/Chorus.h"
-#include "effects/Compressor.h"
-#include "effects/Distortion.h"
-#include "effects/Echo.h"
-#include "effects/Flanger.h"
-#include "effects/Garble.h"
-#include "effects/ParamEq.h"
-#include "effects/Reverb.h"
+#include "Chorus.h"
+#include "Compressor.h"
+#include "Distortion.h"
+#include "Echo.h"
+#include "Flanger.h"
+#include "Garble.h"
+#include "ParamEq.h"
+#include "Reverb.h"
 
 namespace trunkline::effects {
 

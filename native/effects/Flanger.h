@@ -2,12 +2,12 @@
 
 #include <cmath>
 
-#include "effects/Effect.h"
-#include "effects/parts/DelayLine.h"
-#include "effects/parts/FeedbackTail.h"
-#include "effects/parts/Lfo.h"
-#include "effects/parts/OnePoleFilter.h"
-#include "effects/parts/Units.h"
+#include "Effect.h"
+#include "parts/DelayLine.h"
+#include "parts/FeedbackTail.h"
+#include "parts/Lfo.h"
+#include "parts/OnePoleFilter.h"
+#include "parts/Units.h"
 
 namespace trunkline::effects {
 

@@ -2,9 +2,9 @@
 
 #include <algorithm>
 
-#include "effects/Effect.h"
-#include "effects/parts/Lfo.h"
-#include "effects/parts/Units.h"
+#include "Effect.h"
+#include "parts/Lfo.h"
+#include "parts/Units.h"
 
 namespace trunkline::effects {
 

@@ -3,8 +3,8 @@
 #include <algorithm>
 #include <array>
 
-#include "effects/Effect.h"
-#include "effects/parts/StateVariableFilter.h"
+#include "Effect.h"
+#include "parts/StateVariableFilter.h"
 
 namespace trunkline::effects {
 

@@ -3,11 +3,11 @@
 #include <algorithm>
 #include <array>
 
-#include "effects/Effect.h"
-#include "effects/parts/StateVariableFilter.h"
-#include "effects/parts/Units.h"
-#include "effects/reverb/Diffuser.h"
-#include "effects/reverb/FeedbackNetwork.h"
+#include "Effect.h"
+#include "parts/StateVariableFilter.h"
+#include "parts/Units.h"
+#include "reverb/Diffuser.h"
+#include "reverb/FeedbackNetwork.h"
 
 namespace trunkline::effects {
 

@@ -3,7 +3,7 @@
 #include <cmath>
 #include <span>
 
-#include "effects/Effect.h"
+#include "Effect.h"
 
 namespace trunkline::effects {
 

@@ -4,7 +4,7 @@
 #include <array>
 #include <vector>
 
-#include "effects/parts/Float4.h"
+#include "Float4.h"
 
 namespace trunkline::effects {
 

@@ -3,8 +3,8 @@
 #include <algorithm>
 #include <cmath>
 
-#include "effects/Effect.h"
-#include "effects/parts/Units.h"
+#include "../Effect.h"
+#include "Units.h"
 
 namespace trunkline::effects {
 

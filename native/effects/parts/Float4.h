@@ -5,7 +5,7 @@
 #include <cstdint>
 #include <cstring>
 
-#include "dsp/StereoBlock.h"
+#include "../../dsp/StereoBlock.h"
 
 namespace trunkline::effects {
 

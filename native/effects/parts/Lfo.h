@@ -3,7 +3,7 @@
 #include <cmath>
 #include <cstdint>
 
-#include "effects/parts/Float4.h"
+#include "Float4.h"
 
 namespace trunkline::effects {
 

@@ -2,8 +2,8 @@
 
 #include <cmath>
 
-#include "effects/parts/Float4.h"
-#include "effects/parts/Units.h"
+#include "Float4.h"
+#include "Units.h"
 
 namespace trunkline::effects {
 

@@ -3,8 +3,8 @@
 #include <algorithm>
 #include <cmath>
 
-#include "effects/parts/Float4.h"
-#include "effects/parts/Units.h"
+#include "Float4.h"
+#include "Units.h"
 
 namespace trunkline::effects {
 

@@ -2,7 +2,7 @@
 
 #include <cmath>
 
-#include "dsp/StereoBlock.h"
+#include "../../dsp/StereoBlock.h"
 
 namespace trunkline::effects {
 

@@ -4,8 +4,8 @@
 #include <array>
 #include <vector>
 
-#include "effects/parts/DelayCrossfade.h"
-#include "effects/reverb/QuadBlock.h"
+#include "../parts/DelayCrossfade.h"
+#include "QuadBlock.h"
 
 namespace trunkline::effects {
 

@@ -5,9 +5,9 @@
 #include <utility>
 #include <vector>
 
-#include "effects/parts/Units.h"
-#include "effects/reverb/BlockDelayLine.h"
-#include "effects/reverb/QuadBlock.h"
+#include "../parts/Units.h"
+#include "BlockDelayLine.h"
+#include "QuadBlock.h"
 
 namespace trunkline::effects {
 

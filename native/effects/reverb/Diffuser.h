@@ -3,8 +3,8 @@
 #include <array>
 #include <vector>
 
-#include "effects/reverb/BlockDelayLine.h"
-#include "effects/reverb/QuadBlock.h"
+#include "BlockDelayLine.h"
+#include "QuadBlock.h"
 
 namespace trunkline::effects {
 

@@ -4,8 +4,8 @@
 #include <cmath>
 #include <vector>
 
-#include "effects/parts/Lfo.h"
-#include "effects/reverb/DelayGroup.h"
+#include "../parts/Lfo.h"
+#include "DelayGroup.h"
 
 namespace trunkline::effects {
 

@@ -2,7 +2,7 @@
 
 #include <array>
 
-#include "effects/parts/Float4.h"
+#include "../parts/Float4.h"
 
 namespace trunkline::effects {
 
