@@ -1,9 +1,13 @@
 import type { ExportRecord } from '@/domain/exports/exportRecord'
+import { truncateToBytes } from '@/domain/exports/fileName'
 import { createNumberedName, createUniqueName } from '@/domain/name'
 import type { Project } from '@/domain/project'
 
 import { formatBpm } from './format'
 import { formatKey } from './music'
+
+/** Leaves room in a stem's file name for the number that makes it unique. */
+const MAX_SONG_NAME_BYTES = 120
 
 export function createExportName(
   kind: ExportRecord['kind'],
@@ -18,7 +22,8 @@ export function createExportName(
 export function formatStemName(project: Project, stemNumber: number, trackName: string): string {
   // Producers search for "Eb", and not every desktop tool displays the flat sign.
   const keyName = formatKey(project.key).replace('♭', 'b')
-  return `${project.name} ${formatBpm(project.bpm)} ${keyName} - ${String(stemNumber).padStart(2, '0')} ${trackName}`
+  const songName = truncateToBytes(project.name, MAX_SONG_NAME_BYTES)
+  return `${songName} ${formatBpm(project.bpm)} ${keyName} - ${String(stemNumber).padStart(2, '0')} ${trackName}`
 }
 
 export function formatStemMixName(project: Project): string {

@@ -1,4 +1,4 @@
-import { Platform } from 'react-native'
+import { Platform, Share } from 'react-native'
 import mailer from 'react-native-mail'
 import shareSheet from 'react-native-share'
 
@@ -79,6 +79,9 @@ export function createPhoneSystemShare(fileSystem: DiskFileSystem, logError: Err
 
   return {
     shareFiles: async (files) => openShareSheet(await createAttachments(files)),
+    shareLink: async (url) => {
+      await Share.share({ message: url })
+    },
     saveFiles: async (files) => saveAttachments(await createAttachments(files)),
     composeEmail: async (subject, files) => openMailComposer(subject, await createAttachments(files)),
   }

@@ -2,7 +2,7 @@ import type { FileLocation } from './fileSystem'
 
 export interface SharedFile {
   location: FileLocation
-  /** The name that the recipient sees, with its extension. */
+  /** The name that the recipient sees, with its extension. Must come from `createFileName`. */
   fileName: string
   mimeType: 'audio/wav' | 'audio/mp4'
 }
@@ -11,6 +11,7 @@ export type ShareResult = 'completed' | 'cancelled'
 
 export interface SystemShare {
   shareFiles: (files: SharedFile[]) => Promise<ShareResult>
+  shareLink: (url: string) => Promise<void>
   /** Saves a copy outside the app, where the user's other apps can open it. */
   saveFiles: (files: SharedFile[]) => Promise<ShareResult>
   composeEmail: (subject: string, files: SharedFile[]) => Promise<ShareResult | 'noMailAccount'>

@@ -1,1 +1,37 @@
-export { createFakeSharingServices as createBrowserSharingServices } from '../../sharing/fakeSharingServices'
+import type { FileSystem } from '@/services/fileSystem'
+import type { DeviceServices } from '@/services/services'
+
+import type { FaultStore } from '../../faults'
+import { createFakeSystemShare, type ReceivedFile } from '../../sharing/fakeSystemShare'
+
+/** Chromium drops downloads beyond ten per second. */
+const DOWNLOAD_INTERVAL_MS = 120
+
+async function downloadFile({ fileName, mimeType, bytes }: ReceivedFile): Promise<void> {
+  const link = document.createElement('a')
+  link.href = URL.createObjectURL(new Blob([new Uint8Array(bytes)], { type: mimeType }))
+  link.download = fileName
+  link.click()
+  await new Promise((resolve) => setTimeout(resolve, DOWNLOAD_INTERVAL_MS))
+  URL.revokeObjectURL(link.href)
+}
+
+/** A shared file becomes a download, and a shared link goes to the clipboard. */
+export function createBrowserSharingServices(
+  fileSystem: FileSystem,
+  faults: FaultStore,
+): Pick<DeviceServices, 'm4aEncoder' | 'systemShare'> {
+  return {
+    m4aEncoder: {
+      encodeWav: async (wavFile, m4aFile) => {
+        // Imported on first use, because the encoder is large.
+        const { encodeM4a } = await import('./encodeM4a')
+        await fileSystem.writeBytes(m4aFile, await encodeM4a(await fileSystem.readBytes(wavFile)))
+      },
+    },
+    systemShare: createFakeSystemShare(fileSystem, faults, {
+      receiveFile: downloadFile,
+      receiveLink: (url) => navigator.clipboard.writeText(url),
+    }),
+  }
+}

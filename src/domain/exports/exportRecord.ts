@@ -43,3 +43,10 @@ export function listExportFiles(record: ExportRecord): ExportFile[] {
 export function getExportSizeBytes(record: ExportRecord): number {
   return listExportFiles(record).reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0)
 }
+
+/** Returns the exports of `projectId`, or of all projects if it is undefined, newest first. */
+export function selectExports(records: readonly ExportRecord[], projectId?: string): ExportRecord[] {
+  return records
+    .filter((record) => projectId === undefined || record.projectId === projectId)
+    .sort((left, right) => Date.parse(right.createdAt) - Date.parse(left.createdAt))
+}

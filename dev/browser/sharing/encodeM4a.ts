@@ -1,0 +1,22 @@
+import { registerAacEncoder } from '@mediabunny/aac-encoder'
+import { BufferSource, BufferTarget, Conversion, Input, Mp4OutputFormat, Output, Quality, WAVE } from 'mediabunny'
+
+import { M4A_BIT_RATE_PER_CHANNEL } from '@/domain/exports/audioFormat'
+
+// Chromium on Linux has no AAC encoder of its own.
+registerAacEncoder()
+
+export async function encodeM4a(wavBytes: Uint8Array): Promise<Uint8Array> {
+  const target = new BufferTarget()
+  const conversion = await Conversion.init({
+    input: new Input({ source: new BufferSource(wavBytes), formats: [WAVE] }),
+    output: new Output({ format: new Mp4OutputFormat(), target }),
+    audio: async (track) => ({
+      codec: 'aac',
+      quality: new Quality({ bitrate: M4A_BIT_RATE_PER_CHANNEL * (await track.getNumberOfChannels()) }),
+    }),
+  })
+  await conversion.execute()
+  if (target.buffer === null) throw new Error('The conversion finished without an output buffer')
+  return new Uint8Array(target.buffer)
+}

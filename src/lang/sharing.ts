@@ -1,0 +1,37 @@
+import { formatPercent } from './format'
+
+export const sharingText = {
+  share: 'Share',
+  email: 'Email',
+  upload: 'Upload',
+  sendLink: 'Link',
+  saveTitle: 'Save audio',
+  saveToPhone: 'Save to phone',
+  saved: 'Saved to your phone',
+  noMailAccount: 'No email account is set up on this phone.',
+  fileMissing: 'That audio is no longer on this phone.',
+  sendFailed: "Couldn't get the file ready. Free some space and try again.",
+  linkFailed: "Couldn't open the link.",
+  trackTitle: 'Track title',
+  visibility: 'Who can listen',
+  private: 'Private',
+  public: 'Public',
+  privateHint: 'Only people with your link can listen.',
+  publicHint: 'Anyone can find it on your profile.',
+  connectAndUpload: 'Connect and upload',
+  notConnected: 'Not connected',
+  uploadOffline: 'Upload needs a connection',
+  uploadUnavailable:
+    "Uploading isn't available in this version of Trunkline. You can share the file to any app instead.",
+  uploadProgress: 'Upload progress',
+  cancelUpload: 'Cancel upload',
+  uploadFailed: 'Upload failed',
+  notUploaded: 'Not uploaded',
+  getUploadTitle: (serviceName: string): string => `Upload to ${serviceName}`,
+  getUploadingStatus: (progress: number): string => `Uploading… ${formatPercent(progress)}`,
+  getUploadedStatus: (serviceName: string | undefined, isPublic: boolean): string =>
+    `${serviceName === undefined ? 'Uploaded' : `On ${serviceName}`}, ${isPublic ? 'public' : 'private'}`,
+  getUploadedMessage: (title: string, serviceName: string): string => `“${title}” is on ${serviceName}`,
+  getOpenLinkLabel: (title: string): string => `Open link to ${title}`,
+  getSendLinkLabel: (title: string): string => `Send link to ${title}`,
+}
