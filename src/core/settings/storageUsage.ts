@@ -1,3 +1,6 @@
+import { PACKS_DIRECTORY_PATH } from '@/domain/library/packSamples'
+import { EXPORTS_DIRECTORY } from '@/services/exportRepository'
+import { DOWNLOADS_DIRECTORY_PATH } from '@/services/packs/partialArchive'
 import { settingsText } from '@/lang/settings'
 import type { FileLocation, FileSystem } from '@/services/fileSystem'
 
@@ -10,10 +13,10 @@ export type StorageKind = (typeof STORAGE_KINDS)[number]
 const CACHE_DIRECTORY: FileLocation = { root: 'cache', path: '' }
 
 const DIRECTORIES_BY_KIND: Record<StorageKind, FileLocation[]> = {
-  exports: [{ root: 'documents', path: 'exports' }],
+  exports: [EXPORTS_DIRECTORY],
   packs: [
-    { root: 'documents', path: 'packs' },
-    { root: 'documents', path: 'downloads' },
+    { root: 'documents', path: PACKS_DIRECTORY_PATH },
+    { root: 'documents', path: DOWNLOADS_DIRECTORY_PATH },
   ],
   samples: [{ root: 'documents', path: 'samples' }],
   cache: [CACHE_DIRECTORY],

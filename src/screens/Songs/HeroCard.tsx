@@ -12,6 +12,7 @@ import { songsText } from '@/lang/songs'
 import { RADII } from '@/theme/metrics'
 import { createTheme, ThemeContext, useTheme } from '@/theme/theme'
 
+import { SongPlayButton } from './SongPlayButton'
 import { useSongSummary } from './useSongSummary'
 
 const HERO_GRADIENT: GradientColors = ['#263722', '#35502A']
@@ -41,6 +42,7 @@ export function HeroCard({ project, onOpen }: HeroCardProps): ReactElement {
           <Text variant="secondary">{detailsText}</Text>
           <Text variant="secondary">{songsText.getEditedText(formatPastTime(project.updatedAt))}</Text>
           <View style={styles.actions}>
+<SongPlayButton project={project} />
             <Chip
               label={songsText.open}
               aria-label={songsText.getOpenLabel(project.name)}
