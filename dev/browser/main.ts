@@ -6,6 +6,7 @@ import { startApp } from '@/app'
 import { createBrowserServices } from './browserServices'
 import { showPhoneFrame } from './frame/PhoneFrame'
 import { createPreviewControls } from './previewControls'
+import { applyScrollLockMidTouch } from './scrollLock'
 
 const isInsideFrame = window.parent !== window
 const controls = isInsideFrame ? window.parent.previewControls : createPreviewControls()
@@ -18,5 +19,6 @@ if (!isInsideFrame && matchMedia('(min-width: 800px) and (pointer: fine)').match
   document.addEventListener('visibilitychange', () => {
     if (document.hidden) controls.backgrounding.emit()
   })
+  applyScrollLockMidTouch()
   window.previewApp = startApp(createBrowserServices(container, controls))
 }

@@ -1,8 +1,8 @@
 import { PACKS_DIRECTORY_PATH } from '@/domain/library/packSamples'
-import { EXPORTS_DIRECTORY } from '@/services/exportRepository'
-import { DOWNLOADS_DIRECTORY_PATH } from '@/services/packs/partialArchive'
 import { settingsText } from '@/lang/settings'
+import { EXPORTS_DIRECTORY } from '@/services/exportRepository'
 import type { FileLocation, FileSystem } from '@/services/fileSystem'
+import { DOWNLOADS_DIRECTORY_PATH } from '@/services/packs/partialArchive'
 
 import type { App } from '../app'
 import { reportFailure, showToast } from '../toast'

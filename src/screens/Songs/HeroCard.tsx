@@ -42,7 +42,7 @@ export function HeroCard({ project, onOpen }: HeroCardProps): ReactElement {
           <Text variant="secondary">{detailsText}</Text>
           <Text variant="secondary">{songsText.getEditedText(formatPastTime(project.updatedAt))}</Text>
           <View style={styles.actions}>
-<SongPlayButton project={project} />
+            <SongPlayButton project={project} />
             <Chip
               label={songsText.open}
               aria-label={songsText.getOpenLabel(project.name)}

@@ -24,10 +24,18 @@ export function SongPlayButton({ project }: { project: Project }): ReactElement 
   }, [app, isVisible])
 
   function toggleSong(): void {
-    if (project.tracks.some((track) => track.clips.length > 0)) void togglePlayback(app, project.id)
+    if (project.tracks.some((track) => track.clips.length > 0)) togglePlayback(app, project.id)
     else showToast(app, songsText.nothingToPlay)
   }
 
   const getLabel = isPlaying ? songsText.getPauseLabel : songsText.getPlayLabel
-  return <IconButton label={getLabel(project.name)} icon={isPlaying ? Pause : Play} tone="primary" isIconFilled onPress={toggleSong} />
+  return (
+    <IconButton
+      label={getLabel(project.name)}
+      icon={isPlaying ? Pause : Play}
+      tone="primary"
+      isIconFilled
+      onPress={toggleSong}
+    />
+  )
 }
