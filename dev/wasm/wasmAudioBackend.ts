@@ -1,21 +1,64 @@
-import type { AudioBackend } from '@/services/audio/audioBackend'
+// The audio backend of the Jest tests: the WebAssembly engine on the test's thread, with a manual clock.
+import { readFileSync } from 'node:fs'
+import { setImmediate } from 'node:timers/promises'
+
+import type { LiveGraph } from '@/services/audio/audioGraph'
+import { createNodeFactory } from '@/services/audio/graphNodes'
 import type { FileSystem } from '@/services/fileSystem'
 
-export type WasmAudioBackend = AudioBackend
+import type { ManualAudioBackend } from '../manualAudioBackend'
+import { createArrayBuffers } from './arrayBuffers'
+import { createRendererDriver } from './rendererDriver'
+import { createSharedBackend, createWorkerApi, type EngineWorker } from './sharedBackend'
+import { BLOCK_FRAMES, createWasmRenderer, renderChannels, type WasmRenderer } from './wasmRenderer'
 
-function throwUnavailable(): never {
-  throw new Error('The WebAssembly audio engine is not built')
+function loadEngineModule(): WebAssembly.Module {
+  return new WebAssembly.Module(readFileSync('build/wasm/engine.wasm'))
 }
 
-export function createWasmAudioBackend(_fileSystem: FileSystem): WasmAudioBackend {
+function startLocalWorker(): Promise<EngineWorker> {
+  const api = createWorkerApi(loadEngineModule())
+  return Promise.resolve({
+    api: {
+      ...api,
+      // Yields to the event loop, so that progress timers run during a render.
+      renderChunk: (contextFrame, frameCount) => setImmediate(api.renderChunk(contextFrame, frameCount)),
+    },
+    terminate: () => undefined,
+  })
+}
+
+export function createWasmAudioBackend(fileSystem: FileSystem): ManualAudioBackend {
+  const buffers = createArrayBuffers()
+  let latestOutput: { renderer: WasmRenderer; currentFrame: number; isRunning: boolean } | undefined
+
+  function createLiveGraph(): Promise<LiveGraph> {
+    const output = { renderer: createWasmRenderer(loadEngineModule()), currentFrame: 0, isRunning: false }
+    latestOutput = output
+
+    function setRunning(isRunning: boolean): Promise<void> {
+      output.isRunning = isRunning
+      return Promise.resolve()
+    }
+
+    return Promise.resolve({
+      ...createNodeFactory(createRendererDriver(output.renderer, buffers, fileSystem)),
+      getCurrentFrame: () => output.currentFrame,
+      resumeOutput: () => setRunning(true),
+      suspendOutput: () => setRunning(false),
+    })
+  }
+
   return {
-    createLiveGraph: throwUnavailable,
-    createOfflineGraph: throwUnavailable,
-    createBuffer: throwUnavailable,
-    decodeFile: throwUnavailable,
-    stretchBuffer: throwUnavailable,
-    measurePeaks: throwUnavailable,
-    writeWav: throwUnavailable,
-    computeCrc32: throwUnavailable,
+    ...createSharedBackend(fileSystem, buffers, startLocalWorker),
+    createLiveGraph,
+    readChannels: (buffer) => [...buffers.getSamples(buffer).channels],
+    renderLiveFrames: (minFrameCount) => {
+      const frameCount = Math.ceil(minFrameCount / BLOCK_FRAMES) * BLOCK_FRAMES
+      if (!latestOutput?.isRunning) return [new Float32Array(frameCount), new Float32Array(frameCount)]
+      const channels = renderChannels(latestOutput.renderer, latestOutput.currentFrame, frameCount)
+      latestOutput.currentFrame += frameCount
+      return channels
+    },
   }
 }

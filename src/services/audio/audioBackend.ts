@@ -16,8 +16,8 @@ export interface AudioBackend {
   createLiveGraph: () => Promise<LiveGraph>
   createOfflineGraph: (frameCount: number) => Promise<OfflineGraph>
   createBuffer: (channels: readonly Float32Array[]) => PcmBuffer
-  /** Decodes a file that the app wrote or ships. */
-  decodeFile: (file: FileLocation) => Promise<PcmBuffer>
+  /** Decodes a file that the app wrote or ships. `range` is cut at the end of the file. */
+  decodeFile: (file: FileLocation, range?: FrameRange) => Promise<PcmBuffer>
   /** Changes the length and keeps the pitch. Rejects when `signal` aborts. */
   stretchBuffer: (buffer: PcmBuffer, request: StretchRequest, signal: AbortSignal) => Promise<PcmBuffer>
   /** Returns the largest absolute value, across channels, of each run of `framesPerPeak` frames. */

@@ -42,7 +42,10 @@ export interface MeterReading {
 }
 
 export interface GraphNode {
-  /** A node has one output. `destination` is the speaker, or the result of an offline render. */
+  /**
+   * A node has one output. `destination` is the speaker, or the result of an offline render. It scales down each block
+   * that exceeds full scale.
+   */
   connectTo: (target: BusNode | 'destination') => void
   setGain: (gain: number) => void
   readMeter: () => MeterReading
@@ -53,6 +56,8 @@ export interface GraphNode {
 export interface TrackNode extends GraphNode {
   /** With `transport`, both take effect at `transport.contextFrame`; otherwise the sequence changes immediately. */
   setSequence: (sequence: Sequence, transport?: Transport) => void
+  /** Plays `sequence` from song frame 0, starting with the next rendered block. */
+  triggerSequence: (sequence: Sequence) => void
   /** The previous transport continues until `transport.contextFrame`. Null stops immediately. */
   setTransport: (transport: Transport | null) => void
   setEffects: (effects: readonly EffectSettings[]) => void
@@ -65,7 +70,7 @@ export interface TrackNode extends GraphNode {
 export interface Recording {
   /** Resolves with the number of frames written, after the WAV file is closed. */
   readonly completion: Promise<number>
-  /** Ends the recording at the current frame, before the end of its range. */
+  /** Ends the recording with the frames that have left the bus, before the end of its range. */
   stop: () => void
 }
 
@@ -90,6 +95,9 @@ export interface LiveGraph extends AudioGraph {
 }
 
 export interface OfflineGraph extends AudioGraph {
-  /** Renders off the JavaScript thread; `getCurrentFrame` gives the progress. Rejects when `signal` aborts. */
+  /**
+   * Renders off the JavaScript thread, then frees the graph's nodes. `getCurrentFrame` gives the progress. Rejects when
+   * `signal` aborts.
+   */
   renderBuffer: (signal: AbortSignal) => Promise<PcmBuffer>
 }

@@ -1,0 +1,120 @@
+// The part of the WebAssembly backend that Jest and the browser preview share.
+import type { AudioBackend } from '@/services/audio/audioBackend'
+import type { OfflineGraph } from '@/services/audio/audioGraph'
+import { createNodeFactory } from '@/services/audio/graphNodes'
+import type { FileSystem } from '@/services/fileSystem'
+
+import type { ArrayBuffers } from './arrayBuffers'
+import { createRendererDriver, type GraphCommands, type LocalOrRemote } from './rendererDriver'
+import {
+  BLOCK_FRAMES,
+  createWasmRenderer,
+  renderChannels,
+  type StereoChannels,
+  type WasmRenderer,
+} from './wasmRenderer'
+import { createWasmTasks, type WasmTasks } from './wasmTasks'
+
+/** The step of an offline render's progress and cancellation. */
+const CHUNK_FRAMES = 512 * BLOCK_FRAMES
+
+export interface WorkerApi extends WasmRenderer, WasmTasks {
+  renderChunk: (contextFrame: number, frameCount: number) => StereoChannels
+}
+
+export interface EngineWorker {
+  api: GraphCommands & LocalOrRemote<Omit<WorkerApi, keyof WasmRenderer>>
+  terminate: () => void
+}
+
+export function createWorkerApi(module: WebAssembly.Module): WorkerApi {
+  const renderer = createWasmRenderer(module)
+  return {
+    ...renderer,
+    ...createWasmTasks(module),
+    renderChunk: (contextFrame, frameCount) => renderChannels(renderer, contextFrame, frameCount),
+  }
+}
+
+/** Terminates `worker` when `runTask` settles or `signal` aborts. */
+async function runAndTerminate<Result>(
+  worker: EngineWorker,
+  signal: AbortSignal,
+  runTask: () => Result | Promise<Result>,
+): Promise<Result> {
+  try {
+    signal.throwIfAborted()
+    const abortion = new Promise<never>((_, reject) =>
+      signal.addEventListener('abort', () => reject(signal.reason as Error)),
+    )
+    return await Promise.race([runTask(), abortion])
+  } finally {
+    worker.terminate()
+  }
+}
+
+function createOfflineGraph(
+  frameCount: number,
+  worker: EngineWorker,
+  buffers: ArrayBuffers,
+  fileSystem: FileSystem,
+): OfflineGraph {
+  const driver = createRendererDriver(worker.api, buffers, fileSystem)
+  let currentFrame = 0
+
+  async function renderChunks(signal: AbortSignal): Promise<StereoChannels> {
+    const [left, right] = [new Float32Array(frameCount), new Float32Array(frameCount)]
+    while (currentFrame < frameCount && !signal.aborted) {
+      const chunk = await worker.api.renderChunk(currentFrame, Math.min(CHUNK_FRAMES, frameCount - currentFrame))
+      left.set(chunk[0], currentFrame)
+      right.set(chunk[1], currentFrame)
+      currentFrame += chunk[0].length
+    }
+    return [left, right]
+  }
+
+  return {
+    ...createNodeFactory(driver),
+    getCurrentFrame: () => currentFrame,
+    renderBuffer: async (signal) => {
+      driver.detachBuffers()
+      return buffers.adoptChannels(await runAndTerminate(worker, signal, () => renderChunks(signal)))
+    },
+  }
+}
+
+export function createSharedBackend(
+  fileSystem: FileSystem,
+  buffers: ArrayBuffers,
+  startWorker: () => Promise<EngineWorker>,
+): Omit<AudioBackend, 'createLiveGraph'> {
+  // Short tasks share one worker. A task that can be cancelled gets its own.
+  let sharedWorker: Promise<EngineWorker> | undefined
+  const getSharedWorker = (): Promise<EngineWorker> => (sharedWorker ??= startWorker())
+
+  return {
+    createBuffer: (channels) => buffers.adoptChannels(channels.map((channel) => channel.slice())),
+    createOfflineGraph: async (frameCount) => createOfflineGraph(frameCount, await startWorker(), buffers, fileSystem),
+    decodeFile: async (file, range) => {
+      const { api } = await getSharedWorker()
+      return buffers.adoptChannels(await api.decodeWav(await fileSystem.readBytes(file), range))
+    },
+    stretchBuffer: async (buffer, request, signal) => {
+      const { channels } = buffers.getSamples(buffer)
+      const worker = await startWorker()
+      return buffers.adoptChannels(
+        await runAndTerminate(worker, signal, () => worker.api.stretchChannels(channels, request)),
+      )
+    },
+    measurePeaks: async (buffer, framesPerPeak) => {
+      const { channels } = buffers.getSamples(buffer)
+      return (await getSharedWorker()).api.measurePeaks(channels, framesPerPeak)
+    },
+    writeWav: async (buffer, range, gain, file) => {
+      const { channels } = buffers.getSamples(buffer)
+      const { api } = await getSharedWorker()
+      await fileSystem.writeBytes(file, await api.encodeWav(channels, range, gain))
+    },
+    computeCrc32: async (bytes) => (await getSharedWorker()).api.computeCrc32(bytes),
+  }
+}

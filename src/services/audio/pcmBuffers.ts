@@ -1,0 +1,39 @@
+import type { PcmBuffer } from './audioGraph'
+
+/** Associates each `PcmBuffer` of one backend with that backend's representation of the samples. */
+export interface BufferRegistry<Samples> {
+  registerBuffer: (samples: Samples, frameCount: number, channelCount: number) => PcmBuffer
+  getSamples: (buffer: PcmBuffer) => Samples
+}
+
+export function createBufferRegistry<Samples>(releaseSamples: (samples: Samples) => void): BufferRegistry<Samples> {
+  const samplesByBuffer = new WeakMap<PcmBuffer, Samples>()
+  return {
+    registerBuffer: (samples, frameCount, channelCount) => {
+      const buffer: PcmBuffer = {
+        frameCount,
+        channelCount,
+        release: () => {
+          if (samplesByBuffer.delete(buffer)) releaseSamples(samples)
+        },
+      }
+      samplesByBuffer.set(buffer, samples)
+      return buffer
+    },
+    getSamples: (buffer) => {
+      const samples = samplesByBuffer.get(buffer)
+      if (samples === undefined) throw new Error('buffer is released or belongs to another backend')
+      return samples
+    },
+  }
+}
+
+/** Returns the common length of one or two channels. */
+export function getChannelFrameCount(channels: readonly Float32Array[]): number {
+  const lengths = channels.map((channel) => channel.length)
+  const [frameCount] = lengths
+  if (frameCount === undefined || lengths.length > 2 || lengths.some((length) => length !== frameCount)) {
+    throw new RangeError(`channels must be 1 or 2 arrays of equal length, received lengths [${lengths.join(', ')}]`)
+  }
+  return frameCount
+}
