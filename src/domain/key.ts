@@ -1,5 +1,9 @@
 import { z } from 'zod'
 
+import type { NumberRange } from '@/config/limits'
+
+import { createRangeSchema } from './range'
+
 export const SCALES = ['minor', 'harmonicMinor', 'phrygian', 'major'] as const
 export type Scale = (typeof SCALES)[number]
 
@@ -11,7 +15,8 @@ export const keySchema = z.object({
 export type Key = z.infer<typeof keySchema>
 
 /** 60 is C4 and 69 is 440 Hz. */
-export const midiNoteSchema = z.number().int().min(0).max(127)
+export const MIDI_NOTE_RANGE: NumberRange = { min: 0, max: 127 }
+export const midiNoteSchema = createRangeSchema(MIDI_NOTE_RANGE).int()
 
 export const SEMITONES_PER_OCTAVE = 12
 const DEGREES_PER_OCTAVE = 7

@@ -20,13 +20,13 @@ export const recordingText = {
 
 export const metronomeText = {
   title: 'Metronome',
-  tempo: 'Metronome tempo',
+  tempo: 'metronome tempo',
   beatsPerBar: 'Beats per bar',
   followTempo: 'Follow the song’s tempo',
   onRecord: 'Click while recording',
   onSynth: 'Click in the synth',
   volume: 'Volume',
-  listen: 'Listen to the click',
+  listen: 'Hear the click',
   stopListening: 'Stop the click',
   getRecordingNote: (bpm: number, beatsPerBar: number): string =>
     `Recordings click at the song’s ${bpm} BPM, ${beatsPerBar} beats a bar.`,

@@ -17,7 +17,7 @@ export interface ClipRepeat<Kind extends Clip> extends BeatRange {
 /** Returns the repeats of `clips`, all of which play `sample`, in song order. */
 export function listClipRepeats<Kind extends Clip>(
   clips: readonly Kind[],
-  sample: Sample,
+  sample: Sample | undefined,
   bpm: number,
 ): ClipRepeat<Kind>[] {
   const repeats = clips.flatMap((clip) => {

@@ -1,6 +1,8 @@
 import type { PatternClip } from '../clip'
+import { containsBeat } from '../pattern/barEdits'
 import { listNoteHits, type NoteHit } from '../pattern/noteHits'
 import { BEAT_TOLERANCE } from '../pattern/pattern'
+import { getTrimRange } from '../pattern/patternClips'
 import type { Sample } from '../sample'
 import { convertBeatToFrame, type FrameRange } from '../time'
 import { areRepeatsAdjacent, type ClipRepeat, listClipRepeats } from './clipRepeat'
@@ -15,10 +17,12 @@ export interface PatternHit extends FrameRange {
 }
 
 /** Swing delays sixteenths, so it does not apply to a triplet grid. */
-function listTrimmedHits({ pattern, trimStartBeat, trimEndBeat }: PatternClip, swing: number): NoteHit[] {
-  return pattern.notes
-    .flatMap((note) => listNoteHits(note, pattern.stepsPerBeat === 4 ? swing : 0))
-    .filter(({ gridBeat }) => gridBeat > trimStartBeat - BEAT_TOLERANCE && gridBeat < trimEndBeat - BEAT_TOLERANCE)
+function listTrimmedHits(clip: PatternClip, swing: number): NoteHit[] {
+  const { notes, stepsPerBeat } = clip.pattern
+  const trimRange = getTrimRange(clip)
+  return notes
+    .flatMap((note) => listNoteHits(note, stepsPerBeat === 4 ? swing : 0))
+    .filter((hit) => containsBeat(trimRange, hit.gridBeat))
 }
 
 /** Returns the beat at which the notes of `repeats[index]` are cut. A note holds across a split. */

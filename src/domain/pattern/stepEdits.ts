@@ -1,0 +1,66 @@
+import { snapBeatUp } from '../edits/snap'
+import { clearRange } from './barEdits'
+import { addNote, replaceNote, setNotes } from './noteEdits'
+import { BEAT_TOLERANCE, createNote, type Note, type Pattern, type Roll } from './pattern'
+import type { Voicing } from './voicing'
+
+export const FILL_INTERVALS = [1, 2, 4] as const
+
+/** Returns the index of the step that contains `beat`. */
+export function getStepIndex(beat: number, stepsPerBeat: number): number {
+  'worklet'
+  return Math.floor((beat + BEAT_TOLERANCE) * stepsPerBeat)
+}
+
+export function findStepNote(pattern: Pattern, stepIndex: number): Note | undefined {
+  return pattern.notes.find((note) => getStepIndex(note.startBeat, pattern.stepsPerBeat) === stepIndex)
+}
+
+export function getStepLengthBeats({ stepsPerBeat }: Pattern, { holdBeats }: Voicing): number {
+  return Math.max(1 / stepsPerBeat, snapBeatUp(holdBeats, 1 / stepsPerBeat))
+}
+
+export function createStepNote(pattern: Pattern, stepIndex: number, voicing: Voicing): Note {
+  const startBeat = stepIndex / pattern.stepsPerBeat
+  return createNote({ startBeat, lengthBeats: getStepLengthBeats(pattern, voicing), pitch: voicing.pitch })
+}
+
+export function clearStep(pattern: Pattern, stepIndex: number): Pattern {
+  const { stepsPerBeat } = pattern
+  return clearRange(pattern, { startBeat: stepIndex / stepsPerBeat, endBeat: (stepIndex + 1) / stepsPerBeat })
+}
+
+/** Replaces the notes with one on every `interval`-th step. */
+export function fillSteps(pattern: Pattern, interval: number, voicing: Voicing): Pattern {
+  const noteCount = Math.ceil(getStepIndex(pattern.lengthBeats, pattern.stepsPerBeat) / interval)
+  const notes = Array.from({ length: noteCount }, (_, index) => createStepNote(pattern, index * interval, voicing))
+  return setNotes(pattern, notes, voicing)
+}
+
+/** Returns `note` with a roll of `hitCount`, or without one. A new roll spans one step. */
+export function applyRoll(pattern: Pattern, note: Note, hitCount: Roll['hitCount'] | null, voicing: Voicing): Note {
+  if (hitCount === null) {
+    return note.roll === null ? note : { ...note, roll: null, lengthBeats: getStepLengthBeats(pattern, voicing) }
+  }
+  if (note.roll !== null) return { ...note, roll: { ...note.roll, hitCount } }
+  return { ...note, roll: { hitCount, ramp: 'none' }, lengthBeats: 1 / pattern.stepsPerBeat }
+}
+
+/** Spreads the roll of `note` over `stepCount` steps, and clears the later ones. */
+export function setRollLength(pattern: Pattern, note: Note, stepCount: number, voicing: Voicing): Pattern {
+  const lengthBeats = stepCount / pattern.stepsPerBeat
+  const coveredRange = { startBeat: note.startBeat + 1 / pattern.stepsPerBeat, endBeat: note.startBeat + lengthBeats }
+  return replaceNote(clearRange(pattern, coveredRange), note, { ...note, lengthBeats }, voicing)
+}
+
+/** Moves each note to the nearest step of the new grid. */
+export function setStepsPerBeat(pattern: Pattern, stepsPerBeat: Pattern['stepsPerBeat'], voicing: Voicing): Pattern {
+  const lastStepIndex = getStepIndex(pattern.lengthBeats, stepsPerBeat) - 1
+  let result: Pattern = { ...pattern, stepsPerBeat, notes: [] }
+  for (const note of pattern.notes) {
+    const startBeat = Math.min(lastStepIndex, Math.round(note.startBeat * stepsPerBeat)) / stepsPerBeat
+    const lengthBeats = Math.max(1, Math.round(note.lengthBeats * stepsPerBeat)) / stepsPerBeat
+    result = addNote(result, { ...note, startBeat, lengthBeats }, voicing)
+  }
+  return result
+}
