@@ -57,7 +57,8 @@ async function streamFile(
   signal.addEventListener('abort', stopNode)
   try {
     for (let startFrame = 0; startFrame < frameCount; startFrame += CHUNK_FRAMES) {
-      chunks.push({ startFrame, buffer: await backend.decodeFile(file) })
+      const endFrame = Math.min(frameCount, startFrame + CHUNK_FRAMES)
+      chunks.push({ startFrame, buffer: await backend.decodeFile(file, { startFrame, endFrame }) })
       if (signal.aborted) return
       if (chunks.length > 2) chunks.shift()?.buffer.release()
       node.setSequence(createChunkSequence(chunks))

@@ -23,6 +23,8 @@ export interface OutputLease extends OutputGraph {
 export interface LiveOutput {
   /** Resolves when the output runs. It keeps running until `IDLE_TIMEOUT_MS` after the last lease is released. */
   acquireOutput: () => Promise<OutputLease>
+  /** Gives the output up to the system until the next `acquireOutput`, whatever leases are held. */
+  suspendOutput: () => void
   /** Null before the first lease. */
   getOutputGraph: () => OutputGraph | null
 }
@@ -48,24 +50,29 @@ export function createLiveOutput(backend: AudioBackend, logError: ErrorLogger): 
     return result
   }
 
-  async function suspendIfIdle(): Promise<void> {
-    if (leases.size === 0) await outputGraph?.graph.suspendOutput()
+  function suspendWhen(shouldSuspend: () => boolean): void {
+    enqueueTransition(async () => {
+      if (shouldSuspend()) await outputGraph?.graph.suspendOutput()
+    }).catch(logError)
   }
 
   function releaseLease(lease: OutputLease): void {
     leases.delete(lease)
     clearTimeout(idleTimer)
-    idleTimer = setTimeout(() => void enqueueTransition(suspendIfIdle).catch(logError), IDLE_TIMEOUT_MS)
+    idleTimer = setTimeout(() => suspendWhen(() => leases.size === 0), IDLE_TIMEOUT_MS)
   }
 
   async function createLease(): Promise<OutputLease> {
     outputGraph ??= await createOutputGraph(backend)
-    // Also with other leases held: the system can have stopped the output for an interruption.
     await outputGraph.graph.resumeOutput()
     const lease: OutputLease = { ...outputGraph, release: () => releaseLease(lease) }
     leases.add(lease)
     return lease
   }
 
-  return { acquireOutput: () => enqueueTransition(createLease), getOutputGraph: () => outputGraph }
+  return {
+    acquireOutput: () => enqueueTransition(createLease),
+    suspendOutput: () => suspendWhen(() => true),
+    getOutputGraph: () => outputGraph,
+  }
 }

@@ -1,9 +1,9 @@
 import type { MixTrack } from '@/domain/events/mix'
 import type { Sample } from '@/domain/sample'
-import type { TrackNode, Transport } from '@/services/audio/audioGraph'
+import type { TrackNode } from '@/services/audio/audioGraph'
 
 import type { BufferCache, BufferLease } from './bufferCache'
-import { createTrackPlayer, type NodeTarget, type TrackPlayer } from './trackPlayer'
+import { createTrackPlayer, type NodeTarget, type TrackPlayer, type TrackTransport } from './trackPlayer'
 
 export interface LoadProgress {
   /** The clips whose audio is being decoded or stretched. */
@@ -15,7 +15,7 @@ export interface LoadProgress {
 /** Plays a list of tracks on a live or an offline graph. Only tracks whose identity changed cause work. */
 export interface MixPlayer {
   setTracks: (tracks: readonly MixTrack[]) => void
-  syncNodes: (target: NodeTarget, bpm: number, transport: Transport | null) => void
+  syncNodes: (target: NodeTarget, bpm: number, transport: TrackTransport | null) => void
   stopNodes: () => void
   getTrackNode: (trackId: string) => TrackNode | null
   /** Returns the leases that are loading or have failed. */
@@ -38,7 +38,7 @@ export function createMixPlayer(cache: BufferCache, onLoad?: () => void): MixPla
   const stalePlayers = new Set<TrackPlayer>()
   const unreadyPlayers = new Set<TrackPlayer>()
   let currentTracks: readonly MixTrack[] = []
-  let syncedTransport: Transport | null = null
+  let syncedTransport: TrackTransport | null = null
 
   function markChanged(player: TrackPlayer): void {
     stalePlayers.add(player)
@@ -77,7 +77,7 @@ export function createMixPlayer(cache: BufferCache, onLoad?: () => void): MixPla
     if (players.size > tracks.length) removeUnusedPlayers()
   }
 
-  function syncNodes(target: NodeTarget, bpm: number, transport: Transport | null): void {
+  function syncNodes(target: NodeTarget, bpm: number, transport: TrackTransport | null): void {
     for (const player of transport === syncedTransport ? stalePlayers : players.values()) {
       player.syncNode(target, bpm, transport)
     }

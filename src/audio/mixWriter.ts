@@ -11,13 +11,6 @@ const MAX_TAIL_FRAMES = convertMsToFrames(10_000)
 const TAIL_THRESHOLD = 0.001 - 2 ** -15
 const TAIL_MARGIN_FRAMES = convertMsToFrames(100)
 const TAIL_RESOLUTION_FRAMES = 128
-const OVERVIEW_PEAK_COUNT = 256
-
-export interface WrittenMix {
-  frameCount: number
-  /** An overview of the waveform, in [0, 1]. */
-  peaks: Float32Array
-}
 
 function getSongFrameCount(mix: Mix): number {
   const frameCount = convertBeatToFrame(getMixEndBeat(mix), mix.project.bpm)
@@ -39,13 +32,13 @@ async function measureTailFrames(audio: RenderedAudio, songFrameCount: number, b
   return 0
 }
 
-/** Writes the limited mix as a WAV file. Unless `exactLength` is set, it is extended while a tail is audible. */
+/** Writes the limited mix as WAV and returns its frame count. Without `exactLength`, it includes an audible tail. */
 export async function writeMix(
   mix: Mix,
   file: FileLocation,
   exactLength: boolean,
   context: RenderContext,
-): Promise<WrittenMix> {
+): Promise<number> {
   const { backend } = context
   const songFrameCount = getSongFrameCount(mix)
   const request = {
@@ -57,10 +50,7 @@ export async function writeMix(
   return withRenderedAudio(request, context, async (audio) => {
     const { buffer, startFrame } = audio
     const frameCount = songFrameCount + (exactLength ? 0 : await measureTailFrames(audio, songFrameCount, backend))
-    const [peaks] = await Promise.all([
-      backend.measurePeaks(buffer, Math.ceil(frameCount / OVERVIEW_PEAK_COUNT)),
-      backend.writeWav(buffer, { startFrame, endFrame: startFrame + frameCount }, 1, file),
-    ])
-    return { frameCount, peaks: peaks.slice(0, OVERVIEW_PEAK_COUNT) }
+    await backend.writeWav(buffer, { startFrame, endFrame: startFrame + frameCount }, 1, file)
+    return frameCount
   })
 }

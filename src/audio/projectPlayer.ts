@@ -14,6 +14,7 @@ import type { TrackNode } from '@/services/audio/audioGraph'
 import type { BufferCache, BufferLease } from './bufferCache'
 import { CLOCK_POLL_INTERVAL_MS, type LiveOutput, type OutputLease, SCHEDULING_LEAD_FRAMES } from './liveOutput'
 import { createMixPlayer, type LoadProgress } from './mixPlayer'
+import type { TrackTransport } from './trackPlayer'
 
 /** After this long, playback starts with resampled substitutes for the stretches that are not ready. */
 const STRETCH_TIMEOUT_MS = 150
@@ -25,6 +26,8 @@ export interface Song extends MixInput {
 }
 
 export interface PlayOptions {
+  /** Starts from beat 0 without the scheduling lead. Tracks can then be a block apart, so it suits only one. */
+  isImmediate?: boolean
   delayFrames?: number
   /** Returns the beat to play at `contextFrame`. Defaults to the paused position. */
   getStartBeat?: (contextFrame: number) => number
@@ -78,7 +81,7 @@ export function createProjectPlayer(liveOutput: LiveOutput, cache: BufferCache):
   let session: Session | null = null
 
   /** Nodes are updated only during playback, because a suspended graph queues what it is sent. */
-  function applyChanges(transport: SongTransport | null): void {
+  function applyChanges(transport: (SongTransport & TrackTransport) | null): void {
     if (song !== null && session?.output !== undefined) mixPlayer.syncNodes(session.output, song.project.bpm, transport)
     const state = store.getState()
     const { preparingClipIds, unreadableSamples } = mixPlayer.getLoadProgress()
@@ -101,11 +104,13 @@ export function createProjectPlayer(liveOutput: LiveOutput, cache: BufferCache):
   }
 
   /** Switches every track at one future frame, which is not before the end of a count-in. */
-  function scheduleTransport({ delayFrames = 0, getStartBeat = getBeatAt }: PlayOptions): void {
+  function scheduleTransport({ isImmediate = false, delayFrames = 0, getStartBeat = getBeatAt }: PlayOptions): void {
     if (song === null || session?.output === undefined) return
-    const earliestFrame = session.output.graph.getCurrentFrame() + SCHEDULING_LEAD_FRAMES + delayFrames
+    const leadFrames = isImmediate ? 0 : SCHEDULING_LEAD_FRAMES + delayFrames
+    const earliestFrame = session.output.graph.getCurrentFrame() + leadFrames
     const contextFrame = Math.max(earliestFrame, store.getState().transport?.contextFrame ?? 0)
-    applyChanges(createTransport(contextFrame, getStartBeat(contextFrame), song.project.bpm, song.loop))
+    const transport = createTransport(contextFrame, getStartBeat(contextFrame), song.project.bpm, song.loop)
+    applyChanges({ ...transport, isImmediate })
   }
 
   function loadSong(nextSong: Song): void {

@@ -2,7 +2,7 @@ import { LIMITER_CEILING_DBFS } from '@/config/limits'
 import { findMixTrack, type Mix } from '@/domain/events/mix'
 import type { FileLocation } from '@/services/fileSystem'
 
-import { writeMix, type WrittenMix } from './mixWriter'
+import { writeMix } from './mixWriter'
 import { type RenderContext, type RenderRequest, withRenderedAudio } from './offlineRender'
 
 const CEILING = 10 ** (LIMITER_CEILING_DBFS / 20)
@@ -56,9 +56,8 @@ export async function writeStems(
   { mixFile, stems }: StemFiles,
   exactLength: boolean,
   context: RenderContext,
-): Promise<WrittenMix> {
-  const writtenMix = await writeMix(mix, mixFile, exactLength, getStepContext(context, 0, 0, 1))
-  const { frameCount } = writtenMix
+): Promise<number> {
+  const frameCount = await writeMix(mix, mixFile, exactLength, getStepContext(context, 0, 0, 1))
 
   let maxPeak = CEILING
   for (const [index, { trackId }] of stems.entries()) {
@@ -73,5 +72,5 @@ export async function writeStems(
       context.backend.writeWav(buffer, { startFrame: 0, endFrame: frameCount }, gain, file),
     )
   }
-  return writtenMix
+  return frameCount
 }

@@ -11,12 +11,17 @@ export interface NodeTarget {
   master: BusNode | 'destination'
 }
 
+export interface TrackTransport extends Transport {
+  /** Plays from song frame 0 at the next rendered block, which `contextFrame` then only estimates. */
+  isImmediate?: boolean
+}
+
 /** Holds the buffers and the node of one track. */
 export interface TrackPlayer {
   /** Starts loading the buffers. The node changes at the next `syncNode`. */
   setTrack: (mixTrack: MixTrack) => void
   /** Sends the node whatever changed since the previous call. */
-  syncNode: (target: NodeTarget, bpm: number, transport: Transport | null) => void
+  syncNode: (target: NodeTarget, bpm: number, transport: TrackTransport | null) => void
   stopNode: () => void
   getTrack: () => MixTrack
   getLeases: () => readonly BufferLease[]
@@ -27,7 +32,7 @@ export interface TrackPlayer {
 interface NodeState {
   mixTrack: MixTrack
   bpm: number
-  transport: Transport | null
+  transport: TrackTransport | null
 }
 
 /** Events whose buffer is not loaded resample a substitute, or are omitted if there is none. */
@@ -85,19 +90,23 @@ export function createTrackPlayer(initialTrack: MixTrack, cache: BufferCache, on
     mixTrack = nextTrack
   }
 
-  function syncNode({ graph, master }: NodeTarget, bpm: number, transport: Transport | null): void {
+  /** Changed events are timed for the tempo of `transport`, so both take effect at the same frame. */
+  function startTransport(trackNode: TrackNode, transport: TrackTransport): void {
+    if (transport.isImmediate === true) trackNode.triggerSequence(createSequence(mixTrack.trackEvents, cache))
+    else if (isSequenceStale) trackNode.setSequence(createSequence(mixTrack.trackEvents, cache), transport)
+    else trackNode.setTransport(transport)
+  }
+
+  function syncNode({ graph, master }: NodeTarget, bpm: number, transport: TrackTransport | null): void {
+    if (transport === null) stopNode()
     const previousState = nodeState
-    const isTransportNew = transport !== (previousState?.transport ?? null)
+    const isTransportNew = transport !== previousState?.transport
     node ??= graph.createTrackNode()
     nodeState = { mixTrack, bpm, transport }
     syncChannel(node, nodeState, previousState)
-    if (isTransportNew && (transport === null || !isSequenceStale)) node.setTransport(transport)
-    if (isSequenceStale) {
-      // The events are timed for the tempo of `transport`, so they must not take effect before it does.
-      const isDeferred = transport !== null && (isTransportNew || transport.contextFrame > graph.getCurrentFrame())
-      node.setSequence(createSequence(mixTrack.trackEvents, cache), isDeferred ? transport : undefined)
-      isSequenceStale = false
-    }
+    if (isTransportNew && transport !== null) startTransport(node, transport)
+    else if (isSequenceStale) node.setSequence(createSequence(mixTrack.trackEvents, cache))
+    isSequenceStale = false
     if (previousState === null) node.connectTo(master)
   }
 

@@ -37,7 +37,7 @@ async function playSong(app: App, auditionId: string | null, song: Song, options
   auditionPlayer.loadSong(song)
   app.stores.playback.setState({ auditionId })
   try {
-    await auditionPlayer.startPlayback(options)
+    await auditionPlayer.startPlayback({ isImmediate: song.loop === null, ...options })
   } catch (error) {
     stopAudition(app)
     reportFailure(app, error, playbackText.playFailed)

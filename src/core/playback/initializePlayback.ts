@@ -44,6 +44,7 @@ function silenceOutput(app: App): void {
   pausePlayback(app)
   stopAudition(app)
   stopMetronome(app)
+  app.audio.output.suspendOutput()
 }
 
 export function initializePlayback(app: App): void {

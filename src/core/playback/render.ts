@@ -1,5 +1,5 @@
 // Both renders reject when `signal` aborts, and with a RangeError for a project that is empty or too long.
-import { writeMix, type WrittenMix } from '@/audio/mixWriter'
+import { writeMix } from '@/audio/mixWriter'
 import type { RenderContext } from '@/audio/offlineRender'
 import { type StemFiles, writeStems } from '@/audio/stemWriter'
 import { compileMix, type Mix } from '@/domain/events/mix'
@@ -14,7 +14,7 @@ export interface RenderOptions extends Pick<RenderContext, 'signal' | 'onProgres
   exactLength: boolean
 }
 
-export interface RenderResult extends Pick<WrittenMix, 'peaks'> {
+export interface RenderResult {
   durationMs: number
 }
 
@@ -33,8 +33,8 @@ export async function renderMix(
   options: RenderOptions,
 ): Promise<RenderResult> {
   const context = createRenderContext(app, options)
-  const { frameCount, peaks } = await writeMix(compileProject(app, project), file, options.exactLength, context)
-  return { durationMs: convertFramesToMs(frameCount), peaks }
+  const frameCount = await writeMix(compileProject(app, project), file, options.exactLength, context)
+  return { durationMs: convertFramesToMs(frameCount) }
 }
 
 export async function renderStems(
@@ -44,6 +44,6 @@ export async function renderStems(
   options: RenderOptions,
 ): Promise<RenderResult> {
   const context = createRenderContext(app, options)
-  const { frameCount, peaks } = await writeStems(compileProject(app, project), files, options.exactLength, context)
-  return { durationMs: convertFramesToMs(frameCount), peaks }
+  const frameCount = await writeStems(compileProject(app, project), files, options.exactLength, context)
+  return { durationMs: convertFramesToMs(frameCount) }
 }
