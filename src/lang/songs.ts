@@ -22,7 +22,6 @@ export const songsText = {
   renameTitle: 'Rename song',
   deleteMessage: "This can't be undone. Its exports stay on your phone.",
   deleteFailed: "Couldn't delete the song. Try again.",
-  nothingToPlay: 'This song has no sounds yet. Open it and add one.',
   unreadableName: 'Unknown song',
   unreadableReasons: {
     corrupt: "Can't be opened: its data is damaged",

@@ -6,7 +6,6 @@ import { IconButton } from '@/components/IconButton'
 import { useScreenHost } from '@/components/screenHost'
 import { useApp, useStoreState } from '@/core/appContext'
 import { pausePlayback, togglePlayback } from '@/core/playback/transport'
-import { showToast } from '@/core/toast'
 import type { Project } from '@/domain/project'
 import { songsText } from '@/lang/songs'
 
@@ -23,11 +22,6 @@ export function SongPlayButton({ project }: { project: Project }): ReactElement 
     }
   }, [app, isVisible])
 
-  function toggleSong(): void {
-    if (project.tracks.some((track) => track.clips.length > 0)) togglePlayback(app, project.id)
-    else showToast(app, songsText.nothingToPlay)
-  }
-
   const getLabel = isPlaying ? songsText.getPauseLabel : songsText.getPlayLabel
   return (
     <IconButton
@@ -35,7 +29,7 @@ export function SongPlayButton({ project }: { project: Project }): ReactElement 
       icon={isPlaying ? Pause : Play}
       tone="primary"
       isIconFilled
-      onPress={toggleSong}
+      onPress={() => togglePlayback(app, project.id)}
     />
   )
 }
