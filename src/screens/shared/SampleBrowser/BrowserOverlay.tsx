@@ -10,10 +10,12 @@ import type { Sample } from '@/domain/sample'
 import { commonText } from '@/lang/common'
 import { libraryText } from '@/lang/library'
 import type { UnreadableDocument } from '@/services/documents'
+import { getSampleLocation } from '@/services/library/sampleFiles'
 
 import { PackSheet } from '../Packs/PackSheet'
 import { RemovePackDialog } from '../Packs/RemovePackDialog'
 import { SampleDetailsSheet } from '../SampleDetails/SampleDetailsSheet'
+import { SaveAudioSheet } from '../SaveAudioSheet'
 import { SampleMenu, type SampleMenuChoice } from './SampleMenu'
 
 export type BrowserOverlayState =
@@ -37,6 +39,8 @@ export function BrowserOverlay({ overlay, onChange }: BrowserOverlayProps): Reac
       return (
         <SampleMenu sample={overlay.sample} onChoose={(kind) => onChange({ ...overlay, kind })} onClose={onClose} />
       )
+    case 'save':
+      return <SaveAudioSheet name={overlay.sample.name} file={getSampleLocation(overlay.sample)} onClose={onClose} />
     case 'rename':
       return (
         <NameSheet

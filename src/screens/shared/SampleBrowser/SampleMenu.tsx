@@ -1,3 +1,4 @@
+import Download from 'lucide-react-native/icons/download'
 import Heart from 'lucide-react-native/icons/heart'
 import HeartOff from 'lucide-react-native/icons/heart-off'
 import Pencil from 'lucide-react-native/icons/pencil'
@@ -14,7 +15,7 @@ import { commonText } from '@/lang/common'
 import { joinDetails } from '@/lang/format'
 import { describeSample, libraryText } from '@/lang/library'
 
-export type SampleMenuChoice = 'rename' | 'details' | 'delete'
+export type SampleMenuChoice = 'save' | 'rename' | 'details' | 'delete'
 
 interface SampleMenuProps {
   sample: Sample
@@ -33,6 +34,7 @@ export function SampleMenu({ sample, onChoose, onClose }: SampleMenuProps): Reac
       icon: isFavorite ? HeartOff : Heart,
       onPress: () => void toggleFavorite(app, sample.id),
     },
+    { label: libraryText.save, icon: Download, onPress: () => onChoose('save') },
   ]
   const editActions: SheetAction[] = [
     { label: commonText.rename, icon: Pencil, onPress: () => onChoose('rename') },
