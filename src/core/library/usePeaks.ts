@@ -11,7 +11,7 @@ interface LoadedPeaks {
   peaks: Uint8Array
 }
 
-function loadPeaks(app: App, sample: Sample): Promise<Uint8Array> {
+export function loadPeaks(app: App, sample: Sample): Promise<Uint8Array> {
   const readPeaks = (): Promise<Uint8Array> => app.services.fileSystem.readBytes(getPeaksLocation(sample))
   return app.stores.library.getState().peaksCache.forceFetch(sample.id, { context: readPeaks })
 }

@@ -4,12 +4,14 @@ import { convertFramesToMs } from '@/domain/time'
 import type { AudioBackend } from '../audio/audioBackend'
 import type { FileLocation, FileSystem } from '../fileSystem'
 
+/** Under the documents root. */
+export const USER_SAMPLES_DIRECTORY_PATH = 'samples'
 const MAX_PEAK_VALUE = 255
 
 type SampleFile = Pick<Sample, 'fileRoot' | 'filePath'>
 
 export function getUserSampleFile(sampleId: string): SampleFile {
-  return { fileRoot: 'documents', filePath: `samples/${sampleId}.wav` }
+  return { fileRoot: 'documents', filePath: `${USER_SAMPLES_DIRECTORY_PATH}/${sampleId}.wav` }
 }
 
 export function getSampleLocation({ fileRoot, filePath }: SampleFile): FileLocation {
