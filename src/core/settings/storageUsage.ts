@@ -2,6 +2,7 @@ import { PACKS_DIRECTORY_PATH } from '@/domain/library/packSamples'
 import { settingsText } from '@/lang/settings'
 import { EXPORTS_DIRECTORY } from '@/services/exportRepository'
 import type { FileLocation, FileSystem } from '@/services/fileSystem'
+import { USER_SAMPLES_DIRECTORY_PATH } from '@/services/library/sampleFiles'
 import { DOWNLOADS_DIRECTORY_PATH } from '@/services/packs/partialArchive'
 
 import type { App } from '../app'
@@ -18,7 +19,7 @@ const DIRECTORIES_BY_KIND: Record<StorageKind, FileLocation[]> = {
     { root: 'documents', path: PACKS_DIRECTORY_PATH },
     { root: 'documents', path: DOWNLOADS_DIRECTORY_PATH },
   ],
-  samples: [{ root: 'documents', path: 'samples' }],
+  samples: [{ root: 'documents', path: USER_SAMPLES_DIRECTORY_PATH }],
   cache: [CACHE_DIRECTORY],
 }
 
