@@ -4,7 +4,10 @@ import { convertDbToGain, mixSignals, type Signal } from './signal'
 
 export type FilterType = 'lowPass' | 'bandPass' | 'highPass'
 
-const COEFFICIENT_STEP_FRAMES = 16
+const SWEPT_CUTOFF_STEP_FRAMES = 32
+const FIXED_CUTOFF_STEP_FRAMES = 256
+/** A smaller state is flushed to zero, because arithmetic on subnormal numbers is slow. */
+const MIN_STATE = 1e-12
 const MAX_CUTOFF_HZ = 20_000
 const RADIANS_PER_HZ = Math.PI / SAMPLE_RATE
 
@@ -15,22 +18,25 @@ export function applyFilter(signal: Signal, type: FilterType, cutoffHz: number |
   const lowGain = type === 'lowPass' ? 1 : 0
   const bandGain = type === 'bandPass' ? damping : 0
   const highGain = type === 'highPass' ? 1 : 0
-  const stepFrames = typeof cutoffHz === 'number' ? signal.length : COEFFICIENT_STEP_FRAMES
+  const stepFrames = typeof cutoffHz === 'number' ? FIXED_CUTOFF_STEP_FRAMES : SWEPT_CUTOFF_STEP_FRAMES
   let bandState = 0
   let lowState = 0
   for (let startFrame = 0; startFrame < signal.length; startFrame += stepFrames) {
     const frequencyHz = typeof cutoffHz === 'number' ? cutoffHz : (cutoffHz[startFrame] ?? 0)
     const integratorGain = Math.tan(RADIANS_PER_HZ * Math.min(frequencyHz, MAX_CUTOFF_HZ))
-    const feedbackScale = 1 / (1 + integratorGain * (integratorGain + damping))
+    const stateWeight = 1 / (1 + integratorGain * (integratorGain + damping))
+    const bandWeight = integratorGain * stateWeight
+    const lowWeight = integratorGain * bandWeight
     const endFrame = Math.min(signal.length, startFrame + stepFrames)
     for (let frame = startFrame; frame < endFrame; frame++) {
-      const high = ((signal[frame] ?? 0) - (damping + integratorGain) * bandState - lowState) * feedbackScale
-      const band = integratorGain * high + bandState
-      const low = integratorGain * band + lowState
-      bandState = integratorGain * high + band
-      lowState = integratorGain * band + low
-      output[frame] = lowGain * low + bandGain * band + highGain * high
+      const input = signal[frame] ?? 0
+      const band = stateWeight * bandState + bandWeight * (input - lowState)
+      const low = lowState + bandWeight * bandState + lowWeight * (input - lowState)
+      bandState = 2 * band - bandState
+      lowState = 2 * low - lowState
+      output[frame] = lowGain * low + bandGain * band + highGain * (input - damping * band - low)
     }
+    if (Math.abs(bandState) + Math.abs(lowState) < MIN_STATE) bandState = lowState = 0
   }
   return output
 }

@@ -22,7 +22,7 @@ export function resampleSignal(signal: Signal, rate: number): Signal {
     const lastFrame = Math.min(signal.length - 1, Math.floor(position + radiusFrames))
     let sum = 0
     for (let frame = Math.max(0, Math.ceil(position - radiusFrames)); frame <= lastFrame; frame++) {
-      const kernelIndex = Math.round(Math.abs(frame - position) * bandwidth * KERNEL_STEPS_PER_CROSSING)
+      const kernelIndex = Math.trunc(Math.abs(frame - position) * bandwidth * KERNEL_STEPS_PER_CROSSING)
       sum += (signal[frame] ?? 0) * (SINC_KERNEL[kernelIndex] ?? 0)
     }
     output[outputFrame] = sum * bandwidth

@@ -66,7 +66,9 @@ export function mixSignals(inputs: readonly (readonly [signal: Signal, gain: num
 }
 
 export function scaleSignal(signal: Signal, gain: number): Signal {
-  return mixSignals([[signal, gain]])
+  const output = new Float32Array(signal.length)
+  for (let frame = 0; frame < output.length; frame++) output[frame] = gain * (signal[frame] ?? 0)
+  return output
 }
 
 /** The result is stereo if any input is stereo or panned. */
@@ -84,6 +86,7 @@ export function mixSounds(inputs: readonly MixInput[]): Sound {
 }
 
 export function mixToMono(sound: Sound): Signal {
+  if (sound.length === 1 && sound[0]) return sound[0]
   return mixSignals(sound.map((channel) => [channel, 1 / sound.length]))
 }
 

@@ -25,6 +25,9 @@ interface Performance extends PartMix {
 
 const OFFBEAT_GAIN = 0.85
 const GAIN_VARIATION = 0.15
+/** Notes from G3 up are scattered across the stereo field. Lower ones stay in the center. */
+const MIN_PANNED_NOTE = 55
+const NOTE_PAN_SPREAD = 0.6
 const PART_LOUDNESS_DB = -12
 
 /** Renders each distinct input once. */
@@ -79,6 +82,7 @@ export function playMelody(voice: Voice, notation: string, { gainDb = 0, pan, st
       notes.map((note) => ({
         sound: renderNote(convertScoreNote(note, bpm)),
         gain: (Number.isInteger(note.startBeat) ? 1 : OFFBEAT_GAIN) * (1 - GAIN_VARIATION * random()),
+        pan: note.midiNote >= MIN_PANNED_NOTE ? NOTE_PAN_SPREAD * (2 * random() - 1) : 0,
         startFrame: convertBeatToFrame(note.startBeat, bpm) + convertMsToFrames(note.chordIndex * strumMs),
       })),
     )

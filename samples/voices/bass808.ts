@@ -6,6 +6,7 @@ import { mixSignals, multiplySignals, normalizeSignal } from '../dsp/signal'
 import { createPitchCurve, type Voice } from './voice'
 
 interface Bass808 {
+  holdMs?: number
   decayMs: number
   driveDb: number
   curve: DistortionCurve
@@ -17,18 +18,19 @@ interface Bass808 {
   /** Level of the harmonics around `presenceHz`, which carry the note on a phone speaker. */
   presenceGain?: number
   presenceHz?: number
+  /** Level of the undistorted sine. */
+  subGain?: number
   clickGain?: number
 }
 
 const RELEASE_MS = 25
-const CLEAN_SUB_GAIN = 0.5
 
 export function create808(bass: Bass808): Voice {
-  const { decayMs, driveDb, curve, toneHz, punchSemitones = 22, punchMs = 70 } = bass
-  const { presenceGain = 0.55, presenceHz = 320, clickGain = 0.15 } = bass
+  const { holdMs = 40, decayMs, driveDb, curve, toneHz, punchSemitones = 22, punchMs = 70 } = bass
+  const { presenceGain = 0.65, presenceHz = 370, subGain = 0.4, clickGain = 0.15 } = bass
   return ({ note, random }) => {
     const gate = createNoteEnvelope({ attackMs: 0.3, releaseMs: RELEASE_MS }, note.gateMs)
-    const envelope = createDecayEnvelope({ holdMs: 40, decayMs, curvature: 1.6 }).subarray(0, gate.length)
+    const envelope = createDecayEnvelope({ holdMs, decayMs, curvature: 1.6 }).subarray(0, gate.length)
     const pitchHz = createPitchCurve(note, envelope.length, { bendSemitones: punchSemitones, bendMs: punchMs })
     // Half of the decay follows the distortion, so that the harmonics last as long as the note.
     const halfEnvelope = envelope.map(Math.sqrt)
@@ -38,7 +40,7 @@ export function create808(bass: Bass808): Voice {
     const presence = multiplySignals(applyFilter(harmonics, 'lowPass', presenceHz * 1.6), halfEnvelope)
     const body = mixSignals([
       [normalizeSignal(distorted), 1],
-      [sine, CLEAN_SUB_GAIN],
+      [sine, subGain],
       [normalizeSignal(presence), -presenceGain],
       [createNoiseBurst({ centerHz: 2200, decayMs: 12 }, random), clickGain],
     ])

@@ -73,12 +73,12 @@ interface Snare {
 const SHELL_RING_RATIO = 3.7
 
 export function createSnare({ pitchHz, bodyGain, wiresHz, decayMs, ringGain = 0, driveDb = 5 }: Snare): Voice {
-  const renderHead = createMembrane({ pitchHz, decayMs: decayMs / 2, tension: 1.6, slapGain: 0.9 })
+  const renderHead = createMembrane({ pitchHz, decayMs: decayMs * 0.65, tension: 1.6, slapGain: 0.9 })
   const renderRing = createMembrane({ pitchHz: pitchHz * SHELL_RING_RATIO, decayMs: decayMs * 0.8, tension: 1 })
   return (context) => {
     const wires = createNoiseBurst({ centerHz: wiresHz, q: 0.6, holdMs: 6, decayMs }, context.random)
     const hit = mixSignals([
-      [applyFilter(wires, 'highPass', 450), 1],
+      [applyFilter(applyFilter(wires, 'highPass', 450), 'lowPass', 2.8 * wiresHz), 1],
       [normalizeSignal(mixToMono(renderHead(context))), bodyGain],
       [normalizeSignal(mixToMono(renderRing(context))), ringGain],
     ])

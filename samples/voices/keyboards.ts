@@ -22,7 +22,7 @@ const HAMMER_THUMP = { centerHz: 380, decayMs: 70 }
 
 /** Each partial has a loud mode that decays quickly and two quiet ones that sustain and beat. */
 function listStringModes(fundamentalHz: number, piano: Piano, random: Random): Mode[] {
-  const { hammerHz, decayMs, detuneCents = 1.2 } = piano
+  const { hammerHz, decayMs, detuneCents = 2 } = piano
   const inharmonicity = (MIDDLE_C_INHARMONICITY * fundamentalHz) / MIDDLE_C_HZ
   const partialCount = Math.min(MAX_PARTIAL_COUNT, Math.ceil((5 * hammerHz) / fundamentalHz))
   return Array.from({ length: partialCount }, (_, index) => index + 1).flatMap((partial) => {
@@ -34,8 +34,8 @@ function listStringModes(fundamentalHz: number, piano: Piano, random: Random): M
     const detuneRatio = convertSemitonesToRatio((detuneCents / 100) * (0.5 + random()))
     return [
       { frequencyHz, gain, decayMs: sustainMs / 4 },
-      { frequencyHz: frequencyHz * detuneRatio, gain: gain * 0.4, decayMs: sustainMs },
-      { frequencyHz: frequencyHz / detuneRatio, gain: gain * 0.28, decayMs: sustainMs },
+      { frequencyHz, gain: gain * 0.48, decayMs: sustainMs },
+      { frequencyHz: frequencyHz * detuneRatio, gain: gain * 0.24, decayMs: sustainMs },
     ]
   })
 }

@@ -41,8 +41,8 @@ export interface Processing {
 }
 
 export const ROOM: Reverb = { decayMs: 320, wetDb: -14 }
-export const PLATE: Reverb = { decayMs: 900, wetDb: -10 }
-export const HALL: Reverb = { decayMs: 1700, wetDb: -7 }
+export const PLATE: Reverb = { decayMs: 900, wetDb: -8 }
+export const HALL: Reverb = { decayMs: 1700, wetDb: -5 }
 export const CAVERN: Reverb = { decayMs: 2800, wetDb: -3 }
 export const SAMPLER_12_BIT: BitCrush = { bitDepth: 12, sampleRateHz: 22_050 }
 export const SAMPLER_8_BIT: BitCrush = { bitDepth: 8, sampleRateHz: 11_025 }

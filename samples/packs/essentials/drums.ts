@@ -18,10 +18,10 @@ const SNARE = layerVoices(
   { driveDb: 4 },
 )
 const CLAP = createClap({ toneHz: 1350, decayMs: 190 })
-const RIM = playRecording('RS', { driveDb: 6 })
+const RIM = playRecording('RS', { driveDb: 6, reverb: ROOM, isMono: true })
 const HAT = createHat({ metalHz: 317, toneHz: 9400, noiseMix: 0.45, holdMs: 4, decayMs: 75 })
 const CLASSIC_HAT = playRecording('CH', { highPassHz: 3000 })
-const OPEN_HAT = playRecording('OH25', { highPassHz: 2500 })
+const OPEN_HAT = playRecording('OH50', { highPassHz: 2500 })
 
 export const ESSENTIALS_DRUMS: SampleRecipes = {
   kick: {
@@ -64,10 +64,10 @@ export const ESSENTIALS_DRUMS: SampleRecipes = {
     'Open Hat Silk': createHat({ metalHz: 289, toneHz: 8200, noiseMix: 0.55, decayMs: 430, curvature: 1.6 }),
   },
   percussion: {
-    'Clave Classic': playRecording('CL', { driveDb: 4 }),
+    'Clave Classic': playRecording('CL', { driveDb: 4, reverb: ROOM }),
     'Conga Classic': playRecording('MC50'),
     'Tom Classic': playRecording('LT50'),
-    'Maraca Classic': playRecording('MA', { driveDb: 4 }),
+    'Maraca Classic': playRecording('MA', { driveDb: 4, reverb: ROOM }),
   },
   crash: { 'Crash Bright': playRecording('drum_splash_hard', { highPassHz: 400 }) },
   hatLoop: {

@@ -7,10 +7,11 @@ import { createMallet } from '../../voices/mallets'
 import { createString } from '../../voices/pluckedString'
 import { HALL, PLATE, processVoice } from '../../voices/processing'
 import { createSynth } from '../../voices/subtractive'
-import { BRASS, PAD, PLUCK, REESE, SUB_BASS } from '../../voices/synthPatches'
+import { BRASS, MONO_LEAD, PAD, PLUCK, REESE, SUB_BASS } from '../../voices/synthPatches'
+import { createSinging } from '../../voices/vocals'
 import type { SampleRecipes } from '../packRecipe'
 
-const TRUNK_808 = create808({ decayMs: 2000, driveDb: 9, curve: 'tube', toneHz: 1600 })
+const TRUNK_808 = create808({ decayMs: 2000, driveDb: 11, curve: 'tube', toneHz: 1600 })
 const GRAVEL_808 = create808({
   decayMs: 1500,
   driveDb: 20,
@@ -41,7 +42,7 @@ export const ESSENTIALS_INSTRUMENTS: SampleRecipes = {
       punchSemitones: 30,
       clickGain: 0.3,
     }),
-    '808 Growl': create808({ decayMs: 1400, driveDb: 9, curve: 'fold', toneHz: 1300, punchMs: 120 }),
+    '808 Growl': create808({ decayMs: 1400, driveDb: 12, curve: 'fold', subGain: 0.8, toneHz: 1300, punchMs: 120 }),
   },
   synthBass: {
     'Sub Floor': createSynth(SUB_BASS),
@@ -57,8 +58,8 @@ export const ESSENTIALS_INSTRUMENTS: SampleRecipes = {
   },
   keys: { 'Piano Grand': GRAND_PIANO, 'Keys Tine': TINE_KEYS },
   pluck: { 'Guitar Nylon': NYLON_GUITAR, 'Pluck Neon': SAW_PLUCK },
-  pad: { 'Pad Warm': WARM_PAD },
-  lead: { 'Flute Smoke': FLUTE, 'Brass Trophy': BRASS_STAB },
+  pad: { 'Pad Warm': WARM_PAD, 'Choir Gospel': createSinging('choir', { vowels: ['ah', 'ah'] }) },
+  lead: { 'Flute Smoke': FLUTE, 'Brass Trophy': BRASS_STAB, 'Lead Square': createSynth(MONO_LEAD) },
   melodyLoop: {
     'Glass Bells': mixParts(
       [
