@@ -31,8 +31,9 @@ inline std::optional<Encoding> getWavEncoding(uint64_t formatTag, size_t bytesPe
 // The other placeholder, 0xFFFFFFFF, already extends to the end of the file.
 inline Bytes getWavSamples(Bytes file, const Chunk &dataChunk, std::endian byteOrder) {
   const std::optional<Chunk> rf64Sizes = findChunk(file, "ds64", byteOrder);
-  const Bytes samples = rf64Sizes ? sliceBytes(dataChunk.remainder, 0, readUnsigned(rf64Sizes->content, 8, 8, byteOrder))
-                                  : dataChunk.content;
+  const Bytes samples = rf64Sizes
+                            ? sliceBytes(dataChunk.remainder, 0, readUnsigned(rf64Sizes->content, 8, 8, byteOrder))
+                            : dataChunk.content;
   const bool isHeaderFinished = readUnsigned(file, 4, 4, byteOrder) + 8 == file.size();
   return samples.empty() && !isHeaderFinished ? dataChunk.remainder : samples;
 }
