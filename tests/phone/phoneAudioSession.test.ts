@@ -1,0 +1,40 @@
+import { mockPlatform } from './mocks/nativeLibraries'
+
+let phone
+let audioSessionModule
+
+beforeEach(() => {
+  phone = mockPlatform('ios')
+  audioSessionModule = require('@/platform/phoneAudioSession')
+})
+
+test('selects the session category that has no microphone', () => {
+  audioSessionModule.createPhoneAudioSession()
+
+  expect(phone.audioManager.setAudioSessionOptions.mock.calls).toMatchObject([[{ iosCategory: 'playback' }]])
+})
+
+test.each([
+  { cause: 'the start of a call', eventName: 'interruption', event: { type: 'began' }, expectedCount: 1 },
+  { cause: 'the end of a call', eventName: 'interruption', event: { type: 'ended' }, expectedCount: 0 },
+  { cause: 'an unplug on iOS', eventName: 'routeChange', event: { reason: 'OldDeviceUnavailable' }, expectedCount: 1 },
+  { cause: 'a plug-in on iOS', eventName: 'routeChange', event: { reason: 'NewDeviceAvailable' }, expectedCount: 0 },
+  { cause: 'an unplug on Android', eventName: 'becomingNoisy', expectedCount: 1 },
+])('reports $expectedCount interruptions for $cause', ({ eventName, event, expectedCount }) => {
+  const listener = jest.fn()
+  audioSessionModule.createPhoneAudioSession().subscribeToInterruptions(listener)
+
+  phone.audioEvents[eventName].emit(event)
+
+  expect(listener).toHaveBeenCalledTimes(expectedCount)
+})
+
+test('requests audio focus each time the output resumes', async () => {
+  const backend = audioSessionModule.addAudioFocus({ createLiveGraph: async () => ({ resumeOutput: async () => {} }) })
+  const graph = await backend.createLiveGraph()
+
+  await graph.resumeOutput()
+  await graph.resumeOutput()
+
+  expect(phone.audioManager.observeAudioInterruptions).toHaveBeenCalledTimes(2)
+})
