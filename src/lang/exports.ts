@@ -16,7 +16,7 @@ export const exportsText = {
   exactLengthHint: 'Cut at the last bar, for loops',
   start: { mix: 'Export song', stems: 'Export stems' },
   shareNow: 'Share now',
-  exportAgain: 'Export again',
+  ready: 'Ready to send',
   progress: 'Export progress',
   phases: {
     rendering: (progress: number): string => `Rendering… ${formatPercent(progress)}`,

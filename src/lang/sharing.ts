@@ -1,4 +1,6 @@
-import { formatPercent } from './format'
+import type { ExportRecord } from '@/domain/exports/exportRecord'
+
+import { formatPercent, joinDetails } from './format'
 
 export const sharingText = {
   share: 'Share',
@@ -19,19 +21,33 @@ export const sharingText = {
   privateHint: 'Only people with your link can listen.',
   publicHint: 'Anyone can find it on your profile.',
   connectAndUpload: 'Connect and upload',
-  notConnected: 'Not connected',
   uploadOffline: 'Upload needs a connection',
-  uploadUnavailable:
-    "Uploading isn't available in this version of Trunkline. You can share the file to any app instead.",
+  uploadUnavailable: "Uploading isn't available",
+  uploadUnavailableMessage: "This version of Trunkline can't upload. You can share the file to any app instead.",
+  stemsUploadHint: 'Only the full mix is uploaded. Use Share to send the stems.',
   uploadProgress: 'Upload progress',
   cancelUpload: 'Cancel upload',
   uploadFailed: 'Upload failed',
-  notUploaded: 'Not uploaded',
-  getUploadTitle: (serviceName: string): string => `Upload to ${serviceName}`,
-  getUploadingStatus: (progress: number): string => `Uploading… ${formatPercent(progress)}`,
-  getUploadedStatus: (serviceName: string | undefined, isPublic: boolean): string =>
-    `${serviceName === undefined ? 'Uploaded' : `On ${serviceName}`}, ${isPublic ? 'public' : 'private'}`,
+  getUploadLabel: (serviceName: string): string => `Upload to ${serviceName}`,
+  getAccountStatus: (serviceName: string, accountLabel: string | null): string =>
+    joinDetails(serviceName, accountLabel ?? 'Not connected'),
   getUploadedMessage: (title: string, serviceName: string): string => `“${title}” is on ${serviceName}`,
   getOpenLinkLabel: (title: string): string => `Open link to ${title}`,
   getSendLinkLabel: (title: string): string => `Send link to ${title}`,
+}
+
+/** `serviceName` is undefined in a build without an audio sharing service. */
+export function formatShareState(record: ExportRecord, uploadProgress: number, serviceName?: string): string {
+  switch (record.shareState) {
+    case 'none':
+      return 'Not uploaded'
+    case 'uploading':
+      return `Uploading… ${formatPercent(uploadProgress)}`
+    case 'failed':
+      return sharingText.uploadFailed
+    case 'uploaded': {
+      const visibility = record.upload?.isPublic ? 'public' : 'private'
+      return serviceName === undefined ? `Uploaded, ${visibility}` : `On ${serviceName}, ${visibility}`
+    }
+  }
 }

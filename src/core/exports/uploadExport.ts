@@ -50,6 +50,11 @@ async function runUpload(
   }
 }
 
+/** Resolves with whether the account is connected. */
+export async function connectAudioShareIfNeeded(app: App): Promise<boolean> {
+  return app.stores.connections.getState().audioShare.status === 'connected' || connectAccount(app, 'audioShare')
+}
+
 /** Uploads the mix of an export, after a sign-in if one is needed. Never rejects: a failure is shown as a toast. */
 export async function uploadExport(app: App, exportId: string, details: UploadDetails): Promise<void> {
   const { audioShare } = app.services
@@ -61,8 +66,7 @@ export async function uploadExport(app: App, exportId: string, details: UploadDe
     showErrorToast(app, sharingText.uploadOffline)
     return
   }
-  const isConnected = app.stores.connections.getState().audioShare.status === 'connected'
-  if (!isConnected && !(await connectAccount(app, 'audioShare'))) return
+  if (!(await connectAudioShareIfNeeded(app))) return
   const record = getExport(app, exportId)
   if (record !== undefined && record.shareState !== 'uploading') await runUpload(app, audioShare, record, details)
 }
