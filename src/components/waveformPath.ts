@@ -1,4 +1,5 @@
-const MAX_PEAK_VALUE = 255
+import { MAX_PEAK_VALUE } from '@/domain/sample'
+
 export const WAVEFORM_BAR_WIDTH = 1.75
 const BAR_SPACING = 3
 

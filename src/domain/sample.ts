@@ -69,6 +69,7 @@ export type SamplesById = Readonly<Record<string, Sample>>
 
 /** A peaks file holds one byte for each run of this many frames: the largest absolute value, scaled to [0, 255]. */
 export const FRAMES_PER_PEAK = 128
+export const MAX_PEAK_VALUE = 255
 
 export function getPeaksPath(audioFilePath: string): string {
   return `${audioFilePath}.peaks`
