@@ -24,7 +24,7 @@ struct FfmpegDeleter {
 template <typename Object, void (*freeObject)(Object **)>
 using FfmpegPointer = std::unique_ptr<Object, FfmpegDeleter<freeObject>>;
 
-// Reads the packets of an MP3 or MPEG-4 file. The format is detected from the content.
+// Reads the packets of an MP3, MPEG-4 or ADTS file. The format is detected from the content.
 class FfmpegDemuxer {
  public:
   explicit FfmpegDemuxer(Bytes file) : file_(file) {
@@ -32,8 +32,8 @@ class FfmpegDemuxer {
     io_.reset(avio_alloc_context(buffer, IO_BUFFER_SIZE, 0, this, readBytes, nullptr, seekToByte));
     AVFormatContext *format = avformat_alloc_context();
     format->pb = io_.get();
-    // The phones' FFmpeg has these two demuxers and HLS, whose playlists would make it open URLs.
-    av_opt_set(format, "format_whitelist", "mov,mp3", 0);
+    // The phones' FFmpeg has these demuxers and HLS, whose playlists would make it open URLs.
+    av_opt_set(format, "format_whitelist", "mov,mp3,aac", 0);
     if (avformat_open_input(&format, "", nullptr, nullptr) == 0) format_.reset(format);
   }
 

@@ -14,13 +14,14 @@
 #include "FfmpegDecoder.h"
 #include "FormatConverter.h"
 #include "MappedFile.h"
+#include "MiniaudioDecoder.h"
 #include "PcmDecoder.h"
 #include "QuickTimeAdpcmDecoder.h"
-#include "WavAdpcmDecoder.h"
 #include "WavContainer.h"
 
 namespace trunkline::importing {
 
+constexpr std::string_view WAVE64_SIGNATURE = "riff";
 constexpr double MIN_SAMPLE_RATE = 1000;
 constexpr double MAX_SAMPLE_RATE = 6'144'000;
 constexpr size_t MAX_CHANNEL_COUNT = 64;
@@ -36,6 +37,9 @@ struct ConversionResult {
 
 // Selects the decoder by content, because extensions are often wrong. Returns null for an unsupported file.
 inline std::unique_ptr<Decoder> openDecoder(Bytes file) {
+  const std::string_view signature = readTag(file, 0);
+  if (signature == "fLaC") return MiniaudioDecoder::openFile(file, ma_encoding_format_flac);
+  if (signature == WAVE64_SIGNATURE) return MiniaudioDecoder::openFile(file, ma_encoding_format_wav);
   const std::string_view formType = readTag(file, 8);
   if (formType != "WAVE" && formType != "AIFF" && formType != "AIFC") return FfmpegDecoder::openFile(file);
 
@@ -43,7 +47,7 @@ inline std::unique_ptr<Decoder> openDecoder(Bytes file) {
   if (!audio) return nullptr;
   switch (audio->encoding) {
     case Encoding::WAV_ADPCM:
-      return WavAdpcmDecoder::openFile(file);
+      return MiniaudioDecoder::openFile(file, ma_encoding_format_wav);
     case Encoding::QUICKTIME_ADPCM:
       return std::make_unique<QuickTimeAdpcmDecoder>(*audio);
     case Encoding::MP3:

@@ -10,21 +10,21 @@
 
 namespace trunkline::importing {
 
-// Decodes IMA and Microsoft ADPCM WAV files with miniaudio.
-class WavAdpcmDecoder final : public Decoder {
+// Decodes IMA and Microsoft ADPCM WAV, Wave64 and FLAC.
+class MiniaudioDecoder final : public Decoder {
  public:
   // Returns null if `file` is invalid.
-  static std::unique_ptr<Decoder> openFile(Bytes file) {
-    std::unique_ptr<WavAdpcmDecoder> instance(new WavAdpcmDecoder);
+  static std::unique_ptr<Decoder> openFile(Bytes file, ma_encoding_format format) {
+    std::unique_ptr<MiniaudioDecoder> instance(new MiniaudioDecoder);
     // 0 selects the file's own channel count and sample rate.
     ma_decoder_config config = ma_decoder_config_init(ma_format_f32, 0, 0);
-    config.encodingFormat = ma_encoding_format_wav;
+    config.encodingFormat = format;
     instance->isOpen_ = ma_decoder_init_memory(file.data(), file.size(), &config, &instance->decoder_) == MA_SUCCESS;
     if (!instance->isOpen_) return nullptr;
     return instance;
   }
 
-  ~WavAdpcmDecoder() override {
+  ~MiniaudioDecoder() override {
     if (isOpen_) ma_decoder_uninit(&decoder_);
   }
 
@@ -40,7 +40,7 @@ class WavAdpcmDecoder final : public Decoder {
   }
 
  private:
-  WavAdpcmDecoder() = default;
+  MiniaudioDecoder() = default;
 
   ma_decoder decoder_{};
   bool isOpen_ = false;
