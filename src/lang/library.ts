@@ -45,7 +45,7 @@ export const roleGroupNames: Record<SampleRole, string> = {
 export const libraryText = {
   title: 'Library',
   search: 'Search sounds',
-  filters: 'Kind of sound',
+  categories: 'Kind of sound',
   all: 'All',
   favorites: 'Favorites',
   getPlayLabel: (name: string): string => `Play ${name}`,
@@ -97,7 +97,7 @@ export const libraryText = {
   loadFailedMessage: 'Nothing was deleted. Try again, or restart the app.',
   emptyStates: {
     search: { title: 'No sounds found', message: 'Try a shorter word, like “kick”, “808” or “bell”.' },
-    favorites: { title: 'No favorites yet', message: 'Open the menu beside a sound and tap “Add to favorites”.' },
+    favorites: { title: 'No favorites here yet', message: 'Open the menu beside a sound and tap “Add to favorites”.' },
     category: { title: 'Nothing of this kind here', message: 'Pick another kind, or see everything.' },
     mine: { title: 'No samples of your own yet', message: "Record one in a song's synth, or import your own files." },
     imported: {

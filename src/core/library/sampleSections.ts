@@ -35,7 +35,7 @@ export function divideIntoSections(
   const title = formatCount(samples.length, 'sound')
   if (hasQuery(filter)) return [{ title, samples }]
   if (filter.tab !== 'bundled') return [{ title, samples: [...samples].reverse() }]
-  if (filter.subset === 'all' || filter.subset === 'favorites') {
+  if (filter.category === null) {
     return groupSamples(samples, SAMPLE_CATEGORIES, categoryNames, (sample) => sample.category)
   }
   const roles = firstRole === undefined ? SAMPLE_ROLES : [firstRole, ...SAMPLE_ROLES]

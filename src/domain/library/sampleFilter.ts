@@ -5,33 +5,41 @@ export type LibraryTab = (typeof LIBRARY_TABS)[number]
 
 export interface SampleFilter {
   tab: LibraryTab
-  /** The opened pack of the `bundled` tab. */
+  /** The selected pack of the `bundled` tab. */
   packId: string | null
-  subset: 'all' | 'favorites' | SampleCategory
+  category: SampleCategory | null
+  isFavoritesOnly: boolean
   query: string
 }
 
-export const DEFAULT_SAMPLE_FILTER: SampleFilter = { tab: 'bundled', packId: null, subset: 'all', query: '' }
+export const DEFAULT_SAMPLE_FILTER: SampleFilter = {
+  tab: 'bundled',
+  packId: null,
+  category: null,
+  isFavoritesOnly: false,
+  query: '',
+}
 
 export function hasQuery(filter: SampleFilter): boolean {
   return filter.query.trim() !== ''
 }
 
+/** Returns whether a category, the favorites or a query hides some of the samples. */
+export function isNarrowed(filter: SampleFilter): boolean {
+  return filter.category !== null || filter.isFavoritesOnly || hasQuery(filter)
+}
+
 export function isPackGridShown(filter: SampleFilter): boolean {
-  return filter.tab === 'bundled' && filter.packId === null && filter.subset === 'all' && !hasQuery(filter)
+  return filter.tab === 'bundled' && filter.packId === null && !isNarrowed(filter)
 }
 
 /** Returns the pack that limits the list. A search and the favorites cover all packs. */
-export function getLimitingPackId(filter: SampleFilter): string | null {
-  return filter.tab === 'bundled' && filter.subset !== 'favorites' && !hasQuery(filter) ? filter.packId : null
+export function getOpenPackId(filter: SampleFilter): string | null {
+  return filter.tab === 'bundled' && !filter.isFavoritesOnly && !hasQuery(filter) ? filter.packId : null
 }
 
 function isInTab({ source }: Sample, tab: LibraryTab): boolean {
   return tab === 'mine' ? source !== 'bundled' : source === tab
-}
-
-function isInSubset(sample: Sample, subset: SampleFilter['subset'], favoriteIds: ReadonlySet<string>): boolean {
-  return subset === 'favorites' ? favoriteIds.has(sample.id) : subset === 'all' || subset === sample.category
 }
 
 /** Applies every part of `filter` except the text of its query, and omits the samples of removed packs. */
@@ -40,12 +48,13 @@ export function filterSamples(
   filter: SampleFilter,
   favoriteIds: ReadonlySet<string>,
 ): Sample[] {
-  const packId = getLimitingPackId(filter)
+  const packId = getOpenPackId(filter)
   return samples.filter(
     (sample) =>
       sample.downloaded &&
-      (packId === null || sample.packId === packId) &&
       isInTab(sample, filter.tab) &&
-      isInSubset(sample, filter.subset, favoriteIds),
+      (packId === null || sample.packId === packId) &&
+      (filter.category === null || sample.category === filter.category) &&
+      (!filter.isFavoritesOnly || favoriteIds.has(sample.id)),
   )
 }

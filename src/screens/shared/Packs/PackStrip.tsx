@@ -42,7 +42,6 @@ export function PackStrip({ packs, selectedPackId, onSelect }: PackStripProps): 
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={revealSelectedPack}
-      style={styles.strip}
       contentContainerStyle={styles.content}
     >
       <Touchable aria-label={packsText.allPacks} onPress={() => onSelect(null)} style={styles.gridButton}>
@@ -68,7 +67,6 @@ export function PackStrip({ packs, selectedPackId, onSelect }: PackStripProps): 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  strip: { flexGrow: 0 },
   content: { gap: TILE_GAP, paddingHorizontal: SCREEN_MARGIN, paddingTop: 2 * SELECTION_RING_OFFSET, paddingBottom: 4 },
   gridButton: { alignItems: 'center', gap: 8 },
   gridIcon: {

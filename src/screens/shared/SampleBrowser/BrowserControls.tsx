@@ -1,10 +1,13 @@
+import Heart from 'lucide-react-native/icons/heart'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import { IconButton } from '@/components/IconButton'
 import { SearchField } from '@/components/SearchField'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { LIBRARY_TABS, type SampleFilter } from '@/domain/library/sampleFilter'
 import { libraryText, tabNames } from '@/lang/library'
+import { TOUCH_TARGET_SIZE } from '@/theme/metrics'
 
 const TAB_OPTIONS = LIBRARY_TABS.map((tab) => ({ value: tab, label: tabNames[tab] }))
 const MIN_SIDE_BY_SIDE_WIDTH = 500
@@ -24,14 +27,26 @@ export function BrowserControls({ filter, onFilterChange, width }: FilterProps &
         label={libraryText.title}
         options={TAB_OPTIONS}
         value={filter.tab}
-        onChange={(tab) => onFilterChange({ ...filter, tab, subset: 'all' })}
-        style={isSideBySide && styles.tabs}
+        onChange={(tab) => onFilterChange({ ...filter, tab, category: null })}
+        style={isSideBySide && styles.fill}
       />
-      <View style={isSideBySide && styles.search}>
-        <SearchField
-          label={libraryText.search}
-          query={filter.query}
-          onChange={(query) => onFilterChange({ ...filter, query })}
+      <View style={[styles.searchRow, isSideBySide && styles.fill]}>
+        <View style={styles.fill}>
+          <SearchField
+            label={libraryText.search}
+            query={filter.query}
+            onChange={(query) => onFilterChange({ ...filter, query })}
+          />
+        </View>
+        <IconButton
+          role="switch"
+          aria-checked={filter.isFavoritesOnly}
+          label={libraryText.favorites}
+          icon={Heart}
+          isIconFilled={filter.isFavoritesOnly}
+          tone={filter.isFavoritesOnly ? 'primary' : 'neutral'}
+          diameter={TOUCH_TARGET_SIZE}
+          onPress={() => onFilterChange({ ...filter, isFavoritesOnly: !filter.isFavoritesOnly })}
         />
       </View>
     </View>
@@ -41,6 +56,6 @@ export function BrowserControls({ filter, onFilterChange, width }: FilterProps &
 const styles = StyleSheet.create({
   controls: { alignSelf: 'center', gap: 10, paddingBottom: 4 },
   sideBySide: { flexDirection: 'row' },
-  tabs: { flex: 3 },
-  search: { flex: 2 },
+  searchRow: { flexDirection: 'row', gap: 8 },
+  fill: { flex: 1 },
 })

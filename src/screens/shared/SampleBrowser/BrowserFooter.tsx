@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Card, type CardProps } from '@/components/Card'
 import { Text } from '@/components/Text'
 import { usePacks } from '@/core/packs/usePacks'
-import { getLimitingPackId, isPackGridShown } from '@/domain/library/sampleFilter'
+import { getOpenPackId, isPackGridShown } from '@/domain/library/sampleFilter'
 import { isPackPlayable } from '@/domain/library/samplePack'
 
 import { PackGrid } from '../Packs/PackGrid'
@@ -40,11 +40,15 @@ export function BrowserFooter({
       />
     )
   }
-  const pack = packs.find(({ id }) => id === getLimitingPackId(filter))
+  const pack = packs.find(({ id }) => id === getOpenPackId(filter))
   const needsDownload = pack !== undefined && !isPackPlayable(pack)
   return (
     <>
-      {!hasRows && !needsDownload && <EmptyBrowser filter={filter} onFilterChange={onFilterChange} />}
+      {!hasRows && !needsDownload && (
+        <View style={styles.emptyState}>
+          <EmptyBrowser filter={filter} onFilterChange={onFilterChange} />
+        </View>
+      )}
       {pack && (
         <Card tone={cardTone} style={styles.card}>
           <Text role="heading" variant="title">
@@ -57,4 +61,4 @@ export function BrowserFooter({
   )
 }
 
-const styles = StyleSheet.create({ card: { gap: 4, marginTop: 12 } })
+const styles = StyleSheet.create({ emptyState: { paddingVertical: 32 }, card: { gap: 4, marginTop: 12 } })

@@ -5,32 +5,30 @@ import { StyleSheet } from 'react-native'
 import { Button } from '@/components/Button'
 import { useApp } from '@/core/appContext'
 import { usePacks } from '@/core/packs/usePacks'
-import { getLimitingPackId, hasQuery } from '@/domain/library/sampleFilter'
+import { DEFAULT_SAMPLE_FILTER, getOpenPackId } from '@/domain/library/sampleFilter'
 import { libraryText } from '@/lang/library'
 import { SCREEN_MARGIN } from '@/theme/metrics'
 
 import { PackStrip } from '../Packs/PackStrip'
 import type { FilterProps } from './BrowserControls'
-import { SubsetChips } from './SubsetChips'
+import { CategoryChips } from './CategoryChips'
 
 /** The part above the sounds that scrolls with them. */
 export function BrowserHeader({ filter, onFilterChange, hasRows }: FilterProps & { hasRows: boolean }): ReactElement {
   const { navigator } = useApp().services
   const packs = usePacks()
   const isBundledTab = filter.tab === 'bundled'
+  const openPackId = getOpenPackId(filter)
 
   function selectPack(packId: string | null): void {
-    const keepsSubset = packId !== null && filter.subset !== 'favorites'
-    onFilterChange({ ...filter, packId, subset: keepsSubset ? filter.subset : 'all' })
+    onFilterChange(packId === null ? DEFAULT_SAMPLE_FILTER : { ...filter, packId })
   }
 
   return (
     <>
-      {isBundledTab && filter.packId !== null && !hasQuery(filter) && (
-        <PackStrip packs={packs} selectedPackId={getLimitingPackId(filter)} onSelect={selectPack} />
-      )}
-      {(isBundledTab || hasRows || filter.subset !== 'all') && (
-        <SubsetChips filter={filter} onFilterChange={onFilterChange} />
+      {openPackId !== null && <PackStrip packs={packs} selectedPackId={openPackId} onSelect={selectPack} />}
+      {(isBundledTab || hasRows || filter.category !== null) && (
+        <CategoryChips filter={filter} onFilterChange={onFilterChange} />
       )}
       {!isBundledTab && hasRows && (
         <Button

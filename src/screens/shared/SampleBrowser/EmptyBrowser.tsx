@@ -16,15 +16,17 @@ export function EmptyBrowser({ filter, onFilterChange }: FilterProps): ReactElem
   const { emptyStates } = libraryText
   const showAllAction = {
     label: libraryText.showAll,
-    onPress: (): void => onFilterChange({ ...filter, subset: 'all' }),
+    onPress: (): void => onFilterChange({ ...filter, category: null, isFavoritesOnly: false }),
   }
 
   if (hasQuery(filter)) {
-    const action = filter.subset === 'all' ? undefined : showAllAction
+    const action = filter.category !== null || filter.isFavoritesOnly ? showAllAction : undefined
     return <ListState status="empty" icon={SearchX} {...emptyStates.search} action={action} />
   }
-  if (filter.subset === 'favorites') return <ListState status="empty" icon={Heart} {...emptyStates.favorites} />
-  if (filter.subset !== 'all' || filter.tab === 'bundled') {
+  if (filter.isFavoritesOnly) {
+    return <ListState status="empty" icon={Heart} {...emptyStates.favorites} action={showAllAction} />
+  }
+  if (filter.category !== null || filter.tab === 'bundled') {
     return <ListState status="empty" icon={AudioLines} {...emptyStates.category} action={showAllAction} />
   }
   return (

@@ -6,7 +6,7 @@ import type { CardProps } from '@/components/Card'
 import { SectionLabel } from '@/components/SectionLabel'
 import { useStoreState } from '@/core/appContext'
 import { useSampleSections } from '@/core/library/useSampleSections'
-import { hasQuery, isPackGridShown } from '@/domain/library/sampleFilter'
+import { isNarrowed, isPackGridShown } from '@/domain/library/sampleFilter'
 import type { Sample, SampleRole } from '@/domain/sample'
 import { SCREEN_MARGIN } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
@@ -48,7 +48,7 @@ export function SampleList({
   const unreadableSamples = useStoreState('library', (state) => state.unreadableSamples)
   const rows = useMemo(() => {
     if (isPackGridShown(filter)) return []
-    const listsAllUserSamples = filter.tab === 'mine' && filter.subset === 'all' && !hasQuery(filter)
+    const listsAllUserSamples = filter.tab === 'mine' && !isNarrowed(filter)
     return listBrowserRows(sections, listsAllUserSamples ? unreadableSamples : [])
   }, [filter, sections, unreadableSamples])
   const partProps = { filter, onFilterChange, hasRows: rows.length > 0 }

@@ -53,7 +53,7 @@ export function SwapSampleSheet({ trackId, onClose }: { trackId: string; onClose
       subtitle={track.name}
       initialFilter={{
         ...DEFAULT_SAMPLE_FILTER,
-        ...(track.category === 'other' ? { tab: 'mine' } : { subset: track.category }),
+        ...(track.category === 'other' ? { tab: 'mine' } : { category: track.category }),
       }}
       firstRole={originalSample?.role}
       getAction={getAction}

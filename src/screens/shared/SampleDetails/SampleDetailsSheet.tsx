@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/Button'
-import { Chip } from '@/components/Chip'
 import { NameField, useNameInput } from '@/components/NameField'
 import { SectionLabel } from '@/components/SectionLabel'
+import { SegmentedControl } from '@/components/SegmentedControl'
 import { Sheet } from '@/components/Sheet'
 import { useApp } from '@/core/appContext'
 import { updateUserSample } from '@/core/library/userSamples'
@@ -15,6 +14,8 @@ import { categoryNames } from '@/lang/music'
 
 import { RootNoteField } from './RootNoteField'
 import { TimingField, useTimingInput } from './TimingField'
+
+const CATEGORY_OPTIONS = SAMPLE_CATEGORIES.map((category) => ({ value: category, label: categoryNames[category] }))
 
 /** Edits one of the user's own samples. */
 export function SampleDetailsSheet({ sample, onClose }: { sample: Sample; onClose: () => void }): ReactElement {
@@ -48,22 +49,13 @@ export function SampleDetailsSheet({ sample, onClose }: { sample: Sample; onClos
       <SectionLabel>{sampleDetailsText.timing}</SectionLabel>
       <TimingField input={timingInput} durationMs={sample.durationMs} />
       <SectionLabel>{sampleDetailsText.category}</SectionLabel>
-      <View role="radiogroup" aria-label={sampleDetailsText.category} style={styles.categories}>
-        {SAMPLE_CATEGORIES.map((option) => (
-          <Chip
-            key={option}
-            label={categoryNames[option]}
-            dotColor={option}
-            isSelected={option === category}
-            onPress={() => setCategory(option)}
-          />
-        ))}
-      </View>
+      <SegmentedControl
+        label={sampleDetailsText.category}
+        options={CATEGORY_OPTIONS}
+        value={category}
+        onChange={setCategory}
+      />
       <RootNoteField rootNote={rootNote} onChange={setRootNote} />
     </Sheet>
   )
 }
-
-const styles = StyleSheet.create({
-  categories: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, marginTop: -8 },
-})

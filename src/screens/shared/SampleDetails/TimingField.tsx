@@ -17,7 +17,7 @@ const TIMING_OPTIONS = [
 ]
 
 const TEMPO_FACTORS = [
-  { factor: 0.5, symbol: '÷2', label: sampleDetailsText.halveTempo },
+  { factor: 0.5, symbol: '×½', label: sampleDetailsText.halveTempo },
   { factor: 2, symbol: '×2', label: sampleDetailsText.doubleTempo },
 ]
 
