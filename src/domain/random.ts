@@ -11,7 +11,7 @@ export interface Random {
 }
 
 /** Equal seeds give equal sequences. */
-export function createRandom(seed: number): Random {
+export function createRandom(seed = Math.floor(Math.random() * 2 ** 32)): Random {
   const generator = mersenne(seed)
   return {
     drawInteger: (min, max) => uniformInt(generator, min, max),

@@ -32,6 +32,7 @@ export const stepsText = {
   triplets: 'Triplets',
   fill: 'Fill',
   roll: 'Roll',
+  selectStep: 'Edit roll and velocity',
   rollOff: 'Off',
   rollShape: 'Roll shape',
   ramp: 'Ramp',
@@ -55,12 +56,13 @@ export const stepsText = {
 export const notesText = {
   grid: 'Note grid',
   snap: 'Snap',
-  zoom: 'Zoom',
+  snapHint: 'Where notes land. T means triplets.',
+  gridNames: { 1: '1/4', 2: '1/8', 4: '1/16', 8: '1/32', 3: '1/8T', 6: '1/16T' },
   glide: 'Glide',
   deleteNote: 'Delete note',
   followKick: 'Follow the kick',
   noKick: 'Put a kick under this pattern first.',
-  hint: 'Tap to add a note. Pinch to zoom.',
+  hint: 'Tap to add a note, drag to move it, pinch to zoom.',
   actionLabels: {
     earlier: 'Move earlier',
     later: 'Move later',

@@ -59,9 +59,8 @@ export function randomizePattern(app: App, openPattern: OpenPattern, random: Ran
   const rhythm = generatePattern(request, random)
     .filter((note) => note.startBeat < pattern.lengthBeats)
     .map((note) => (note.roll === null ? { ...note, lengthBeats: getStepLengthBeats(pattern, voicing) } : note))
-  const isPitched = sample !== undefined && sample.rootNote !== null
   const startBeats = rhythm.map((note) => note.startBeat)
-  const notes = isPitched ? createBassNotes(openPattern, startBeats, random) : rhythm
+  const notes = voicing.isPitched ? createBassNotes(openPattern, startBeats, random) : rhythm
   editPattern(app, openPattern, () => setNotes(pattern, notes, voicing))
 }
 

@@ -26,11 +26,10 @@ function applySwing(beat: number, swing: number): number {
 }
 
 /** Returns the gain and transposition of one hit of `roll`. */
-export function getRollRamp(roll: Roll, hitIndex: number): { gain: number; semitones: number } {
+export function getRollRamp(roll: Roll | null, hitIndex: number): { gain: number; semitones: number } {
+  if (roll === null || roll.ramp === 'none') return { gain: 1, semitones: 0 }
   const progress = hitIndex / (roll.hitCount - 1)
   switch (roll.ramp) {
-    case 'none':
-      return { gain: 1, semitones: 0 }
     case 'volumeUp':
       return { gain: ROLL_MIN_GAIN + (1 - ROLL_MIN_GAIN) * progress, semitones: 0 }
     case 'volumeDown':
@@ -47,7 +46,7 @@ export function listNoteHits(note: Note, swing: number): NoteHit[] {
   const startBeat = applySwing(note.startBeat, swing)
   const lengthBeats = applySwing(note.startBeat + note.lengthBeats, swing) - startBeat
   return Array.from({ length: hitCount }, (_, index) => {
-    const { gain, semitones } = note.roll === null ? { gain: 1, semitones: 0 } : getRollRamp(note.roll, index)
+    const { gain, semitones } = getRollRamp(note.roll, index)
     return {
       gridBeat: note.startBeat + (note.lengthBeats * index) / hitCount,
       startBeat: startBeat + (lengthBeats * index) / hitCount,

@@ -11,6 +11,7 @@ export interface Voicing {
   pitch: number
   /** How long a step must be held for its sound to finish, up to a bar. 0 for a drum, which rings out by itself. */
   holdBeats: number
+  isPitched: boolean
   isMonophonic: boolean
 }
 
@@ -20,6 +21,7 @@ export function getVoicing(project: Project, track: Track, sample: Sample | unde
   return {
     pitch: rootNote === null ? DEFAULT_ROOT_NOTE : getNearestTonic(project.key, rootNote),
     holdBeats: track.category === 'drums' ? 0 : Math.min(sampleBeats, project.beatsPerBar),
+    isPitched: rootNote !== null,
     isMonophonic: track.category === 'bass',
   }
 }

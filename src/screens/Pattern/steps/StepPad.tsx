@@ -1,0 +1,89 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Animated, { type DerivedValue, useAnimatedStyle } from 'react-native-reanimated'
+
+import { Text } from '@/components/Text'
+import { Touchable } from '@/components/Touchable'
+import type { Note } from '@/domain/pattern/pattern'
+import type { SampleCategory } from '@/domain/sample'
+import { stepsText } from '@/lang/pattern'
+import { DISABLED_OPACITY, RADII } from '@/theme/metrics'
+import { createThemedStyles, useTheme } from '@/theme/theme'
+
+import { HitBars } from './HitBars'
+
+/** The space around a pad, which is part of its touch target and holds the selection ring. */
+export const PAD_MARGIN = 4
+const ACCESSIBILITY_ACTIONS = [{ name: 'select', label: stepsText.selectStep }]
+
+interface StepPadProps {
+  /** Counted from 1 in each bar. */
+  stepNumber: number
+  stepIndex: number
+  playingStep: DerivedValue<number | null>
+  note: Note | undefined
+  category: SampleCategory
+  isSelected: boolean
+  isTrimmedOff: boolean
+  onToggle: () => void
+  onSelect: () => void
+}
+
+export function StepPad(props: StepPadProps): ReactElement {
+  const { stepNumber, stepIndex, playingStep, note, category, isSelected, isTrimmedOff, onToggle, onSelect } = props
+  const styles = useStyles()
+  const { colors } = useTheme()
+  const isOn = note !== undefined
+  const playheadStyle = useAnimatedStyle(() => ({ opacity: playingStep.get() === stepIndex ? 1 : 0 }))
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={stepsText.getStepLabel(stepNumber, note?.roll ?? null)}
+      aria-checked={isOn}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      onAccessibilityAction={onSelect}
+      onPress={onToggle}
+      onLongPress={onSelect}
+      style={styles.target}
+    >
+      {isSelected && <View style={styles.selectionRing} />}
+      <View style={[styles.pad, isOn && { backgroundColor: colors[category] }, isTrimmedOff && styles.trimmedOff]}>
+        <Animated.View style={[styles.playhead, playheadStyle]} />
+        <Text variant="caption" color={isOn ? 'background' : 'textSecondary'} maxFontScale={1.2} style={styles.number}>
+          {stepNumber}
+        </Text>
+        {isOn && <HitBars roll={note.roll} velocity={note.velocity} color="background" />}
+      </View>
+    </Touchable>
+  )
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  target: { flex: 1, padding: PAD_MARGIN },
+  pad: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.input,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  trimmedOff: { opacity: DISABLED_OPACITY },
+  number: { position: 'absolute', top: 6, left: 8 },
+  selectionRing: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: RADII.input + PAD_MARGIN,
+    borderWidth: 2,
+    borderColor: colors.textPrimary,
+  },
+  playhead: {
+    position: 'absolute',
+    inset: -StyleSheet.hairlineWidth,
+    borderRadius: RADII.input,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    backgroundColor: colors.accentContainer,
+  },
+}))
