@@ -10,15 +10,14 @@ export function readTrackMeter(app: App, trackId: string): MeterReading {
   return app.audio.songPlayer.getTrackNode(trackId)?.readMeter() ?? SILENT_READING
 }
 
-/** Returns the level that an export would have, and how much the limiter takes off. */
-export function readMasterMeter(app: App): MeterReading & { gainReductionDb: number } {
-  const master = app.audio.output.getOutputGraph()?.master
-  const { leftPeak, rightPeak } = master?.readMeter() ?? SILENT_READING
-  return {
-    leftPeak: leftPeak / MONITOR_GAIN,
-    rightPeak: rightPeak / MONITOR_GAIN,
-    gainReductionDb: master?.readGainReductionDb() ?? 0,
-  }
+/** Returns the level that an export would have. */
+export function readMasterMeter(app: App): MeterReading {
+  const { leftPeak, rightPeak } = app.audio.output.getOutputGraph()?.master.readMeter() ?? SILENT_READING
+  return { leftPeak: leftPeak / MONITOR_GAIN, rightPeak: rightPeak / MONITOR_GAIN }
+}
+
+export function readLimiterReductionDb(app: App): number {
+  return app.audio.output.getOutputGraph()?.master.readGainReductionDb() ?? 0
 }
 
 export function readEffectGainReductionDb(app: App, trackId: string, effectId: string): number {

@@ -48,7 +48,12 @@ export function PatternActions(props: EditorProps & { playDiameter: number }): R
         tone={view.isSolo ? 'tonal' : 'plain'}
         onPress={() => updateView({ isSolo: !view.isSolo })}
       />
-      <IconButton label={patternText.erase} icon={Eraser} tone="plain" onPress={() => updateView({ overlay: 'erase' })} />
+      <IconButton
+        label={patternText.erase}
+        icon={Eraser}
+        tone="plain"
+        onPress={() => updateView({ overlay: 'erase' })}
+      />
     </>
   )
 }

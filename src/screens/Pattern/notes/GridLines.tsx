@@ -15,7 +15,11 @@ interface GridLinesProps {
 }
 
 /** The vertical lines of steps, beats and bars, and the bar numbers above them. */
-export const GridLines = memo(function GridLines({ lengthBeats, beatsPerBar, stepsPerBeat }: GridLinesProps): ReactElement {
+export const GridLines = memo(function GridLines({
+  lengthBeats,
+  beatsPerBar,
+  stepsPerBeat,
+}: GridLinesProps): ReactElement {
   const styles = useStyles()
   const lineBeats = Array.from({ length: lengthBeats * stepsPerBeat + 1 }, (_, index) => index / stepsPerBeat)
   const barBeats = lineBeats.filter((beat) => beat % beatsPerBar === 0 && beat < lengthBeats)
@@ -48,7 +52,14 @@ export const GridLines = memo(function GridLines({ lengthBeats, beatsPerBar, ste
 })
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  stepLine: { position: 'absolute', top: RULER_HEIGHT, bottom: 0, width: 1, backgroundColor: colors.border, opacity: 0.4 },
+  stepLine: {
+    position: 'absolute',
+    top: RULER_HEIGHT,
+    bottom: 0,
+    width: 1,
+    backgroundColor: colors.border,
+    opacity: 0.4,
+  },
   beatLine: { opacity: 1 },
   barLine: { top: 0, backgroundColor: colors.textSecondary, opacity: 0.5 },
   barNumber: { position: 'absolute', top: 3, marginLeft: 6 },

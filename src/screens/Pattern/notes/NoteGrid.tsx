@@ -76,7 +76,12 @@ export function NoteGrid({ size, ...props }: EditorProps & { size: GridSize }): 
             {shownModel.notes.map((note, index) => (
               <NoteView key={index} note={note} model={shownModel} category={track.category} actions={actions} />
             ))}
-            <View style={[styles.trimmedOff, { right: convertBeatsToPercent(lengthBeats - clip.trimStartBeat, lengthBeats) }]} />
+            <View
+              style={[
+                styles.trimmedOff,
+                { right: convertBeatsToPercent(lengthBeats - clip.trimStartBeat, lengthBeats) },
+              ]}
+            />
             <View style={[styles.trimmedOff, { left: convertBeatsToPercent(clip.trimEndBeat, lengthBeats) }]} />
           </Animated.View>
           <Animated.View style={[styles.playhead, playheadStyle]} />
@@ -101,6 +106,13 @@ const useStyles = createThemedStyles(({ colors }) => {
     notesViewport: { ...layer, top: RULER_HEIGHT, left: PITCH_LABEL_WIDTH },
     lines: { flex: 1 },
     trimmedOff: { ...layer, backgroundColor: colors.surfaceInset, opacity: 0.6, pointerEvents: 'none' },
-    playhead: { position: 'absolute', top: 0, bottom: 0, width: 1.5, backgroundColor: colors.accent, pointerEvents: 'none' },
+    playhead: {
+      position: 'absolute',
+      top: 0,
+      bottom: 0,
+      width: 1.5,
+      backgroundColor: colors.accent,
+      pointerEvents: 'none',
+    },
   }
 })

@@ -8,7 +8,14 @@ import { createThemedStyles, useTheme } from '@/theme/theme'
 
 import type { NoteActions } from '../useNoteActions'
 import { GlideCurve } from './GlideCurve'
-import { convertBeatsToPercent, getDraggedNote, getRowTop, type GridModel, HANDLE_WIDTH, ROW_HEIGHT } from './noteGeometry'
+import {
+  convertBeatsToPercent,
+  getDraggedNote,
+  getRowTop,
+  type GridModel,
+  HANDLE_WIDTH,
+  ROW_HEIGHT,
+} from './noteGeometry'
 
 const NOTE_INSET = 7
 
@@ -79,7 +86,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
   note: { position: 'absolute', flexDirection: 'row', height: ROW_HEIGHT - 2 * NOTE_INSET },
   hit: { flex: 1, marginLeft: 1, borderRadius: 8 },
   outline: { position: 'absolute', inset: -1, borderRadius: 9, borderWidth: 2, borderColor: colors.textPrimary },
-  grip: { position: 'absolute', top: 9, bottom: 9, right: 6, width: 2, backgroundColor: colors.background, opacity: 0.5 },
+  grip: {
+    position: 'absolute',
+    top: 9,
+    bottom: 9,
+    right: 6,
+    width: 2,
+    backgroundColor: colors.background,
+    opacity: 0.5,
+  },
   handle: {
     position: 'absolute',
     top: 5,

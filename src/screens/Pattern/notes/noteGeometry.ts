@@ -59,7 +59,9 @@ export function findNoteAt(model: GridModel, point: GridPoint, beatWidth: number
   'worklet'
   const pitch = getPitchAt(model, point.y)
   const beat = point.x / beatWidth
-  return model.notes.find((note) => note.pitch === pitch && beat >= note.startBeat && beat < note.startBeat + note.lengthBeats)
+  return model.notes.find(
+    (note) => note.pitch === pitch && beat >= note.startBeat && beat < note.startBeat + note.lengthBeats,
+  )
 }
 
 /** Returns what a drag from `point` changes, or null if it scrolls. */

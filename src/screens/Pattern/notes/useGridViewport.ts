@@ -43,7 +43,9 @@ export function useGridViewport(model: GridModel, { width, height }: GridSize, h
   const maxScrollY = Math.max(0, model.pitches.length * ROW_HEIGHT - height)
   const scrollX = useSharedValue(0)
   const scrollY = useSharedValue(clampToRange(getInitialScrollY(model, homePitch, height), { min: 0, max: maxScrollY }))
-  const beatWidth = useSharedValue(Math.max(minBeatWidth, Math.min(MAX_INITIAL_BEAT_WIDTH, width / INITIAL_VISIBLE_BEATS)))
+  const beatWidth = useSharedValue(
+    Math.max(minBeatWidth, Math.min(MAX_INITIAL_BEAT_WIDTH, width / INITIAL_VISIBLE_BEATS)),
+  )
 
   const getMaxScrollX = useCallback(() => {
     'worklet'

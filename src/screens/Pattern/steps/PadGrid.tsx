@@ -24,7 +24,9 @@ export function PadGrid(props: EditorProps): ReactElement {
   const isPlaying = useStoreState('playback', (state) => state.isPlaying)
   const playheadBeat = usePlayheadBeat()
   const originBeat = getPatternOriginBeat(clip)
-  const playingStep = useDerivedValue(() => (isPlaying ? getStepIndex(playheadBeat.get() - originBeat, stepsPerBeat) : null))
+  const playingStep = useDerivedValue(() =>
+    isPlaying ? getStepIndex(playheadBeat.get() - originBeat, stepsPerBeat) : null,
+  )
   const bar = getBarRange(clip.pattern, getShownBarIndex(props), project.beatsPerBar)
   const selectedNote = getSelectedNote(props)
 

@@ -30,7 +30,10 @@ interface OverviewRowProps extends TrackPattern {
 function OverviewRow({ project, track, clip, startBeat, isSelected, onPress }: OverviewRowProps): ReactElement {
   const styles = useStyles()
   const { stepsPerBeat } = clip.pattern
-  const onsetBeats = listOnsetBeats(clip, undefined, project.bpm, { startBeat, endBeat: startBeat + project.beatsPerBar })
+  const onsetBeats = listOnsetBeats(clip, undefined, project.bpm, {
+    startBeat,
+    endBeat: startBeat + project.beatsPerBar,
+  })
   const activeSteps = new Set(onsetBeats.map((beat) => getStepIndex(beat, stepsPerBeat)))
   const backgroundColor = applyOpacity(useTheme().colors[track.category], isSelected ? 1 : OTHER_PATTERN_OPACITY)
   return (
@@ -91,7 +94,14 @@ export function PatternOverview(props: EditorProps): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   card: { marginTop: 10, padding: 6 },
   list: { maxHeight: ROW_HEIGHT * MAX_VISIBLE_ROW_COUNT },
-  row: { flexDirection: 'row', alignItems: 'center', gap: 2, height: ROW_HEIGHT, paddingHorizontal: 8, borderRadius: 12 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    height: ROW_HEIGHT,
+    paddingHorizontal: 8,
+    borderRadius: 12,
+  },
   selectedRow: { backgroundColor: colors.controlFill },
   name: { width: 76 },
   cell: { flex: 1, height: 14, borderRadius: 4, backgroundColor: colors.controlFill },

@@ -52,7 +52,9 @@ export function StepToolbar(props: EditorProps): ReactElement {
         role="switch"
         label={stepsText.triplets}
         isSelected={isTripletGrid}
-        onPress={() => editPattern(app, openPattern, (pattern) => setStepsPerBeat(pattern, isTripletGrid ? 4 : 3, voicing))}
+        onPress={() =>
+          editPattern(app, openPattern, (pattern) => setStepsPerBeat(pattern, isTripletGrid ? 4 : 3, voicing))
+        }
       />
       <Chip label={stepsText.fill} trailingIcon={ChevronDown} onPress={() => updateView({ overlay: 'fill' })} />
     </View>
