@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
 
 import type { HelpTopicId } from '@/domain/helpTopic'
 
@@ -24,9 +24,11 @@ interface ActionSheetProps {
   helpTopicId: HelpTopicId
   actions: readonly SheetAction[]
   onClose: () => void
+  /** Controls above the actions. */
+  children?: ReactNode
 }
 
-export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactElement {
+export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetProps): ReactElement {
   function runAction(action: SheetAction): void {
     sheetProps.onClose()
     action.onPress()
@@ -34,6 +36,7 @@ export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): React
 
   return (
     <Sheet {...sheetProps}>
+      {children}
       <RowGroup tone="inset">
         {actions.map((action) => (
           <ListRow

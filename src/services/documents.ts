@@ -27,7 +27,7 @@ const headerSchema = z
   .catch({ formatVersion: CURRENT_FORMAT_VERSION, name: null })
 
 /** Returns undefined, which no schema accepts, if `text` is not JSON. */
-function parseJson(text: string): unknown {
+export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text)
   } catch {
