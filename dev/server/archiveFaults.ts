@@ -7,7 +7,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify'
 /** The positions are fractions of the archive's size. */
 export interface ArchiveFault {
   responseDelayMs?: number
-  /** The connection closes on every request for a range that reaches this position. */
+  /** The connection closes when a response reaches this position. */
   dropPosition?: number
   /** The byte at this position is inverted. */
   corruptPosition?: number
@@ -17,6 +17,16 @@ export interface ArchiveFault {
 function getBodyIndex(reply: FastifyReply, position: number): number {
   const [, offset, totalBytes] = /(\d+)-\d+\/(\d+)/.exec(String(reply.getHeader('Content-Range'))) ?? []
   return Math.floor(Number(totalBytes) * position) - Number(offset)
+}
+
+/** Fastify closes the connection when a body stream fails after the headers were sent. */
+function createDroppedStream(sentBytes: Buffer): Readable {
+  async function* generateBody(): AsyncGenerator<Buffer> {
+    yield sentBytes
+    await sleep(0)
+    throw new Error('Simulated loss of the connection')
+  }
+  return Readable.from(generateBody())
 }
 
 /** Applies the fault that `selectFault` returns for a request to its response, if that is a range of a file. */
@@ -33,9 +43,7 @@ export function injectArchiveFaults(
       const index = getBodyIndex(reply, fault.corruptPosition)
       if (index >= 0 && index < body.length) body.writeUInt8(body.readUInt8(index) ^ 0xff, index)
     }
-    if (fault.dropPosition !== undefined && getBodyIndex(reply, fault.dropPosition) < body.length) {
-      request.socket.destroy()
-    }
-    return body
+    const dropIndex = fault.dropPosition === undefined ? Infinity : getBodyIndex(reply, fault.dropPosition)
+    return dropIndex < body.length ? createDroppedStream(body.subarray(0, Math.max(0, dropIndex))) : body
   })
 }

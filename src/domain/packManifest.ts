@@ -52,6 +52,9 @@ export type PackManifest = z.infer<typeof packManifestSchema>
 export const BUNDLED_CATALOG_FILE_NAME = 'catalog.json'
 export const bundledCatalogSchema = z.array(packManifestSchema)
 
+/** A copy of the server's index beside the catalog, for a first launch without a network. */
+export const BUNDLED_PACK_INDEX_FILE_NAME = 'pack-index.json'
+
 /** The response of `GET /packs`. */
 export const packIndexSchema = z.array(
   packSummarySchema.extend({

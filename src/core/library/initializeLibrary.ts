@@ -17,7 +17,9 @@ export async function restoreLibrary(app: App): Promise<void> {
       loadUserSamples(keyValueStore),
       loadFavoriteIds(keyValueStore),
     ])
-    const localPacks = [...includedPacks, ...downloadedPacks]
+    // An update of the app can include a pack that was downloaded before.
+    const includedIds = new Set(includedPacks.map((pack) => pack.manifest.id))
+    const localPacks = [...includedPacks, ...downloadedPacks.filter((pack) => !includedIds.has(pack.manifest.id))]
     app.stores.packs.setState({ localPacks })
     app.stores.library.setState({
       status: 'ready',

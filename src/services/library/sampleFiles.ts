@@ -1,4 +1,4 @@
-import { FRAMES_PER_PEAK, getPeaksPath, type Sample } from '@/domain/sample'
+import { FRAMES_PER_PEAK, getPeaksPath, MAX_PEAK_VALUE, type Sample } from '@/domain/sample'
 import { convertFramesToMs } from '@/domain/time'
 
 import type { AudioBackend } from '../audio/audioBackend'
@@ -6,7 +6,6 @@ import type { FileLocation, FileSystem } from '../fileSystem'
 
 /** Under the documents root. */
 export const USER_SAMPLES_DIRECTORY_PATH = 'samples'
-const MAX_PEAK_VALUE = 255
 
 type SampleFile = Pick<Sample, 'fileRoot' | 'filePath'>
 

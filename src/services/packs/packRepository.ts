@@ -4,6 +4,7 @@ import { z } from 'zod'
 import { type LocalPack, PACKS_DIRECTORY_PATH } from '@/domain/library/packSamples'
 import {
   BUNDLED_CATALOG_FILE_NAME,
+  BUNDLED_PACK_INDEX_FILE_NAME,
   bundledCatalogSchema,
   PACK_MANIFEST_FILE_NAME,
   type PackIndexEntry,
@@ -18,7 +19,6 @@ import type { Services } from '../services'
 
 const PACK_KEY_PREFIX = 'pack/'
 const INDEX_KEY = 'packIndex'
-const BUNDLED_PACK_INDEX_FILE_NAME = 'pack-index.json'
 
 export type PackStorage = Pick<Services, 'fileSystem' | 'keyValueStore'>
 

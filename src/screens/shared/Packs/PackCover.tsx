@@ -14,7 +14,14 @@ const MOTIF_COLOR = DARK_PALETTE.textPrimary
 const UNREACHABLE_GRADIENT: GradientColors = ['hsl(0, 0%, 52%)', 'hsl(0, 0%, 28%)']
 export const PACK_COVER_RADIUS = 16
 
-export function PackCover({ pack, size }: { pack: SamplePack; size: number }): ReactElement {
+interface PackCoverProps {
+  pack: SamplePack
+  size: number
+  /** Shortens the progress bar, for a button over the bottom right corner. */
+  hasCornerButton?: boolean
+}
+
+export function PackCover({ pack, size, hasCornerButton = false }: PackCoverProps): ReactElement {
   const isUnreachable = useIsPackUnreachable(pack)
   const { artwork } = pack
   const progress = getDownloadProgress(pack.status)
@@ -38,7 +45,7 @@ export function PackCover({ pack, size }: { pack: SamplePack; size: number }): R
         </Svg>
       </View>
       {progress !== null && (
-        <View style={styles.progressTrack}>
+        <View style={[styles.progressTrack, hasCornerButton && styles.trackBesideButton]}>
           <View style={[styles.progressFill, { width: `${progress * 100}%` }]} />
         </View>
       )}
@@ -60,5 +67,6 @@ const styles = StyleSheet.create({
     backgroundColor: DARK_PALETTE.scrim,
     overflow: 'hidden',
   },
+  trackBesideButton: { left: 14, right: 58, bottom: 25 },
   progressFill: { height: '100%', borderRadius: 3, backgroundColor: DARK_PALETTE.accent },
 })

@@ -6,11 +6,13 @@ import { IconButton } from '@/components/IconButton'
 import type { SamplePack } from '@/domain/library/samplePack'
 import { commonText } from '@/lang/common'
 import { packsText } from '@/lang/packs'
+import { TOUCH_TARGET_SIZE } from '@/theme/metrics'
 
 import { PackTile } from './PackTile'
 import { usePackAction } from './usePackAction'
 
 const COLUMN_GAP = 12
+const CORNER_MARGIN = 4
 const MIN_COLUMN_COUNT = 2
 const MIN_WIDE_COLUMN_WIDTH = 160
 
@@ -26,22 +28,19 @@ function PackGridCell({
   onOpenMenu,
 }: PackCallbacks & { pack: SamplePack; size: number }): ReactElement {
   const action = usePackAction(pack)
+  const cornerStyle = [styles.cornerButton, { top: size - TOUCH_TARGET_SIZE - CORNER_MARGIN }]
   return (
     <View>
       <PackTile pack={pack} size={size} onPress={() => onOpenPack(pack.id)} />
       {action && (
-        <IconButton
-          {...action}
-          label={packsText.getActionLabel(action.label, pack.title)}
-          style={styles.cornerButton}
-        />
+        <IconButton {...action} label={packsText.getActionLabel(action.label, pack.title)} style={cornerStyle} />
       )}
       {pack.status.state === 'ready' && (
         <IconButton
           label={commonText.getMoreLabel(pack.title)}
           icon={Ellipsis}
           onPress={() => onOpenMenu(pack.id)}
-          style={styles.cornerButton}
+          style={cornerStyle}
         />
       )}
     </View>
@@ -67,5 +66,5 @@ export function PackGrid({ packs, width, ...callbacks }: PackGridProps): ReactEl
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', columnGap: COLUMN_GAP, rowGap: 16, paddingTop: 4 },
-  cornerButton: { position: 'absolute', top: 4, right: 4 },
+  cornerButton: { position: 'absolute', right: CORNER_MARGIN },
 })

@@ -18,7 +18,7 @@ const TILE_GAP = 12
 
 interface PackStripProps {
   packs: readonly SamplePack[]
-  selectedPackId: string | null
+  selectedPackId: string
   /** Null returns to the grid of all packs. */
   onSelect: (packId: string | null) => void
 }

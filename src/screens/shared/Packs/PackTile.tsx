@@ -36,7 +36,7 @@ export function PackTile({ pack, size, isCompact = false, isSelected, onPress }:
       style={{ width: size }}
     >
       <View style={styles.cover}>
-        <PackCover pack={pack} size={size} />
+        <PackCover pack={pack} size={size} hasCornerButton={!isCompact} />
         {isSelected && <View style={styles.selectionRing} />}
       </View>
       <Text variant={isCompact ? 'label' : 'rowTitle'} {...textProps}>

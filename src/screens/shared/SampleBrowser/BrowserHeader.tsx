@@ -6,6 +6,7 @@ import { Button } from '@/components/Button'
 import { useApp } from '@/core/appContext'
 import { usePacks } from '@/core/packs/usePacks'
 import { DEFAULT_SAMPLE_FILTER, getOpenPackId } from '@/domain/library/sampleFilter'
+import { isPackPlayable } from '@/domain/library/samplePack'
 import { libraryText } from '@/lang/library'
 import { SCREEN_MARGIN } from '@/theme/metrics'
 
@@ -18,7 +19,10 @@ export function BrowserHeader({ filter, onFilterChange, hasRows }: FilterProps &
   const { navigator } = useApp().services
   const packs = usePacks()
   const isBundledTab = filter.tab === 'bundled'
-  const openPackId = getOpenPackId(filter)
+  const openPack = packs.find((pack) => pack.id === getOpenPackId(filter))
+  const hasCategories = isBundledTab
+    ? openPack === undefined || isPackPlayable(openPack)
+    : hasRows || filter.category !== null
 
   function selectPack(packId: string | null): void {
     onFilterChange(packId === null ? DEFAULT_SAMPLE_FILTER : { ...filter, packId })
@@ -26,10 +30,8 @@ export function BrowserHeader({ filter, onFilterChange, hasRows }: FilterProps &
 
   return (
     <>
-      {openPackId !== null && <PackStrip packs={packs} selectedPackId={openPackId} onSelect={selectPack} />}
-      {(isBundledTab || hasRows || filter.category !== null) && (
-        <CategoryChips filter={filter} onFilterChange={onFilterChange} />
-      )}
+      {openPack && <PackStrip packs={packs} selectedPackId={openPack.id} onSelect={selectPack} />}
+      {hasCategories && <CategoryChips filter={filter} onFilterChange={onFilterChange} />}
       {!isBundledTab && hasRows && (
         <Button
           label={libraryText.import}

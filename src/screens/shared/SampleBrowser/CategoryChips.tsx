@@ -33,4 +33,4 @@ export function CategoryChips({ filter, onFilterChange }: FilterProps): ReactEle
   )
 }
 
-const styles = StyleSheet.create({ content: { gap: 6, paddingHorizontal: SCREEN_MARGIN } })
+const styles = StyleSheet.create({ content: { gap: 4, paddingHorizontal: SCREEN_MARGIN } })
