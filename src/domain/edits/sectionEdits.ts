@@ -1,8 +1,11 @@
 // Sections as labels. They never overlap and are sorted by `startBar`.
+import { createId } from '../id'
 import type { BarRange, Project, Section, SectionKind } from '../project'
 import { updateById } from '../projectTree'
 import { clampToRange } from '../range'
 import { applyChanges } from './applyChanges'
+
+const NEW_SECTION_BAR_COUNT = 4
 
 export function findSection(project: Project, sectionId: string): Section | undefined {
   return project.sections.find((section) => section.id === sectionId)
@@ -17,6 +20,15 @@ export function getSectionLimits(sections: readonly Section[], section: Section)
   const previousSection = sections.filter((other) => other.startBar < section.startBar).at(-1)
   const nextSection = sections.find((other) => other.startBar > section.startBar)
   return { startBar: previousSection?.endBar ?? 0, endBar: nextSection?.startBar ?? Infinity }
+}
+
+/** Returns a section at the first unlabeled bar from `bar`. It alternates between hook and verse. */
+export function createSectionFromBar(sections: readonly Section[], bar: number): Section {
+  const occupyingSection = findSectionAtBar(sections, bar)
+  if (occupyingSection !== undefined) return createSectionFromBar(sections, occupyingSection.endBar)
+  const previousSection = sections.filter((section) => section.startBar < bar).at(-1)
+  const kind = previousSection?.kind === 'hook' ? 'verse' : 'hook'
+  return { id: createId(), kind, startBar: bar, endBar: bar + NEW_SECTION_BAR_COUNT }
 }
 
 /** Shortens `section` to end where the next one starts. Adds nothing if its first bar is in another section. */

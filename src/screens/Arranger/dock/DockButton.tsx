@@ -1,0 +1,34 @@
+import type { LucideIcon } from 'lucide-react-native'
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { Icon } from '@/components/Icon'
+import { Text } from '@/components/Text'
+import { Touchable, type TouchableProps } from '@/components/Touchable'
+import { TOUCH_TARGET_SIZE } from '@/theme/metrics'
+import type { ColorRole } from '@/theme/palette'
+
+interface DockButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
+  label: string
+  icon: LucideIcon
+  color?: ColorRole
+  /** Puts the label below the icon instead of beside it. */
+  isStacked?: boolean
+}
+
+export function DockButton({ label, icon, color, isStacked = false, ...props }: DockButtonProps): ReactElement {
+  return (
+    <Touchable {...props} style={[styles.target, isStacked ? styles.stacked : styles.inline]}>
+      <Icon source={icon} color={color} size={isStacked ? 20 : 18} />
+      <Text variant={isStacked ? 'caption' : 'label'} color={color} numberOfLines={1} maxFontScale={1.15}>
+        {label}
+      </Text>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  target: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
+  stacked: { gap: 3 },
+  inline: { flexDirection: 'row', gap: 5 },
+})

@@ -1,0 +1,35 @@
+import Plus from 'lucide-react-native/icons/plus'
+import { memo, type ReactElement } from 'react'
+import { useWindowDimensions } from 'react-native'
+
+import { Button } from '@/components/Button'
+import { Dock } from '@/components/Dock'
+import { IconButton } from '@/components/IconButton'
+import { arrangerText } from '@/lang/arranger'
+import { useTheme } from '@/theme/theme'
+
+import { useSetOverlay } from '../overlays/overlayState'
+import { SnapButton } from './SnapButton'
+import { useHistoryActions } from './useHistoryActions'
+
+const MIN_INLINE_LABELS_WIDTH = 385
+
+export const ProjectDock = memo(function ProjectDock(): ReactElement {
+  const setOverlay = useSetOverlay()
+  const { undo, redo } = useHistoryActions()
+  const isStacked = useWindowDimensions().width < MIN_INLINE_LABELS_WIDTH * useTheme().fontScale
+  return (
+    <Dock>
+      <Button
+        aria-label={arrangerText.addTrack}
+        label={arrangerText.track}
+        icon={Plus}
+        onPress={() => setOverlay({ kind: 'sampleBrowser', trackId: null })}
+      />
+      <SnapButton isStacked={isStacked} />
+
+      <IconButton {...undo} tone="plain" />
+      <IconButton {...redo} tone="plain" />
+    </Dock>
+  )
+})

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react'
+import { useWindowDimensions, View } from 'react-native'
+
+import { ScreenHeader } from '@/components/ScreenHeader'
+import type { Project } from '@/domain/project'
+import { getGlassStyle } from '@/theme/glass'
+import { MAX_OVERLAY_WIDTH, RADII } from '@/theme/metrics'
+import { createThemedStyles } from '@/theme/theme'
+
+import { ExportButton } from './ExportButton'
+import { PositionText } from './PositionText'
+import { SongButtons } from './SongButtons'
+import { Transport } from './Transport'
+
+const MIN_REGULAR_WIDTH = 375
+
+interface PortraitHeaderProps {
+  project: Project
+  lengthBars: number
+}
+
+export function PortraitHeader({ project, lengthBars }: PortraitHeaderProps): ReactElement {
+  const styles = useStyles()
+  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH
+  return (
+    <>
+      <ScreenHeader
+        title={project.name}
+        subtitle={<PositionText project={project} lengthBars={isCompact ? undefined : lengthBars} />}
+        helpTopicId="arranger"
+        actions={<ExportButton projectId={project.id} />}
+      />
+      <View style={[styles.frame, isCompact && styles.compactFrame]}>
+        <View style={styles.capsule}>
+          <Transport projectId={project.id} bpm={project.bpm} loopEnabled={project.loopEnabled} isCompact={isCompact} />
+        </View>
+        {lengthBars > 0 && project.sections.length === 0 && <SongButtons project={project} />}
+      </View>
+    </>
+  )
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  frame: { alignItems: 'center', paddingHorizontal: 12, paddingBottom: 8 },
+  compactFrame: { paddingHorizontal: 8 },
+  capsule: {
+    ...getGlassStyle(colors, 'low'),
+    width: '100%',
+    maxWidth: MAX_OVERLAY_WIDTH,
+    paddingHorizontal: 6,
+    paddingVertical: 4,
+    borderRadius: RADII.capsule,
+  },
+}))

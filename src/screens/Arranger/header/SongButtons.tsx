@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Button } from '@/components/Button'
+import type { Project } from '@/domain/project'
+import { sectionText } from '@/lang/sections'
+import { MAX_OVERLAY_WIDTH } from '@/theme/metrics'
+
+import { useSongActions } from '../ruler/useSongActions'
+
+/** The ways to give a project its first sections. */
+export function SongButtons({ project }: { project: Project }): ReactElement {
+  const { addSection } = useSongActions(project)
+  return (
+    <View style={styles.row}>
+      <Button {...addSection} aria-label={addSection.label} label={sectionText.section} tone="neutral" size="small" />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: 8, width: '100%', maxWidth: MAX_OVERLAY_WIDTH, marginTop: 2, marginBottom: -6 },
+})

@@ -1,0 +1,92 @@
+import Metronome from 'lucide-react-native/icons/metronome'
+import Pause from 'lucide-react-native/icons/pause'
+import Play from 'lucide-react-native/icons/play'
+import Repeat from 'lucide-react-native/icons/repeat'
+import Square from 'lucide-react-native/icons/square'
+import { memo, type ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { IconButton } from '@/components/IconButton'
+import { Text } from '@/components/Text'
+import { Touchable } from '@/components/Touchable'
+import { useApp, useStoreState } from '@/core/appContext'
+import { editWithSamples } from '@/core/editor/editWithSamples'
+import { stopPlayback, togglePlayback } from '@/core/playback/transport'
+import { toggleLoop } from '@/domain/edits/timingEdits'
+import { arrangerText, tempoText } from '@/lang/arranger'
+import { RADII, TOUCH_TARGET_SIZE } from '@/theme/metrics'
+import { createThemedStyles } from '@/theme/theme'
+
+import { RecordButton } from '../../shared/RecordButton'
+import { useSetOverlay } from '../overlays/overlayState'
+
+interface TransportProps {
+  projectId: string
+  bpm: number
+  loopEnabled: boolean
+  /** Stacks the tempo above its unit, for a narrow window. */
+  isCompact: boolean
+}
+
+export const Transport = memo(function Transport(props: TransportProps): ReactElement {
+  const { projectId, bpm, loopEnabled, isCompact } = props
+  const app = useApp()
+  const styles = useStyles()
+  const setOverlay = useSetOverlay()
+  const isPlaying = useStoreState('playback', (state) => state.isPlaying)
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={tempoText.getButtonLabel(bpm)}
+        onPress={() => setOverlay({ kind: 'tempo' })}
+        style={styles.tempoButton}
+      >
+        <View style={isCompact ? styles.stackedTempo : styles.tempo}>
+          <Text variant={isCompact ? 'rowTitle' : 'title'} maxFontScale={1} isTabular>
+            {bpm}
+          </Text>
+          <Text variant="caption" color="textSecondary" maxFontScale={1}>
+            {tempoText.bpm}
+          </Text>
+        </View>
+      </Touchable>
+      <IconButton label={arrangerText.stop} icon={Square} tone="plain" isIconFilled onPress={() => stopPlayback(app)} />
+      <IconButton
+        label={isPlaying ? arrangerText.pause : arrangerText.play}
+        icon={isPlaying ? Pause : Play}
+        tone="primary"
+        diameter={isCompact ? TOUCH_TARGET_SIZE : 52}
+        isIconFilled
+        onPress={() => togglePlayback(app, projectId)}
+      />
+      <RecordButton />
+      <IconButton
+        role="switch"
+        aria-checked={loopEnabled}
+        label={arrangerText.loop}
+        icon={Repeat}
+        tone={loopEnabled ? 'tonal' : 'plain'}
+        onPress={() => editWithSamples(app, toggleLoop)}
+      />
+      <IconButton
+        label={arrangerText.metronome}
+        icon={Metronome}
+        tone="plain"
+        onPress={() => setOverlay({ kind: 'metronome' })}
+      />
+    </View>
+  )
+})
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  tempoButton: {
+    justifyContent: 'center',
+    minWidth: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    borderRadius: RADII.capsule,
+    backgroundColor: colors.controlFill,
+  },
+  tempo: { flexDirection: 'row', alignItems: 'baseline', justifyContent: 'center', gap: 4, width: 92 },
+  stackedTempo: { alignItems: 'center' },
+}))

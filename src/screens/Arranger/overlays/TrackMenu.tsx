@@ -1,0 +1,64 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
+import Copy from 'lucide-react-native/icons/copy'
+import Pencil from 'lucide-react-native/icons/pencil'
+import Plus from 'lucide-react-native/icons/plus'
+import Trash from 'lucide-react-native/icons/trash'
+import type { ReactElement } from 'react'
+
+import { ActionSheet, type SheetAction } from '@/components/ActionSheet'
+import { RowGroup } from '@/components/RowGroup'
+import { StepperRow } from '@/components/StepperRow'
+import { useApp } from '@/core/appContext'
+import { editProject } from '@/core/editor/editor'
+import { showUndoToast } from '@/core/editor/undoToast'
+import { deleteTrack, duplicateTrack, moveTrack } from '@/domain/edits/trackEdits'
+import { commonText } from '@/lang/common'
+import { trackText } from '@/lang/tracks'
+
+import { useSetOverlay } from './overlayState'
+import type { TrackSheetProps } from './sheetProps'
+
+export function TrackMenu({ project: { tracks }, track, onClose }: TrackSheetProps): ReactElement {
+  const app = useApp()
+  const setOverlay = useSetOverlay()
+  const trackId = track.id
+
+  function deleteWithUndo(): void {
+    editProject(app, (project) => deleteTrack(project, trackId))
+    showUndoToast(app, trackText.getDeletedText(track.name))
+  }
+
+  const actions: SheetAction[] = [
+    { label: trackText.swapSound, icon: ArrowLeftRight, onPress: () => setOverlay({ kind: 'swapSample', trackId }) },
+    { label: trackText.addSound, icon: Plus, onPress: () => setOverlay({ kind: 'sampleBrowser', trackId }) },
+    { label: commonText.rename, icon: Pencil, onPress: () => setOverlay({ kind: 'renameTrack', trackId }) },
+    {
+      label: commonText.duplicate,
+      icon: Copy,
+      onPress: () => editProject(app, (project) => duplicateTrack(project, trackId)),
+    },
+    { label: commonText.delete, icon: Trash, isDestructive: true, onPress: deleteWithUndo },
+  ]
+
+  return (
+    <ActionSheet
+      title={track.name}
+      subtitle={trackText.getSummary(track.clips.length)}
+      helpTopicId="tracks"
+      actions={actions}
+      onClose={onClose}
+    >
+      {tracks.length > 1 && (
+        <RowGroup tone="inset">
+          <StepperRow
+            label={trackText.position}
+            value={tracks.indexOf(track) + 1}
+            range={{ min: 1, max: tracks.length }}
+            formatValue={(position) => trackText.formatPosition(position, tracks.length)}
+            onChange={(position) => editProject(app, (project) => moveTrack(project, trackId, position - 1))}
+          />
+        </RowGroup>
+      )}
+    </ActionSheet>
+  )
+}

@@ -1,0 +1,19 @@
+import type { BarRange } from '@/domain/project'
+
+export type LoopRegionHandle = 'start' | 'body' | 'end'
+
+/** The result is at least one bar long and starts at or after bar 0. */
+export function getDraggedRegion(region: BarRange, handle: LoopRegionHandle, distanceBars: number): BarRange {
+  'worklet'
+  const { startBar, endBar } = region
+  const deltaBars = Math.round(distanceBars)
+  const movedStartBar = Math.max(0, startBar + deltaBars)
+  switch (handle) {
+    case 'start':
+      return { startBar: Math.min(movedStartBar, endBar - 1), endBar }
+    case 'body':
+      return { startBar: movedStartBar, endBar: movedStartBar + endBar - startBar }
+    case 'end':
+      return { startBar, endBar: Math.max(startBar + 1, endBar + deltaBars) }
+  }
+}

@@ -1,0 +1,114 @@
+import Plus from 'lucide-react-native/icons/plus'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
+
+import type { Project } from '@/domain/project'
+import { convertBeatsToMs } from '@/domain/time'
+import { arrangerText } from '@/lang/arranger'
+import { createThemedStyles } from '@/theme/theme'
+
+import { DockButton } from '../dock/DockButton'
+import { SnapButton } from '../dock/SnapButton'
+import { useSetOverlay } from '../overlays/overlayState'
+import { Ruler } from '../ruler/Ruler'
+import { SectionRow } from '../ruler/SectionRow'
+import type { ClipDetails } from '../selection/clipDetails'
+import { ADD_TRACK_ROW_HEIGHT } from '../tracks/AddTrackRow'
+import { useEdgeScroll } from '../viewport/useEdgeScroll'
+import { useFollowPlayhead } from '../viewport/useFollowPlayhead'
+import { useRenderWindow } from '../viewport/useRenderWindow'
+import { useScrollGestures } from '../viewport/useScrollGestures'
+import { useViewport } from '../viewport/viewport'
+import { getPointsPerBeat } from '../viewport/viewportGeometry'
+import { BottomFade } from './BottomFade'
+import { DragReadout } from './DragReadout'
+import { DropHighlight } from './DropHighlight'
+import { EmptyProject } from './EmptyProject'
+import { RowScrollBar } from './RowScrollBar'
+import { TrackRows } from './TrackRows'
+import { useRevealChanges } from './useRevealChanges'
+import { useRowArea } from './useRowArea'
+
+interface TimelineProps {
+  project: Project
+  lengthBars: number
+  selectedClip: ClipDetails | null
+}
+
+export function Timeline({ project, lengthBars, selectedClip }: TimelineProps): ReactElement {
+  const { bpm, beatsPerBar, tracks, sections, loopRegion } = project
+  const styles = useStyles()
+  const setOverlay = useSetOverlay()
+  const { layout } = useViewport()
+  const { height, unobscuredHeight, viewProps } = useRowArea()
+  const renderWindow = useRenderWindow(height)
+  const { startX, endX, pointsPerSecond } = renderWindow
+  const gridRange = { startX, endX, beatsPerBar, pointsPerBeat: getPointsPerBeat(pointsPerSecond, bpm) }
+  const rangeProps = { renderWindow, gridRange }
+
+  const contentBars = Math.max(lengthBars, loopRegion?.endBar ?? 0, sections.at(-1)?.endBar ?? 0)
+  const maxScrollY = Math.max(0, tracks.length * layout.rowHeight + ADD_TRACK_ROW_HEIGHT - unobscuredHeight)
+  const scrollGestures = useScrollGestures(convertBeatsToMs(contentBars * beatsPerBar, bpm) / 1000, maxScrollY)
+  useEdgeScroll(maxScrollY)
+  useFollowPlayhead()
+  useRevealChanges(tracks, selectedClip)
+
+  function openSampleBrowser(): void {
+    setOverlay({ kind: 'sampleBrowser', trackId: null })
+  }
+
+  return (
+    <GestureDetector gesture={scrollGestures.pinch}>
+      <View collapsable={false} style={styles.timeline}>
+        {sections.length > 0 && <SectionRow {...rangeProps} project={project} scrollPan={scrollGestures.sectionPan} />}
+        <View style={styles.rulerRow}>
+          {layout.isLandscape && (
+            <View style={[styles.corner, { width: layout.laneLeft }]}>
+              <DockButton
+                aria-label={arrangerText.addTrack}
+                label={arrangerText.track}
+                icon={Plus}
+                color="accent"
+                onPress={openSampleBrowser}
+              />
+              <SnapButton />
+            </View>
+          )}
+          <Ruler {...rangeProps} loopRegion={project.loopEnabled ? loopRegion : null} />
+        </View>
+        <View {...viewProps} style={styles.rowArea}>
+          {tracks.length === 0 ? (
+            <EmptyProject onBrowse={openSampleBrowser} />
+          ) : (
+            <TrackRows
+              {...rangeProps}
+              project={project}
+              selectedClip={selectedClip}
+              scrollGestures={scrollGestures}
+              contentHeight={maxScrollY + height}
+            />
+          )}
+          {!layout.isLandscape && <BottomFade />}
+          <DropHighlight trackCount={tracks.length} />
+          {maxScrollY > 0 && (
+            <RowScrollBar height={unobscuredHeight} maxScrollY={maxScrollY} trackCount={tracks.length} />
+          )}
+        </View>
+        <DragReadout />
+      </View>
+    </GestureDetector>
+  )
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  timeline: { flex: 1, backgroundColor: colors.surfaceInset },
+  rulerRow: {
+    flexDirection: 'row',
+    height: 44,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+  corner: { flexDirection: 'row', alignItems: 'center' },
+  rowArea: { flex: 1, overflow: 'hidden' },
+}))

@@ -1,0 +1,63 @@
+import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated'
+
+import { useApp } from '@/core/appContext'
+import { addSampleToProject } from '@/core/editor/sampleEditing'
+import { useGridBeats } from '@/core/editor/snapping'
+import { snapBeat } from '@/domain/edits/snap'
+import type { Project } from '@/domain/project'
+import { convertMsToBeats } from '@/domain/time'
+import { formatPosition } from '@/lang/position'
+
+import type { SampleDrag } from '../../shared/SampleBrowser/sampleDrag'
+import { convertXToBeat } from '../viewport/timeAxis'
+import { useViewport } from '../viewport/viewport'
+import type { Point } from '../viewport/viewportGeometry'
+
+/** Returns the timeline's side of a drag from the sample browser. A drop below the last track creates a track. */
+export function useSampleDrop({ tracks, bpm, beatsPerBar }: Project): SampleDrag {
+  const app = useApp()
+  const gridBeats = useGridBeats(beatsPerBar)
+  const { layout, scrollY, timeAxis, rowArea, dropPlacement, readoutText } = useViewport()
+  const x = useSharedValue(0)
+  const y = useSharedValue(0)
+  const draggedBeats = useSharedValue<number | null>(null)
+  const trackCount = tracks.length
+
+  function findDropPosition(point: Point): { rowIndex: number; startBeat: number } | null {
+    'worklet'
+    const areaY = point.y - rowArea.get().top
+    if (areaY < 0) return null
+    return {
+      rowIndex: Math.min(trackCount, Math.floor((areaY + scrollY.get()) / layout.rowHeight)),
+      startBeat: snapBeat(convertXToBeat(point.x - layout.laneWindowX, timeAxis.get()), gridBeats),
+    }
+  }
+
+  useAnimatedReaction(
+    () => ({ point: { x: x.get(), y: y.get() }, repeatBeats: draggedBeats.get() }),
+    ({ point, repeatBeats }) => {
+      const position = findDropPosition(point)
+      const placement = position === null || repeatBeats === null ? null : { ...position, repeatBeats, loopCount: 1 }
+      dropPlacement.set(placement)
+      readoutText.set(placement === null ? '' : formatPosition(placement.startBeat, beatsPerBar))
+    },
+  )
+
+  return {
+    x,
+    y,
+    onStart: (sample) => draggedBeats.set(convertMsToBeats(sample.durationMs, sample.originalBpm ?? bpm)),
+    onDrop: (sample, point) => {
+      const position = findDropPosition(point)
+      if (position === null) return false
+      addSampleToProject(app, sample, { trackId: tracks[position.rowIndex]?.id ?? null, startBeat: position.startBeat })
+      return true
+    },
+    // A drop unmounts this hook with the browser, so the reaction cannot be relied on to clear the highlight.
+    onEnd: () => {
+      draggedBeats.set(null)
+      dropPlacement.set(null)
+      readoutText.set('')
+    },
+  }
+}

@@ -1,0 +1,54 @@
+import { createContext, use, useMemo } from 'react'
+import { useWindowDimensions } from 'react-native'
+import { type DerivedValue, type SharedValue, useDerivedValue, useSharedValue } from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { usePlayheadBeat } from '../../shared/usePlayheadBeat'
+import { type InteractionState, useInteractionState } from './interactionState'
+import type { TimeAxis } from './timeAxis'
+import { createTimelineLayout, type TimelineLayout } from './timelineLayout'
+import { fitTimeRange, getPointsPerBeat } from './viewportGeometry'
+
+/**
+ * The timeline's state on the UI thread. An animated style or a reaction must capture single members: one that
+ * captures the whole object runs whenever any member changes.
+ */
+export interface Viewport extends InteractionState {
+  layout: TimelineLayout
+  scrollX: SharedValue<number>
+  scrollY: SharedValue<number>
+  pointsPerSecond: SharedValue<number>
+  timeAxis: DerivedValue<TimeAxis>
+  playheadBeat: SharedValue<number>
+}
+
+export const ViewportContext = createContext<Viewport | null>(null)
+
+export function useViewport(): Viewport {
+  const viewport = use(ViewportContext)
+  if (viewport === null) throw new Error('useViewport requires a ViewportContext provider')
+  return viewport
+}
+
+export function useViewportState(bpm: number, initialVisibleBeats: number): Viewport {
+  const { width, height } = useWindowDimensions()
+  const { left, right } = useSafeAreaInsets()
+  const isLandscape = width > height
+  const layout = useMemo(
+    () => createTimelineLayout(left, width - left - right, isLandscape),
+    [width, left, right, isLandscape],
+  )
+  const scrollX = useSharedValue(0)
+  const scrollY = useSharedValue(0)
+  const pointsPerSecond = useSharedValue(fitTimeRange(0, (initialVisibleBeats * 60) / bpm, layout).pointsPerSecond)
+  const timeAxis = useDerivedValue(() => ({
+    zeroX: layout.originX - scrollX.get(),
+    pointsPerBeat: getPointsPerBeat(pointsPerSecond.get(), bpm),
+  }))
+  const playheadBeat = usePlayheadBeat()
+  const interaction = useInteractionState()
+  return useMemo(
+    () => ({ layout, scrollX, scrollY, pointsPerSecond, timeAxis, playheadBeat, ...interaction }),
+    [layout, scrollX, scrollY, pointsPerSecond, timeAxis, playheadBeat, interaction],
+  )
+}
