@@ -2,7 +2,7 @@ import path from 'node:path'
 
 import { transformAsync } from '@babel/core'
 import sirv from 'sirv'
-import type { Connect, InlineConfig, Plugin } from 'vite'
+import type { Connect, InlineConfig, Plugin, ProxyOptions } from 'vite'
 
 import { ASSET_DIRECTORIES } from '../assetDirectories'
 
@@ -47,8 +47,14 @@ interface ViteOptions {
 }
 
 export function createViteConfig({ mode, port, packServerUrl }: ViteOptions): InlineConfig {
-  const proxy = { '/server': { target: packServerUrl, rewrite: (url: string): string => url.replace('/server', '') } }
-  const server = { host: '127.0.0.1', port, strictPort: true, proxy }
+  const packServerProxy: ProxyOptions = {
+    target: packServerUrl,
+    rewrite: (url) => url.replace('/server', ''),
+    // The proxy would otherwise keep the browser waiting after the server drops a response.
+    configure: (proxy) =>
+      proxy.on('proxyRes', (upstream, _request, response) => upstream.on('error', () => response.destroy())),
+  }
+  const server = { host: '127.0.0.1', port, strictPort: true, proxy: { '/server': packServerProxy } }
   return {
     configFile: false,
     root: 'dev/browser',
@@ -65,7 +71,11 @@ export function createViteConfig({ mode, port, packServerUrl }: ViteOptions): In
       ],
       extensions: EXTENSIONS,
     },
-    optimizeDeps: { rolldownOptions: { moduleTypes: MODULE_TYPES, resolve: { extensions: EXTENSIONS } } },
+    optimizeDeps: {
+      // Only a worker imports these, so the dev server would discover them late and reload the page.
+      include: ['mediabunny', '@mediabunny/aac-encoder'],
+      rolldownOptions: { moduleTypes: MODULE_TYPES, resolve: { extensions: EXTENSIONS } },
+    },
     worker: { format: 'es' },
     build: {
       outDir: path.resolve('build/preview'),
@@ -73,7 +83,7 @@ export function createViteConfig({ mode, port, packServerUrl }: ViteOptions): In
       minify: false,
       reportCompressedSize: false,
       chunkSizeWarningLimit: Infinity,
-      rolldownOptions: { moduleTypes: MODULE_TYPES, checks: { moduleLevelDirective: false, pluginTimings: false } },
+      rolldownOptions: { moduleTypes: MODULE_TYPES, checks: { moduleLevelDirective: false, bundlerTimings: false } },
     },
     server,
     preview: server,
