@@ -36,7 +36,7 @@ export function Knob({ title, diameter = 52, color = 'accent', style, ...props }
   const originTurns = convertValueToTurns(Math.max(0, props.range.min), props.range)
   const valueArc = createArcPath(ARC_RADIUS, Math.min(originTurns, valueTurns), Math.max(originTurns, valueTurns))
   return (
-    <GestureDetector gesture={gesture}>
+    <GestureDetector gesture={gesture} touchAction="pan-x">
       <View
         {...getAdjustableProps(props)}
         aria-disabled={props.disabled}

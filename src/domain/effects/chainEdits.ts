@@ -23,11 +23,12 @@ function updateEffect(project: Project, address: EffectAddress, update: (slot: E
   return updateChain(project, address.trackId, (effects) => updateById(effects, address.effectId, update))
 }
 
-/** Appends `slot`, unless the chain is full. */
+/** Appends `slot`, unless the chain is full or already contains its id. */
 export function addEffect(project: Project, trackId: string, slot: EffectSlot): Project {
-  return updateChain(project, trackId, (effects) =>
-    effects.length < MAX_EFFECT_SLOT_COUNT ? [...effects, slot] : effects,
-  )
+  return updateChain(project, trackId, (effects) => {
+    const canAdd = effects.length < MAX_EFFECT_SLOT_COUNT && effects.every(({ id }) => id !== slot.id)
+    return canAdd ? [...effects, slot] : effects
+  })
 }
 
 export function removeEffect(project: Project, { trackId, effectId }: EffectAddress): Project {

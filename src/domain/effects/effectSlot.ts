@@ -3,6 +3,7 @@ import { z } from 'zod'
 import { idSchema } from '../id'
 import { clampToRange } from '../range'
 import { EFFECT_PARAMETERS, type EffectParameter, type ParameterName, type ParameterValues } from './effectParameters'
+import { GARBLE_NOTE_VALUES } from './noteValue'
 
 /** The index of a type is its `EffectType` value in `native/`. */
 export const EFFECT_TYPES = [
@@ -63,4 +64,11 @@ export function getParameterValue(slot: EffectSlot, name: ParameterName): number
 export function setParameterValues(slot: EffectSlot, values: ParameterValues): EffectSlot {
   const params = normalizeParams(slot.type, { ...slot.params, ...values })
   return areParamsEqual(slot.type, params, slot.params) ? slot : { ...slot, params }
+}
+
+/** Returns false for a parameter that has no effect because of the value of another. */
+export function isParameterActive(slot: EffectSlot, name: ParameterName): boolean {
+  if (slot.type === 'garble' && name === 'rateHz') return GARBLE_NOTE_VALUES[getParameterValue(slot, 'sync')] === 'off'
+  if (slot.type === 'paramEq' && name === 'lowCutHz') return getParameterValue(slot, 'lowCutEnabled') === 1
+  return true
 }

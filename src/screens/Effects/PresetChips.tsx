@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react'
+import { ScrollView, StyleSheet } from 'react-native'
+
+import { Chip } from '@/components/Chip'
+import type { ParameterValues } from '@/domain/effects/effectParameters'
+import { findMatchingPreset, listPresets } from '@/domain/effects/effectPresets'
+import type { EffectSlot } from '@/domain/effects/effectSlot'
+import { effectsText, presetNames } from '@/lang/effects'
+
+interface PresetChipsProps {
+  slot: EffectSlot
+  onSelect: (values: ParameterValues) => void
+}
+
+export function PresetChips({ slot, onSelect }: PresetChipsProps): ReactElement {
+  const selectedId = findMatchingPreset(slot)?.id
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={effectsText.presets}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.content}
+    >
+      {listPresets(slot.type).map(({ id, params }) => (
+        <Chip key={id} label={presetNames[id]} isSelected={id === selectedId} onPress={() => onSelect(params)} />
+      ))}
+    </ScrollView>
+  )
+}
+
+const styles = StyleSheet.create({ content: { gap: 6 } })
