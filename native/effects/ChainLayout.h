@@ -1,7 +1,6 @@
 #pragma once
 
 #include <algorithm>
-#include <atomic>
 #include <cmath>
 #include <memory>
 #include <vector>
@@ -72,10 +71,6 @@ class ChainLayout {
     return -1;
   }
 
-  // After this call the control thread may destroy the layout.
-  void markUnused() { isUnused_.store(true); }
-  bool isUnused() const { return isUnused_.load(); }
-
  private:
   static Entry createEntry(const EffectSettings &settings, const Entry *previousEntry) {
     const auto &[specs, createEffect] = EFFECT_TYPES[settings.type];
@@ -90,7 +85,6 @@ class ChainLayout {
   }
 
   std::vector<Entry> entries_;
-  std::atomic<bool> isUnused_ = false;
 };
 
 }  // namespace effects

@@ -1,9 +1,9 @@
 #pragma once
 
 #include <algorithm>
-#include <atomic>
 #include <cmath>
 
+#include "../dsp/Meter.h"
 #include "Effect.h"
 #include "parts/Units.h"
 
@@ -42,15 +42,15 @@ class Compressor final : public Effect {
       block.left[frame] *= gain;
       block.right[frame] *= gain;
     }
-    if (maxReductionDb > meteredReductionDb_.load()) meteredReductionDb_.store(maxReductionDb);
+    reductionMeter_.reportValue(maxReductionDb);
   }
 
   int getTailFrameCount() const override { return 0; }
 
-  float readGainReductionDb() override { return meteredReductionDb_.exchange(0); }
+  float readGainReductionDb() override { return reductionMeter_.takeMaximum(); }
 
  private:
-  static constexpr float KNEE_WIDTH_DB = 6;
+  static constexpr float KNEE_WIDTH_DB = 4;
   // Half a period of 30 Hz. Holding a peak until the next one keeps the gain from following, and distorting, an 808.
   static constexpr int HOLD_FRAME_COUNT = SAMPLE_RATE / 60;
   // A level this close to the held peak restarts the hold.
@@ -90,7 +90,7 @@ class Compressor final : public Effect {
   float peak_ = 0;
   int remainingHoldFrameCount_ = 0;
   float reductionDb_ = 0;
-  std::atomic<float> meteredReductionDb_ = 0;
+  Meter reductionMeter_;
 };
 
 }  // namespace trunkline::effects

@@ -1,10 +1,10 @@
 #pragma once
 
-#include <atomic>
 #include <memory>
 #include <utility>
 #include <vector>
 
+#include "../dsp/Mailbox.h"
 #include "../dsp/StereoBlock.h"
 #include "ChainLayout.h"
 
@@ -14,28 +14,28 @@ namespace trunkline {
 // that leave or move, switches to that layout, and fades in the slots that enter. The other slots are not interrupted.
 class EffectChain {
  public:
-  EffectChain() : activeLayout_(layouts_.emplace_back(std::make_unique<Layout>()).get()) {}
+  // Posting the first layout leaves its destruction to the control thread too.
+  EffectChain() { mailbox_.postValue(latestLayout_); }
 
   // Control thread. Clamps out-of-range values. Returns false, and changes nothing, for more than MAX_SLOT_COUNT
   // effects, a duplicate id, an unknown type, a wrong value count or a non-finite value.
   bool setEffects(const std::vector<EffectSettings> &chain) {
     if (!effects::areSettingsValid(chain)) return false;
-    layouts_.push_back(std::make_unique<Layout>(chain, *layouts_.back()));
-    if (Layout *supersededLayout = publishedLayout_.exchange(layouts_.back().get())) supersededLayout->markUnused();
-    std::erase_if(layouts_, [](const std::unique_ptr<Layout> &layout) { return layout->isUnused(); });
+    latestLayout_ = std::make_shared<const Layout>(chain, *latestLayout_);
+    mailbox_.postValue(latestLayout_);
     return true;
   }
 
   // Control thread. Returns the largest gain reduction of effect `id` since the previous call.
   float readGainReductionDb(int32_t id) {
-    const Layout::Entry *entry = layouts_.back()->findEntry(id);
+    const Layout::Entry *entry = latestLayout_->findEntry(id);
     return entry == nullptr ? 0 : entry->slot->getEffect().readGainReductionDb();
   }
 
   // Audio thread. `songFrame` is the song position of the block's first frame. Without `hasInput`, `block` must be
   // silent. Returns whether `block` has signal afterwards.
   bool process(const StereoBlock &block, int64_t songFrame, bool hasInput) {
-    if (nextLayout_ == nullptr && publishedLayout_.load() != nullptr) nextLayout_ = publishedLayout_.exchange(nullptr);
+    if (nextLayout_ == nullptr) nextLayout_ = mailbox_.receiveValue();
     if (nextLayout_ != nullptr && (!hasSignal_ || fadeOutDisplacedSlots())) activateNextLayout();
     hasSignal_ = hasInput;
     for (const Layout::Entry &entry : activeLayout_->getEntries()) {
@@ -74,7 +74,6 @@ class EffectChain {
   }
 
   void activateNextLayout() {
-    activeLayout_->markUnused();
     activeLayout_ = std::exchange(nextLayout_, nullptr);
     for (const Layout::Entry &entry : activeLayout_->getEntries()) {
       entry.slot->setParameters(entry.values);
@@ -84,13 +83,14 @@ class EffectChain {
     }
   }
 
-  // Control thread. Owns every layout that the audio thread can still read; the last is the newest.
-  std::vector<std::unique_ptr<Layout>> layouts_;
-  std::atomic<Layout *> publishedLayout_ = nullptr;
+  // Control thread.
+  std::shared_ptr<const Layout> latestLayout_ = std::make_shared<const Layout>();
+
+  Mailbox<const Layout> mailbox_;
 
   // Audio thread.
-  Layout *activeLayout_;
-  Layout *nextLayout_ = nullptr;
+  std::shared_ptr<const Layout> activeLayout_ = latestLayout_;
+  std::shared_ptr<const Layout> nextLayout_;
   bool hasSignal_ = false;
 };
 

@@ -39,8 +39,8 @@ class Garble final : public Effect {
     const bool followsSong = isSynced_ && songFrame == nextSongFrame_;
     nextSongFrame_ = songFrame;
     for (size_t frame = 0; frame < block.size(); ++frame, ++nextSongFrame_) {
-      if (followsSong) lfo_.approachFrame(nextSongFrame_, SLEW_FRAME_COUNT);
-      steepness_ += (targetSteepness_ - steepness_) / SLEW_FRAME_COUNT;
+      if (followsSong) lfo_.approachFrame(nextSongFrame_, PHASE_SLEW_FRAME_COUNT);
+      steepness_ += (targetSteepness_ - steepness_) / SHAPE_SLEW_FRAME_COUNT;
       const Float4 modulator = clampLanes(steepness_ * lfo_.getSines(), 1);
       lfo_.advancePhase();
       writeFrame(block, frame, reduceSampleRate(readFrame(block, frame)) * (1.0f - 0.5f * depth_ * (1.0f - modulator)));
@@ -53,7 +53,8 @@ class Garble final : public Effect {
   // SHAPE turns the sine into a square by amplifying and clipping it. Edges of this length do not click on an 808.
   static constexpr float SQUARE_EDGE_MS = 3;
   static constexpr float MIN_SQUARE_STEEPNESS = 4;
-  static constexpr int SLEW_FRAME_COUNT = 2048;
+  static constexpr int SHAPE_SLEW_FRAME_COUNT = 64;
+  static constexpr int PHASE_SLEW_FRAME_COUNT = 2048;
 
   // A sample-and-hold without an anti-aliasing filter: the aliases are the intended sound.
   StereoFrame reduceSampleRate(StereoFrame input) {
