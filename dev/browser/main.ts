@@ -7,6 +7,7 @@ import { createBrowserServices } from './browserServices'
 import { showPhoneFrame } from './frame/PhoneFrame'
 import { createPreviewControls } from './previewControls'
 import { applyScrollLockMidTouch } from './scrollLock'
+import { ignoreClicksOnViewsMountedMidTouch } from './strayClicks'
 
 const isInsideFrame = window.parent !== window
 const controls = isInsideFrame ? window.parent.previewControls : createPreviewControls()
@@ -20,5 +21,6 @@ if (!isInsideFrame && matchMedia('(min-width: 800px) and (pointer: fine)').match
     if (document.hidden) controls.backgrounding.emit()
   })
   applyScrollLockMidTouch()
+  ignoreClicksOnViewsMountedMidTouch()
   window.previewApp = startApp(createBrowserServices(container, controls))
 }
