@@ -1,8 +1,11 @@
+import { wrap } from 'comlink'
+
 import type { FileSystem } from '@/services/fileSystem'
 import type { DeviceServices } from '@/services/services'
 
 import type { FaultStore } from '../../faults'
 import { createFakeSystemShare, type ReceivedFile } from '../../sharing/fakeSystemShare'
+import type { EncodeM4a } from './m4aWorker'
 
 /** Chromium drops downloads beyond ten per second. */
 const DOWNLOAD_INTERVAL_MS = 120
@@ -16,6 +19,11 @@ async function downloadFile({ fileName, mimeType, bytes }: ReceivedFile): Promis
   URL.revokeObjectURL(link.href)
 }
 
+function encodeInWorker(wavBytes: Uint8Array): Promise<Uint8Array> {
+  const worker = new Worker(new URL('./m4aWorker.ts', import.meta.url), { type: 'module' })
+  return wrap<EncodeM4a>(worker)(wavBytes).finally(() => worker.terminate())
+}
+
 /** A shared file becomes a download, and a shared link goes to the clipboard. */
 export function createBrowserSharingServices(
   fileSystem: FileSystem,
@@ -24,9 +32,7 @@ export function createBrowserSharingServices(
   return {
     m4aEncoder: {
       encodeWav: async (wavFile, m4aFile) => {
-        // Imported on first use, because the encoder is large.
-        const { encodeM4a } = await import('./encodeM4a')
-        await fileSystem.writeBytes(m4aFile, await encodeM4a(await fileSystem.readBytes(wavFile)))
+        await fileSystem.writeBytes(m4aFile, await encodeInWorker(await fileSystem.readBytes(wavFile)))
       },
     },
     systemShare: createFakeSystemShare(fileSystem, faults, {

@@ -1,4 +1,5 @@
 import { registerAacEncoder } from '@mediabunny/aac-encoder'
+import { expose } from 'comlink'
 import { BufferSource, BufferTarget, Conversion, Input, Mp4OutputFormat, Output, Quality, WAVE } from 'mediabunny'
 
 import { M4A_BIT_RATE_PER_CHANNEL } from '@/domain/exports/audioFormat'
@@ -6,7 +7,7 @@ import { M4A_BIT_RATE_PER_CHANNEL } from '@/domain/exports/audioFormat'
 // Chromium on Linux has no AAC encoder of its own.
 registerAacEncoder()
 
-export async function encodeM4a(wavBytes: Uint8Array): Promise<Uint8Array> {
+async function encodeM4a(wavBytes: Uint8Array): Promise<Uint8Array> {
   const target = new BufferTarget()
   const conversion = await Conversion.init({
     input: new Input({ source: new BufferSource(wavBytes), formats: [WAVE] }),
@@ -20,3 +21,7 @@ export async function encodeM4a(wavBytes: Uint8Array): Promise<Uint8Array> {
   if (target.buffer === null) throw new Error('The conversion finished without an output buffer')
   return new Uint8Array(target.buffer)
 }
+
+export type EncodeM4a = typeof encodeM4a
+
+expose(encodeM4a)
