@@ -35,7 +35,7 @@ export const exportsText = {
   pastExports: 'Past exports',
   emptyTitle: 'No exports yet',
   emptyMessage: 'Open a song and export it. Everything you export or record lands here.',
-  emptySongMessage: 'Exports and recorded takes of this song land here.',
+  emptySongMessage: 'Exports and recorded takes land here.',
   loadFailedTitle: "Couldn't load your exports",
   loadFailedMessage: 'They are still on this phone. Try again.',
   unreadableName: 'Unreadable export',
@@ -52,14 +52,14 @@ export const exportsText = {
     `The full mix and ${formatCount(stemCount, 'track')} as separate WAV files that line up in any studio.`,
   getBusyMessage: (songName: string): string => `“${songName}” is still exporting. This song can go next.`,
   getLowSpaceMessage: (recommendedFreeBytes: number, freeBytes: number): string =>
-    `This export should have about ${formatBytes(recommendedFreeBytes)} to work with, and only ${formatBytes(freeBytes)} is free. It may not finish.`,
+    `This export needs about ${formatBytes(recommendedFreeBytes)} of room, and your phone has ${formatBytes(freeBytes)} free. It may not finish.`,
   getMissingSoundsMessage: (clipCount: number): string =>
     `${formatCount(clipCount, 'clip')} will be silent. Download the missing packs in the Library to hear everything.`,
   getReadyMessage: (title: string): string => `${title} is ready`,
   getRecordTitle: ({ name, kind, format }: ExportRecord): string => (kind === 'stems' ? name : `${name}.${format}`),
   getRecordDetails: (record: ExportRecord): string =>
     joinDetails(
-      record.kind === 'stems' ? `Mix + ${formatCount(record.stems.length, 'stem')}` : null,
+      record.kind === 'stems' ? `Mix + ${formatCount(record.stems.length, 'stem')}` : record.format.toUpperCase(),
       formatDuration(record.durationMs),
       formatBytes(getExportSizeBytes(record)),
     ),

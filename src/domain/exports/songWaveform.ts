@@ -3,11 +3,10 @@ import { type BufferSource, getSourceRatio } from '../events/bufferSource'
 import { getMixEndBeat, type Mix } from '../events/mix'
 import { getBufferPosition, type SampleEvent } from '../events/sampleEvent'
 import type { TrackEvents } from '../events/trackEvents'
-import { FRAMES_PER_PEAK } from '../sample'
+import { FRAMES_PER_PEAK, MAX_PEAK_VALUE } from '../sample'
 import { convertBeatToFrame } from '../time'
 
 const BIN_COUNT = 128
-const MAX_PEAK_VALUE = 255
 /** About 23 ms, which spans half a cycle of the lowest bass note. */
 const PEAK_WINDOW_LENGTH = 8
 
