@@ -5,11 +5,13 @@ import { applySoftClip } from '../dsp/distortion'
 import { applyFades } from '../dsp/envelope'
 import { applyFilter } from '../dsp/filter'
 import { measureLoudnessDb } from '../dsp/loudness'
+import { applyReverb } from '../dsp/reverb'
 import { addSignal, convertDbToGain, getFrameCount, scaleSignal, type Signal, type Sound } from '../dsp/signal'
 import { trimTail, trimToOnset } from '../dsp/trim'
 import { ROLE_SETTINGS } from './roles'
 
 const SUBSONIC_CUTOFF_HZ = 12
+const LOW_CUT_HZ = 90
 const CLIP_KNEE = convertDbToGain(-3)
 const CLIP_CEILING = convertDbToGain(-0.6)
 const TAIL_THRESHOLD_DB = -52
@@ -18,8 +20,9 @@ const SWELL_FADE_FRAMES = convertMsToFrames(8)
 /** The share of a one-shot's length over which it fades out. */
 const FADE_OUT_RATIO = 0.18
 
-function removeSubsonics(sound: Sound): Sound {
-  return sound.map((channel) => applyFilter(channel, 'highPass', SUBSONIC_CUTOFF_HZ))
+function applyLowCut(sound: Sound, role: SampleRole): Sound {
+  const cutoffHz = ROLE_SETTINGS[role].hasLowCut ? LOW_CUT_HZ : SUBSONIC_CUTOFF_HZ
+  return sound.map((channel) => applyFilter(channel, 'highPass', cutoffHz))
 }
 
 /** Subtracts the mean under a parabolic window, which leaves both ends unchanged. */
@@ -41,11 +44,12 @@ function setLoudness(sound: Sound, role: SampleRole): Sound {
 }
 
 export function masterOneShot(input: Sound, role: SampleRole): Sound {
-  const { maxDurationMs = Infinity, isSwell } = ROLE_SETTINGS[role]
-  const started = isSwell ? input : trimToOnset(input)
+  const { maxDurationMs = Infinity, isSwell, ambience } = ROLE_SETTINGS[role]
+  const untrimmed = applyLowCut(ambience ? applyReverb(input, ambience) : input, role)
+  const started = isSwell ? untrimmed : trimToOnset(untrimmed)
   const limited = started.map((channel) => channel.subarray(0, convertMsToFrames(maxDurationMs)))
   // A riser keeps its length and its level to the end, because it ends on a beat.
-  const sound = removeSubsonics(role === 'riser' ? limited : trimTail(limited, TAIL_THRESHOLD_DB))
+  const sound = role === 'riser' ? limited : trimTail(limited, TAIL_THRESHOLD_DB)
   const fadeInFrames = isSwell ? SWELL_FADE_FRAMES : FADE_IN_FRAMES
   const fadeOutFrames = role === 'riser' ? SWELL_FADE_FRAMES : Math.round(getFrameCount(sound) * FADE_OUT_RATIO)
   const faded = sound.map((channel) => applyFades(channel, fadeInFrames, fadeOutFrames))
@@ -60,6 +64,6 @@ function wrapTail(signal: Signal, frameCount: number): Signal {
 }
 
 export function masterLoop(input: Sound, role: SampleRole, frameCount: number): Sound {
-  const wrapped = removeSubsonics(input).map((channel) => wrapTail(channel, frameCount))
+  const wrapped = applyLowCut(input, role).map((channel) => wrapTail(channel, frameCount))
   return setLoudness(wrapped, role)
 }

@@ -3,7 +3,7 @@ import { FRAMES_PER_PEAK, getPeaksPath } from '@/domain/sample'
 import { convertFramesToMs } from '@/domain/time'
 
 import { getFrameCount, measurePeak, type Sound } from '../dsp/signal'
-import { encodeWav } from './wav'
+import { encodeWav } from './encodeWav'
 
 const MAX_PEAK_VALUE = 255
 

@@ -1,15 +1,14 @@
 import { createHash } from 'node:crypto'
-import { mkdirSync, writeFileSync } from 'node:fs'
+import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 
 import { zipSync } from 'fflate'
 
-import { PACK_MANIFEST_FILE_NAME, type PackIndexEntry, type PackManifest } from '@/domain/packManifest'
+import { PACK_MANIFEST_FILE_NAME, type PackIndexEntry, packIndexSchema, type PackManifest } from '@/domain/packManifest'
 
 import { createManifest, type Pack } from './pack'
 
-export const PACK_INDEX_FILE_NAME = 'index.json'
-
+const INDEX_FILE_NAME = 'index.json'
 /** A zip stores local time, so a date without a time zone gives the same bytes everywhere. */
 const ARCHIVE_TIMESTAMP = '2020-01-01T12:00:00'
 const CONTENT_HASH_LENGTH = 10
@@ -25,7 +24,7 @@ export function writeBundledPack(pack: Pack, outputDirectory: string): PackManif
 }
 
 /** The archive's name contains a hash of its bytes, so that a cache cannot serve an outdated copy. */
-export function writePackArchive(pack: Pack, outputDirectory: string): PackIndexEntry {
+function writePackArchive(pack: Pack, outputDirectory: string): PackIndexEntry {
   const files = {
     [PACK_MANIFEST_FILE_NAME]: Buffer.from(JSON.stringify(createManifest(pack))),
     ...Object.fromEntries(pack.samples.flatMap((sample) => sample.files)),
@@ -36,4 +35,20 @@ export function writePackArchive(pack: Pack, outputDirectory: string): PackIndex
   mkdirSync(outputDirectory, { recursive: true })
   writeFileSync(path.join(outputDirectory, remoteKey), archive)
   return { ...pack.summary, sampleCount: pack.samples.length, sizeBytes: archive.length, remoteKey }
+}
+
+export function readPackIndex(serverDirectory: string): PackIndexEntry[] {
+  const indexPath = path.join(serverDirectory, INDEX_FILE_NAME)
+  return existsSync(indexPath) ? packIndexSchema.parse(JSON.parse(readFileSync(indexPath, 'utf8'))) : []
+}
+
+/** Adds the pack to a directory that the server hosts. It replaces an earlier build of the same pack. */
+export function writeServerPack(pack: Pack, serverDirectory: string): PackIndexEntry {
+  const entry = writePackArchive(pack, serverDirectory)
+  const entriesById = new Map(readPackIndex(serverDirectory).map((existing) => [existing.id, existing]))
+  const previousKey = entriesById.get(entry.id)?.remoteKey ?? entry.remoteKey
+  entriesById.set(entry.id, entry)
+  writeFileSync(path.join(serverDirectory, INDEX_FILE_NAME), JSON.stringify([...entriesById.values()]))
+  if (previousKey !== entry.remoteKey) rmSync(path.join(serverDirectory, path.basename(previousKey)), { force: true })
+  return entry
 }

@@ -8,9 +8,9 @@ import { convertBeatToFrame } from '@/domain/time'
 
 import type { Random } from '../dsp/signal'
 import type { Loop } from '../loops/loop'
-import { BEATS_PER_BAR } from '../loops/notation'
+import { BEATS_PER_BAR, getNearestOctave } from '../loops/notation'
 import type { PackRecipe } from '../packs/packRecipe'
-import type { Recordings } from '../recordings'
+import type { Recordings } from '../voices/recordings'
 import type { Note, Voice } from '../voices/voice'
 import { masterLoop, masterOneShot } from './mastering'
 import { createSlug, encodeSample, type Pack, type SampleAudio } from './pack'
@@ -33,7 +33,7 @@ function createRandom(seedText: string): Random {
 
 function createTonicNote(tonic: number, role: SampleRole): Note {
   const { centerNote, gateMs } = ROLE_SETTINGS[role].pitch ?? EFFECT_PITCH
-  return { midiNote: tonic + 12 * Math.round((centerNote - tonic) / 12), gateMs, glides: [] }
+  return { midiNote: getNearestOctave(tonic, centerNote), gateMs, glides: [] }
 }
 
 function renderSample({ name, role, source }: SampleRecipe, pack: PackRecipe, recordings: Recordings): SampleAudio {

@@ -58,6 +58,11 @@ export function parseNoteName(name: string): number | null {
   return pitchClass === undefined ? null : 12 * (Number(octave) + 1) + pitchClass + (ACCIDENTALS[accidental] ?? 0)
 }
 
+/** Moves `midiNote` by octaves to within a tritone of `centerNote`. */
+export function getNearestOctave(midiNote: number, centerNote: number): number {
+  return midiNote + 12 * Math.round((centerNote - midiNote) / 12)
+}
+
 function parseChord(text: string): number[] {
   if (text === '.') return []
   return text.split('+').map((name) => {

@@ -12,6 +12,8 @@ interface Flute extends PitchMotion {
   chiffGain?: number
 }
 
+const BREATH_HZ = 2400
+const BREATH_Q = 1.5
 const PIPE_RESONANCE_Q = 22
 const TREMOLO = { rateHz: 4.9, depth: 0.12 }
 
@@ -25,7 +27,7 @@ export function createFlute({ harmonics, breathGain, chiffGain = 0.45, ...motion
     const noise = createNoise(envelope.length, random)
     const pipe = mixSignals([
       [tone, 1],
-      [normalizeSignal(applyFilter(multiplySignals(noise, tone), 'bandPass', 2800)), breathGain],
+      [normalizeSignal(applyFilter(multiplySignals(noise, tone), 'bandPass', BREATH_HZ, BREATH_Q)), breathGain / 2],
       [normalizeSignal(applyFilter(noise, 'bandPass', 2 * frequencyHz, PIPE_RESONANCE_Q)), breathGain],
     ])
     const tremolo = createCurve(envelope.length, (timeMs) => {

@@ -20,7 +20,7 @@ interface FmPatch extends Modulator, PitchMotion {
 
 const STRIKE = { index: 0.7, indexDecayMs: 220 }
 /** The share of a modulator's index that does not decay. */
-const INDEX_SUSTAIN = 0.08
+const INDEX_SUSTAIN = 0.18
 
 function renderModulator({ ratio, index, indexDecayMs }: Modulator, pitchHz: Signal): Signal {
   const indexes = createCurve(pitchHz.length, (timeMs) => index * (INDEX_SUSTAIN + getDecayGain(timeMs, indexDecayMs)))

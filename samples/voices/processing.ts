@@ -16,7 +16,7 @@ import {
   normalizeSound,
   type Sound,
 } from '../dsp/signal'
-import type { RecordingName } from '../recordings'
+import type { RecordingName } from './recordings'
 import type { Voice } from './voice'
 
 /** The stages run in the order of these fields. An omitted stage is skipped. */

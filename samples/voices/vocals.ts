@@ -35,6 +35,8 @@ const FORMANTS = [
   { gain: 0.65, q: 12 },
   { gain: -0.4, q: 14 },
 ]
+/** Keeps the fundamental present when it lies below the first formant. */
+const CHEST = { cutoffHz: 450, gain: -0.2 }
 
 function applyFormants(source: Signal, [startVowel, endVowel]: Vowels, morphMs: number, formantScale = 1): Signal {
   const bands = FORMANTS.map(({ gain, q }, index) => {
@@ -44,7 +46,7 @@ function applyFormants(source: Signal, [startVowel, endVowel]: Vowels, morphMs: 
     const centerHz = startHz === endHz ? startHz : createCurve(source.length, getCenterHz)
     return [applyFilter(source, 'bandPass', centerHz, q), gain] as const
   })
-  return mixSignals(bands)
+  return mixSignals([...bands, [applyFilter(source, 'lowPass', CHEST.cutoffHz), CHEST.gain]])
 }
 
 interface Singing extends PitchMotion {
@@ -60,7 +62,7 @@ const ENSEMBLES = {
 }
 
 export function createSinging(ensembleName: keyof typeof ENSEMBLES, singing: Singing): Voice {
-  const { vowels, formantScale, breathGain = 0.25, ...motion } = singing
+  const { vowels, formantScale, breathGain = 0.12, ...motion } = singing
   const ensemble = ENSEMBLES[ensembleName]
   return ({ note, random }) => {
     const envelope = createNoteEnvelope(ensemble, note.gateMs)

@@ -1,6 +1,6 @@
 import { getDecayGain } from '../dsp/envelope'
 import { convertSemitonesToRatio, createCurve, type Random, type Signal, type Sound } from '../dsp/signal'
-import type { Recordings } from '../recordings'
+import type { Recordings } from './recordings'
 
 export interface Glide {
   /** Relative to the start of the note. */

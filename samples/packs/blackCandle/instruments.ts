@@ -32,7 +32,7 @@ const CHURCH_BELL = createMallet({ body: 'churchBell', decayMs: 2400, hardness: 
 const UPRIGHT_PIANO = createPiano({ hammerHz: 1500, decayMs: 5200, detuneCents: 5 })
 const ORGAN = createOrgan({ drawbars: [8, 7, 5, 6, 0, 4, 5], vibratoCents: 4 })
 const HARPSICHORD = stackIntervals(
-  createString({ body: 'zither', decayMs: 1900, pickHz: 9000, pickPosition: 0.07, damping: 0.08, releaseMs: 200 }),
+  createString({ body: 'zither', decayMs: 1900, pickHz: 9000, pickPosition: 0.11, damping: 0.08, releaseMs: 200 }),
   [0, 12],
 )
 const CHOIR = createSinging('choir', { vowels: ['oh', 'ah'] })

@@ -38,7 +38,7 @@ const PAN_FLUTE = createFlute({
   vibratoCents: 8,
 })
 const AURORA_PAD = createSynth({ ...PAD, waveform: 'pulse', cutoffHz: 2300, q: 2.2, sweepOctaves: -2, sweepMs: 3000 })
-const HEAVEN_CHOIR = createSinging('choir', { vowels: ['ah', 'eh'], formantScale: 1.22, breathGain: 0.7 })
+const HEAVEN_CHOIR = createSinging('choir', { vowels: ['ah', 'eh'], formantScale: 1.22, breathGain: 0.35 })
 const BUBBLE_PLUCK = createSynth({
   ...PLUCK,
   waveform: 'square',
@@ -65,7 +65,7 @@ export const CLOUD_NINE_INSTRUMENTS: SampleRecipes = {
     '808 Line Cushion': playMelody(CUSHION_808, 'C#2:11 C#2:5 | D#2:6 D#2:8 ~F#2 | G#1:11 G#1:5 | B1:6 B1:6 F#2 ~D#2'),
   },
   bell: {
-    'Bell Crystal': processVoice(GLASS_BOWL, { reverb: PLATE }),
+    'Bell Crystal': GLASS_BOWL,
     'Bell Steel Pan': STEEL_PAN,
     'Bell Twinkle': processVoice(createFm({ ratio: 4, index: 1.4, indexDecayMs: 500, decayMs: 900 }), {
       echo: { delayBeats: 0.5, wetDb: -9 },

@@ -68,6 +68,7 @@ export const DRILL_DISTRICT_INSTRUMENTS: SampleRecipes = {
     'Reese Tunnel': createSynth({
       ...REESE,
       detuneCents: 32,
+      sineGain: 1.9,
       cutoffHz: 900,
       q: 1.4,
       sweepOctaves: -1.5,

@@ -1,6 +1,7 @@
 import { mixParts, playRhythm } from '../../loops/loop'
 import { createHat } from '../../voices/cymbals'
 import { createClap, createKick, createSnare } from '../../voices/drums'
+import { createStruckObject } from '../../voices/percussion'
 import { layerVoices, playRecording, processVoice, ROOM } from '../../voices/processing'
 import type { SampleRecipes } from '../packRecipe'
 
@@ -65,6 +66,8 @@ export const ESSENTIALS_DRUMS: SampleRecipes = {
   },
   percussion: {
     'Clave Classic': playRecording('CL', { driveDb: 4, reverb: ROOM }),
+    'Perc Woodblock': createStruckObject({ material: 'wood', pitchHz: 1047, decayMs: 95, brightness: 0.45 }),
+    'Perc Agogo': createStruckObject({ material: 'metal', pitchHz: 698, decayMs: 240, brightness: 0.55 }),
     'Conga Classic': playRecording('MC50'),
     'Tom Classic': playRecording('LT50'),
     'Maraca Classic': playRecording('MA', { driveDb: 4, reverb: ROOM }),

@@ -70,7 +70,7 @@ export const OVERDRIVE_INSTRUMENTS: SampleRecipes = {
     }),
   },
   synthBass: {
-    'Reese Engine': processVoice(createSynth({ ...REESE, detuneCents: 30, cutoffHz: 2200 }), {
+    'Reese Engine': processVoice(createSynth({ ...REESE, detuneCents: 26, sineGain: 1.8, cutoffHz: 2200 }), {
       driveDb: 12,
       lowPassHz: 4500,
     }),

@@ -67,10 +67,11 @@ export const TAPE_GHOSTS_DRUMS: SampleRecipes = {
   },
   percussion: {
     'Cowbell Classic': playRecording('CB'),
+    'Cowbell Barn': playRecording('drum_cowbell', { pitchSemitones: -2, gateMs: 240, crush: SAMPLER_12_BIT }),
     'Tom Low Rider': playRecording('LT00', CASSETTE),
     'Tom Mid Tape': playRecording('MT50', CASSETTE),
     'Clave Dusty': playRecording('CL', { ...CASSETTE, pitchSemitones: -6, reverb: ROOM }),
-    'Maraca Dusty': playRecording('MA', { ...CASSETTE, pitchSemitones: -7 }),
+    'Maraca Dusty': playRecording('MA', { ...CASSETTE, pitchSemitones: -7, reverb: ROOM }),
   },
   crash: { 'Crash Classic': playRecording('CY5050', { crush: SAMPLER_12_BIT }) },
   hatLoop: {

@@ -114,8 +114,8 @@ export const TAPE_GHOSTS_INSTRUMENTS: SampleRecipes = {
     'Cowbell Phonk': PHONK_COWBELL,
     'Cowbell Drift': DRIFT_COWBELL,
     'Cowbell Tape': TAPE_COWBELL,
-    'Cowbell Tunnel': processVoice(createCowbell({ decayMs: 300, toneRatio: 3.2, fifthGain: 0.6, driveDb: 9 }), {
-      reverb: PLATE,
+    'Cowbell Tunnel': processVoice(createCowbell({ decayMs: 600, toneRatio: 2.9, fifthGain: 0.3, driveDb: 9 }), {
+      reverb: { decayMs: 800, wetDb: -13 },
     }),
   },
   melodyLoop: {

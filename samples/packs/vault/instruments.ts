@@ -6,6 +6,7 @@ import { createString } from '../../voices/pluckedString'
 import { layerVoices, playRecording, processVoice, stackIntervals } from '../../voices/processing'
 import { createSynth } from '../../voices/subtractive'
 import { REESE, SUB_BASS } from '../../voices/synthPatches'
+import { createSinging } from '../../voices/vocals'
 import type { SampleRecipes } from '../packRecipe'
 
 const BULLION_808 = create808({
@@ -20,8 +21,8 @@ const BULLION_808 = create808({
   presenceGain: 1.1,
 })
 const PLATINUM_808 = create808({
-  holdMs: 250,
-  decayMs: 1100,
+  holdMs: 420,
+  decayMs: 800,
   driveDb: 23,
   curve: 'hard',
   toneHz: 5200,
@@ -107,7 +108,12 @@ export const VAULT_INSTRUMENTS: SampleRecipes = {
     }),
     'Bass Woodsy': playRecording('bass_woodsy_c'),
     'Bass Thick': playRecording('bass_thick_c', { pitchSemitones: 0.035 }),
-    'Bass Voxy': playRecording('bass_voxy_hit_c', { driveDb: 6 }),
+    'Bass Voxy': layerVoices(
+      createSinging('solo', { vowels: ['ee', 'oh'], vibratoCents: 0, breathGain: 0 }),
+      createSynth(SUB_BASS),
+      -7,
+      { driveDb: 6 },
+    ),
     'Bass Trance': playRecording('bass_trance_c', { pitchSemitones: 0.085, driveDb: 5 }),
   },
   bassLoop: {

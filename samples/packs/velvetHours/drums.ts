@@ -57,6 +57,7 @@ export const VELVET_HOURS_DRUMS: SampleRecipes = {
     'Perc Triangle': playRecording('elec_triangle'),
     'Conga Palm': createMembrane({ pitchHz: 247, decayMs: 240, tension: 1.1, slapGain: 0.4 }),
     'Perc Droplet': playRecording('elec_plip', { driveDb: 6, highPassHz: 200 }),
+    'Perc Wine Glass': createStruckObject({ material: 'glass', pitchHz: 1480, decayMs: 420, brightness: 0.4 }),
     'Conga High': playRecording('HC50'),
   },
   crash: { 'Crash Shimmer': playRecording('drum_splash_soft', { pitchSemitones: -2, highPassHz: 500 }) },

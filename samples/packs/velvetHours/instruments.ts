@@ -56,7 +56,7 @@ const BAMBOO_FLUTE = createFlute({
   chiffGain: 0.8,
   vibratoCents: 22,
 })
-const HUM_CHOIR = createSinging('choir', { vowels: ['oo', 'oo'], formantScale: 1.12, breathGain: 0.6 })
+const HUM_CHOIR = createSinging('choir', { vowels: ['oo', 'oo'], formantScale: 1.12, breathGain: 0.3 })
 
 export const VELVET_HOURS_INSTRUMENTS: SampleRecipes = {
   bass808: {

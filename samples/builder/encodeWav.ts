@@ -1,19 +1,10 @@
-import { WaveFile } from 'wavefile'
-
 import { SAMPLE_RATE } from '@/config/limits'
 
-import { resampleSignal } from '../dsp/resample'
-import { getFrameCount, scaleSignal, type Sound } from '../dsp/signal'
+import { getFrameCount, type Sound } from '../dsp/signal'
 
 const HEADER_SIZE_BYTES = 44
 const BYTES_PER_SAMPLE = 2
 const INT16_MAX = 32_767
-
-export function decodeWav(bytes: Uint8Array): Sound {
-  const wav = new WaveFile(bytes)
-  const { sampleRate } = wav.fmt as { sampleRate: number }
-  return [resampleSignal(scaleSignal(Float32Array.from(wav.getSamples(true)), 1 / INT16_MAX), sampleRate / SAMPLE_RATE)]
-}
 
 /** Encodes 16-bit PCM. Values must be in [−1, 1]. */
 export function encodeWav(sound: Sound): Uint8Array {

@@ -10,9 +10,9 @@ export const TR_808_RECORDINGS = [
 // prettier-ignore
 export const SONIC_PI_RECORDINGS = [
   'ambi_choir', 'ambi_dark_woosh', 'ambi_glass_rub', 'ambi_haunted_hum', 'ambi_lunar_land', 'ambi_swoosh',
-  'bass_drop_c', 'bass_thick_c', 'bass_trance_c', 'bass_voxy_hit_c', 'bass_woodsy_c', 'bd_808', 'bd_ada', 'bd_boom',
-  'bd_fat', 'bd_gas', 'bd_haus', 'bd_jazz', 'bd_klub', 'bd_mehackit', 'bd_pure', 'bd_sone', 'bd_tek', 'bd_zome',
-  'bd_zum', 'drum_bass_hard', 'drum_bass_soft', 'drum_cymbal_closed', 'drum_cymbal_hard', 'drum_cymbal_open',
+  'bass_drop_c', 'bass_thick_c', 'bass_trance_c', 'bass_woodsy_c', 'bd_808', 'bd_ada', 'bd_boom', 'bd_fat', 'bd_gas',
+  'bd_haus', 'bd_jazz', 'bd_klub', 'bd_mehackit', 'bd_pure', 'bd_sone', 'bd_tek', 'bd_zome', 'bd_zum',
+  'drum_bass_hard', 'drum_bass_soft', 'drum_cowbell', 'drum_cymbal_closed', 'drum_cymbal_hard', 'drum_cymbal_open',
   'drum_cymbal_pedal', 'drum_cymbal_soft', 'drum_heavy_kick', 'drum_snare_hard', 'drum_snare_soft',
   'drum_splash_hard', 'drum_splash_soft', 'drum_tom_hi_hard', 'drum_tom_lo_hard', 'drum_tom_mid_hard', 'elec_blip',
   'elec_blip2', 'elec_blup', 'elec_chime', 'elec_cymbal', 'elec_filt_snare', 'elec_fuzz_tom', 'elec_hi_snare',
