@@ -6,7 +6,7 @@ import { EFFECT_TYPES, setParameterValues } from '@/domain/effects/effectSlot'
 import { renderEffect, startEffectTrack } from '../../support/effects'
 import { addSignalTrack } from '../../support/engine'
 import { generateNoise, generateSine } from '../../support/signal/generate'
-import { measureAmplitudeAt, measureMaxDifference, measurePeak } from '../../support/signal/measure'
+import { measureAmplitudeAt, measureMaxDifference, measureMaxStep, measurePeak } from '../../support/signal/measure'
 
 const NOISE = generateNoise({ frameCount: 8192 })
 const BASS_TONE = generateSine({ frequencyHz: 55, frameCount: 4 * SAMPLE_RATE })
