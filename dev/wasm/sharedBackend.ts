@@ -4,15 +4,11 @@ import type { OfflineGraph } from '@/services/audio/audioGraph'
 import { createNodeFactory } from '@/services/audio/graphNodes'
 import type { FileSystem } from '@/services/fileSystem'
 
+import { BLOCK_FRAMES, createStereoChannels, type StereoChannels } from '../audioBlocks'
+import { createWavFileConverter } from '../import/wavFileConverter'
 import type { ArrayBuffers } from './arrayBuffers'
 import { createRendererDriver, type GraphCommands, type LocalOrRemote } from './rendererDriver'
-import {
-  BLOCK_FRAMES,
-  createWasmRenderer,
-  renderChannels,
-  type StereoChannels,
-  type WasmRenderer,
-} from './wasmRenderer'
+import { createWasmRenderer, type WasmRenderer } from './wasmRenderer'
 import { createWasmTasks, type WasmTasks } from './wasmTasks'
 
 /** The step of an offline render's progress and cancellation. */
@@ -32,7 +28,11 @@ export function createWorkerApi(module: WebAssembly.Module): WorkerApi {
   return {
     ...renderer,
     ...createWasmTasks(module),
-    renderChunk: (contextFrame, frameCount) => renderChannels(renderer, contextFrame, frameCount),
+    renderChunk: (contextFrame, frameCount) => {
+      const channels = createStereoChannels(frameCount)
+      renderer.renderFrames(contextFrame, channels)
+      return channels
+    },
   }
 }
 
@@ -63,7 +63,7 @@ function createOfflineGraph(
   let currentFrame = 0
 
   async function renderChunks(signal: AbortSignal): Promise<StereoChannels> {
-    const [left, right] = [new Float32Array(frameCount), new Float32Array(frameCount)]
+    const [left, right] = createStereoChannels(frameCount)
     while (currentFrame < frameCount && !signal.aborted) {
       const chunk = await worker.api.renderChunk(currentFrame, Math.min(CHUNK_FRAMES, frameCount - currentFrame))
       left.set(chunk[0], currentFrame)
@@ -93,6 +93,7 @@ export function createSharedBackend(
   const getSharedWorker = (): Promise<EngineWorker> => (sharedWorker ??= startWorker())
 
   return {
+    ...createWavFileConverter(fileSystem),
     createBuffer: (channels) => buffers.adoptChannels(channels.map((channel) => channel.slice())),
     createOfflineGraph: async (frameCount) => createOfflineGraph(frameCount, await startWorker(), buffers, fileSystem),
     decodeFile: async (file, range) => {

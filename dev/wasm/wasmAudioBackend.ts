@@ -6,11 +6,12 @@ import type { LiveGraph } from '@/services/audio/audioGraph'
 import { createNodeFactory } from '@/services/audio/graphNodes'
 import type { FileSystem } from '@/services/fileSystem'
 
+import { createWholeBlocks } from '../audioBlocks'
 import type { ManualAudioBackend } from '../manualAudioBackend'
 import { createArrayBuffers } from './arrayBuffers'
 import { createRendererDriver } from './rendererDriver'
 import { createSharedBackend, createWorkerApi, type EngineWorker } from './sharedBackend'
-import { BLOCK_FRAMES, createWasmRenderer, renderChannels, type WasmRenderer } from './wasmRenderer'
+import { createWasmRenderer, type WasmRenderer } from './wasmRenderer'
 
 function loadEngineModule(): WebAssembly.Module {
   return new WebAssembly.Module(readFileSync('build/wasm/engine.wasm'))
@@ -54,10 +55,10 @@ export function createWasmAudioBackend(fileSystem: FileSystem): ManualAudioBacke
     createLiveGraph,
     readChannels: (buffer) => [...buffers.getSamples(buffer).channels],
     renderLiveFrames: (minFrameCount) => {
-      const frameCount = Math.ceil(minFrameCount / BLOCK_FRAMES) * BLOCK_FRAMES
-      if (!latestOutput?.isRunning) return [new Float32Array(frameCount), new Float32Array(frameCount)]
-      const channels = renderChannels(latestOutput.renderer, latestOutput.currentFrame, frameCount)
-      latestOutput.currentFrame += frameCount
+      const channels = createWholeBlocks(minFrameCount)
+      if (!latestOutput?.isRunning) return channels
+      latestOutput.renderer.renderFrames(latestOutput.currentFrame, channels)
+      latestOutput.currentFrame += channels[0].length
       return channels
     },
   }

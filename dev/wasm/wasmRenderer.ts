@@ -1,15 +1,13 @@
 // Runs a graph of WebAssembly processors, which is the job of react-native-audio-api on the phone.
 import { encodeNodeKind, type NodeKind } from '@/services/audio/nodeProtocol'
 
+import { BLOCK_FRAMES } from '../audioBlocks'
 import { type Address, createWasmInstance } from './wasmInstance'
 import { createWasmRecordings, type RecordedWav } from './wasmRecordings'
 
-export const BLOCK_FRAMES = 128
 export const DESTINATION_ID = 0
 /** Longer than a gain ramp. */
 const REMOVAL_DELAY_BLOCKS = 8
-
-export type StereoChannels = [left: Float32Array, right: Float32Array]
 
 /** The caller chooses the ids, so that it does not have to wait for a renderer on another thread. */
 export interface WasmRenderer {
@@ -126,10 +124,4 @@ export function createWasmRenderer(module: WebAssembly.Module): WasmRenderer {
       if (node !== undefined) channels.forEach((channel, index) => viewBlock(node).set(channel, index * BLOCK_FRAMES))
     },
   }
-}
-
-export function renderChannels(renderer: WasmRenderer, contextFrame: number, frameCount: number): StereoChannels {
-  const channels: StereoChannels = [new Float32Array(frameCount), new Float32Array(frameCount)]
-  renderer.renderFrames(contextFrame, channels)
-  return channels
 }

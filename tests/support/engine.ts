@@ -1,11 +1,24 @@
 import { createFaultStore } from '../../dev/faults'
+import { createHostEngine } from '../../dev/host/hostEngine'
 import { createMemoryTable } from '../../dev/storage/table'
 import { createTableFileSystem } from '../../dev/storage/tableFileSystem'
 import { createWasmAudioBackend } from '../../dev/wasm/wasmAudioBackend'
 
 export const FROM_SONG_START = { contextFrame: 0, songFrame: 0, loop: null }
 
+const hostEngines = []
+
+afterEach(() => {
+  for (const engine of hostEngines.splice(0)) engine.dispose()
+})
+
+/** Returns the phone's engine under `npm run test:native`, and otherwise its WebAssembly build. */
 export function createEngine() {
+  if (globalThis.IS_NATIVE_ENGINE) {
+    const engine = createHostEngine()
+    hostEngines.push(engine)
+    return { fileSystem: engine.fileSystem, backend: engine.audioBackend }
+  }
   const fileSystem = createTableFileSystem(createMemoryTable(), jest.fn(), createFaultStore())
   return { fileSystem, backend: createWasmAudioBackend(fileSystem) }
 }

@@ -3,6 +3,7 @@ import type { FrameRange } from '@/domain/time'
 import type { FileLocation } from '../fileSystem'
 import type { Unsubscribe } from '../subscription'
 import type { LiveGraph, OfflineGraph, PcmBuffer } from './audioGraph'
+import type { WavConverter } from './wavConversion'
 
 export interface StretchRequest {
   range: FrameRange
@@ -12,7 +13,7 @@ export interface StretchRequest {
 }
 
 /** The audio engine. The methods that return a promise do their work off the JavaScript thread. */
-export interface AudioBackend {
+export interface AudioBackend extends WavConverter {
   createLiveGraph: () => Promise<LiveGraph>
   createOfflineGraph: (frameCount: number) => Promise<OfflineGraph>
   createBuffer: (channels: readonly Float32Array[]) => PcmBuffer

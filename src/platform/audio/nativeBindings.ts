@@ -1,0 +1,70 @@
+// The functions that native/jsi/JsiBindings.cpp installs. Each Float64Array comes from services/audio/nodeProtocol.ts.
+import type { AudioBuffer, AudioNode, BaseAudioContext } from 'react-native-audio-api'
+
+export type NodeHandle = ConstructorParameters<typeof AudioNode>[1]
+
+/** An opaque C++ object. */
+export type BufferHandle = object
+
+export interface NativeBuffer {
+  handle: BufferHandle
+  frameCount: number
+  channelCount: number
+}
+
+/** In the order of `ConversionStatus` in native/import/WavConversion.h. */
+export const CONVERSION_STATUSES = ['converted', 'unsupported', 'tooLong'] as const
+export type NativeConversion = [statusIndex: 0 | 1 | 2, frameCount: number]
+
+export type TaskCallback<Result> = (errorMessage: string | null, result: Result) => void
+export type CancelTask = () => void
+
+export interface NativeBindings {
+  createNode: (context: BaseAudioContext['context'], kind: Float64Array) => NodeHandle
+  releaseNode: (node: NodeHandle) => void
+  applyCommand: (node: NodeHandle, values: Float64Array, buffers: BufferHandle[]) => void
+  takeReading: (node: NodeHandle, values: Float64Array) => number
+  /** Returns a function that ends the recording early. */
+  startRecording: (bus: NodeHandle, range: Float64Array, path: string, callback: TaskCallback<number>) => () => void
+
+  createBuffer: (...channels: Float32Array[]) => NativeBuffer
+  takeRenderedBuffer: (buffer: AudioBuffer['buffer']) => NativeBuffer
+  releaseBuffer: (buffer: BufferHandle) => void
+  /** An empty `range` decodes the whole file. */
+  decodeFile: (path: string, range: Float64Array, callback: TaskCallback<NativeBuffer>) => CancelTask
+  stretchBuffer: (buffer: BufferHandle, request: Float64Array, callback: TaskCallback<NativeBuffer>) => CancelTask
+  measurePeaks: (buffer: BufferHandle, framesPerPeak: Float64Array, callback: TaskCallback<ArrayBuffer>) => CancelTask
+  writeWav: (
+    buffer: BufferHandle,
+    rangeAndGain: Float64Array,
+    path: string,
+    callback: TaskCallback<undefined>,
+  ) => CancelTask
+  convertToWav: (
+    sourcePath: string,
+    wavPath: string,
+    maxFrameCount: Float64Array,
+    callback: TaskCallback<NativeConversion>,
+  ) => CancelTask
+  computeCrc32: (bytes: Uint8Array, callback: TaskCallback<number>) => CancelTask
+}
+
+export function createAbortError(): Error {
+  return Object.assign(new Error('The operation was aborted'), { name: 'AbortError' })
+}
+
+/** Runs a native task as a promise. When `signal` aborts, a task that checks for cancellation rejects. */
+export function runNativeTask<Result>(
+  startTask: (callback: TaskCallback<Result>) => CancelTask,
+  signal?: AbortSignal,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    if (signal?.aborted) throw createAbortError()
+    const cancelTask = startTask((errorMessage, result) => {
+      signal?.removeEventListener('abort', cancelTask)
+      if (errorMessage === null) resolve(result)
+      else reject(signal?.aborted ? createAbortError() : new Error(errorMessage))
+    })
+    signal?.addEventListener('abort', cancelTask)
+  })
+}

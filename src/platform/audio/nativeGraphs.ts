@@ -1,0 +1,48 @@
+import type { BaseAudioContext } from 'react-native-audio-api'
+
+import { SAMPLE_RATE } from '@/config/limits'
+import type { LiveGraph, OfflineGraph } from '@/services/audio/audioGraph'
+import { createNodeFactory } from '@/services/audio/graphNodes'
+
+import type { NativeEngine } from './nativeEngine'
+import { createNativeNodeDriver } from './nativeNodeDriver'
+
+const MAX_OFFLINE_FRAMES = 3600 * SAMPLE_RATE
+
+function getCurrentFrame(context: BaseAudioContext): number {
+  return Math.round(context.currentTime * SAMPLE_RATE)
+}
+
+export function createLiveGraph(engine: NativeEngine): LiveGraph {
+  const context = new engine.audioApi.AudioContext({ sampleRate: SAMPLE_RATE })
+  return {
+    ...createNodeFactory(createNativeNodeDriver(engine, context)),
+    getCurrentFrame: () => getCurrentFrame(context),
+    resumeOutput: () => context.resume(),
+    suspendOutput: () => context.suspend(),
+  }
+}
+
+export function createOfflineGraph(engine: NativeEngine, frameCount: number): OfflineGraph {
+  if (!Number.isInteger(frameCount) || frameCount < 1 || frameCount > MAX_OFFLINE_FRAMES) {
+    throw new RangeError(`frameCount must be an integer in [1, ${MAX_OFFLINE_FRAMES}], received ${frameCount}`)
+  }
+  const context = new engine.audioApi.OfflineAudioContext(2, frameCount, SAMPLE_RATE)
+  const driver = createNativeNodeDriver(engine, context)
+  return {
+    ...createNodeFactory(driver),
+    getCurrentFrame: () => getCurrentFrame(context),
+    renderBuffer: async (signal) => {
+      // The library cannot cancel a render, but without nodes it reaches the end almost immediately.
+      if (signal.aborted) driver.releaseAllNodes()
+      signal.addEventListener('abort', driver.releaseAllNodes)
+      try {
+        const rendered = await context.startRendering()
+        return engine.adoptBuffer(engine.bindings.takeRenderedBuffer(rendered.buffer), signal)
+      } finally {
+        signal.removeEventListener('abort', driver.releaseAllNodes)
+        driver.releaseAllNodes()
+      }
+    },
+  }
+}
