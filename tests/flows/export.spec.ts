@@ -1,9 +1,10 @@
-import { BAR_FRAME_COUNT, buildSampleTrack } from '../support/exports'
+import { BAR_FRAME_COUNT } from '../support/exports'
 import { buildProject } from '../support/factories'
 import { getButton, tapButton } from '../support/preview/actions'
 import { readAudioCapture, startAudioCapture } from '../support/preview/audio'
 import { exportSong, openExportScreen, receiveSharedFiles } from '../support/preview/exports'
 import { expect, seedStorage, setFaults, test } from '../support/preview/fixtures'
+import { buildSampleTrack } from '../support/sampleTrack'
 import { measurePeak } from '../support/signal/measure'
 import { parseWav } from '../support/signal/wav'
 
@@ -100,7 +101,7 @@ test('exports after the user confirms the low-space warning', async ({ page, top
 })
 
 test('lists no export after a cancelled render', async ({ page, topScreen }) => {
-  const tracks = Array.from({ length: 16 }, () => buildSampleTrack('Hat Runner', { loopCount: 64 }))
+  const tracks = Array.from({ length: 16 }, () => buildSampleTrack('Hat Runner', [{ loopCount: 64 }]))
   await openExportScreen(page, topScreen, buildProject({ tracks }))
   await topScreen.getByRole('radio', { name: 'Stems' }).tap()
   await tapButton(topScreen, 'Export stems')

@@ -1,18 +1,19 @@
-import { buildExportRecord, buildSampleTrack, buildThreeTrackProject } from '../support/exports'
+import { buildExportRecord, buildThreeTrackProject } from '../support/exports'
 import { buildAudioClip, buildProject, buildTrack } from '../support/factories'
 import { tapButton } from '../support/preview/actions'
 import { exportSong, openExportScreen } from '../support/preview/exports'
 import { expect, seedStorage, setFaults, test } from '../support/preview/fixtures'
 import { saveScreenshot } from '../support/preview/screenshot'
+import { buildSampleTrack } from '../support/sampleTrack'
 
 const LONG_NAME = 'A Very Long Drive Home Through The City With No Signal At Al'
 const UPLOAD = { title: 'Night Shift', isPublic: false }
 
 function buildSong() {
   const tracks = [
-    buildSampleTrack('Glass Bells', { loopCount: 4 }),
-    buildSampleTrack('Hat Runner', { startBeat: 8, loopCount: 6 }),
-    buildSampleTrack('Drums Bounce', { startBeat: 16, loopCount: 10 }),
+    buildSampleTrack('Glass Bells', [{ loopCount: 4 }]),
+    buildSampleTrack('Hat Runner', [{ startBeat: 8, loopCount: 6 }]),
+    buildSampleTrack('Drums Bounce', [{ startBeat: 16, loopCount: 10 }]),
   ]
   return buildProject({ id: 'project', name: 'Night Shift', tracks })
 }
@@ -87,7 +88,7 @@ test('warnings and a failed write', async ({ page, topScreen }) => {
 test('songs that cannot be exported', async ({ page, topScreen }) => {
   await openExportScreen(page, topScreen, buildProject())
   await saveScreenshot(page, 'export-empty-song')
-  const tracks = [buildSampleTrack('Glass Bells', { loopCount: 64 })]
+  const tracks = [buildSampleTrack('Glass Bells', [{ loopCount: 64 }])]
   await openExportScreen(page, topScreen, buildProject({ name: 'Marathon', bpm: 60, tracks }))
   await saveScreenshot(page, 'export-too-long')
 })

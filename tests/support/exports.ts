@@ -1,22 +1,13 @@
-import { createAudioClip } from '@/domain/clip'
-import { createTrack } from '@/domain/track'
-
-import { getBundledSample } from './bundledSamples'
 import { buildProject } from './factories'
+import { buildSampleTrack } from './sampleTrack'
 
 /** One bar at 140 BPM. */
 export const BAR_FRAME_COUNT = 75_600
 
-/** A track with one clip of the bundled sample `sampleName`. */
-export function buildSampleTrack(sampleName, clipOverrides = {}) {
-  const sample = getBundledSample(sampleName)
-  return { ...createTrack(sample), clips: [{ ...createAudioClip(sample, 0), ...clipOverrides }] }
-}
-
 /** One bar of three tracks, with a 100 ms hit on each of the first three beats. */
 export function buildThreeTrackProject(overrides = {}) {
   const tracks = ['Kick Punch', 'Snare Brick', 'Clap Dry'].map((sampleName, index) =>
-    buildSampleTrack(sampleName, { startBeat: index, trimEndMs: 100 }),
+    buildSampleTrack(sampleName, [{ startBeat: index, trimEndMs: 100 }]),
   )
   return buildProject({ tracks, ...overrides })
 }

@@ -3,8 +3,9 @@ import { createExportPlan } from '@/domain/exports/exportPlan'
 import { getExportFileLocation } from '@/services/exportRepository'
 
 import { exportProject, listDocumentNames, listExportRecords } from '../../../tests/support/exportApp'
-import { BAR_FRAME_COUNT, buildSampleTrack, buildThreeTrackProject } from '../../../tests/support/exports'
+import { BAR_FRAME_COUNT, buildThreeTrackProject } from '../../../tests/support/exports'
 import { buildAudioClip, buildProject, buildTrack } from '../../../tests/support/factories'
+import { buildSampleTrack } from '../../../tests/support/sampleTrack'
 import { findOnsetFrames } from '../../../tests/support/signal/measure'
 import { parseWav } from '../../../tests/support/signal/wav'
 import { createTestServices, startTestApp } from '../../../tests/support/testApp'
@@ -28,7 +29,7 @@ async function listStoredItems(app) {
 }
 
 function buildReverbProject() {
-  const track = buildSampleTrack('Snare Brick', { startBeat: 3.5, trimEndMs: 100 })
+  const track = buildSampleTrack('Snare Brick', [{ startBeat: 3.5, trimEndMs: 100 }])
   return buildProject({ tracks: [{ ...track, effects: [createEffectSlot('reverb')] }] })
 }
 
