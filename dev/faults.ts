@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand'
 
+const LOW_FREE_BYTES = 400 * 1024
+
 /** Failures that the stand-ins simulate. */
 export interface Faults {
   isOffline: boolean
@@ -29,4 +31,10 @@ export function createFaultStore(): FaultStore {
 
 export function assertStorageAvailable(faults: FaultStore): void {
   if (faults.getState().isStorageFull) throw new Error('ENOSPC: no space left on device')
+}
+
+export function limitFreeBytes(faults: FaultStore, freeBytes: number): number {
+  const { isStorageFull, isStorageLow } = faults.getState()
+  if (isStorageFull) return 0
+  return isStorageLow ? LOW_FREE_BYTES : freeBytes
 }

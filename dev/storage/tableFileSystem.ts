@@ -2,11 +2,10 @@ import { concatBytes } from '@noble/hashes/utils.js'
 
 import type { DirectoryEntry, FileLocation, FileSystem } from '@/services/fileSystem'
 
-import { assertStorageAvailable, type FaultStore } from '../faults'
+import { assertStorageAvailable, type FaultStore, limitFreeBytes } from '../faults'
 import type { Table } from './table'
 
 const FREE_BYTES = 20 * 1024 ** 3
-const LOW_FREE_BYTES = 400 * 1024
 
 export type AssetReader = (file: FileLocation) => Promise<Uint8Array>
 
@@ -64,12 +63,6 @@ export function createTableFileSystem(
     )
   }
 
-  function getFreeBytes(): Promise<number> {
-    const { isStorageFull, isStorageLow } = faults.getState()
-    if (isStorageFull) return Promise.resolve(0)
-    return Promise.resolve(isStorageLow ? LOW_FREE_BYTES : FREE_BYTES)
-  }
-
   return {
     readText: async (file) => new TextDecoder().decode(await readFile(file)),
     readBytes: async (file, range) => (await readFile(file)).slice(range?.offset, range && range.offset + range.length),
@@ -83,6 +76,6 @@ export function createTableFileSystem(
     },
     getFileSize,
     listDirectory,
-    getFreeBytes,
+    getFreeBytes: () => Promise.resolve(limitFreeBytes(faults, FREE_BYTES)),
   }
 }
