@@ -68,7 +68,7 @@ class Reverb final : public Effect {
   // DECAY_MS is the time in which the tail falls by this much.
   static constexpr float DECAY_DB = 60;
   // Shorter delay lines have so few resonances that single ones become audible.
-  static constexpr float MIN_ROOM_SCALE = 0.35f;
+  static constexpr float MIN_ROOM_SCALE = 0.42f;
   static constexpr int MAX_PRE_DELAY_FRAMES = static_cast<int>(convertMsToFrames(PARAMETER_SPECS[PRE_DELAY_MS].max));
   static constexpr float SILENT_BLOCK[REVERB_BLOCK_FRAMES] = {};
 

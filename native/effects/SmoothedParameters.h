@@ -20,6 +20,7 @@ class SmoothedParameters {
 
   void setTargets(const ParameterValues &targets) {
     if (targets == targets_) return;
+    startValues_ = values_;
     targets_ = targets;
     remainingFrameCount_ = TRANSITION_FRAME_COUNT;
   }
@@ -31,21 +32,24 @@ class SmoothedParameters {
 
   void advanceFrame() {
     if (remainingFrameCount_ <= 1) return jumpToTargets();
-    const float fraction = 1.0f / static_cast<float>(remainingFrameCount_--);
+    const float progress = 1 - static_cast<float>(--remainingFrameCount_) / TRANSITION_FRAME_COUNT;
+    // Smoothstep: the corners of a linear ramp are audible on a bass note.
+    const float fraction = progress * progress * (3 - 2 * progress);
     for (size_t index = 0; index < specs_.size(); ++index) {
-      values_[index] = interpolateValue(values_[index], targets_[index], fraction, specs_[index].smoothing);
+      values_[index] = interpolateValue(startValues_[index], targets_[index], fraction, specs_[index].smoothing);
     }
   }
 
  private:
-  static float interpolateValue(float value, float target, float fraction, Smoothing smoothing) {
-    if (value == target || smoothing == Smoothing::NONE) return target;
-    if (smoothing == Smoothing::LOGARITHMIC) return value * std::pow(target / value, fraction);
-    return value + (target - value) * fraction;
+  static float interpolateValue(float start, float target, float fraction, Smoothing smoothing) {
+    if (start == target || smoothing == Smoothing::NONE) return target;
+    if (smoothing == Smoothing::LOGARITHMIC) return start * std::pow(target / start, fraction);
+    return start + (target - start) * fraction;
   }
 
   std::span<const ParameterSpec> specs_;
   ParameterValues values_;
+  ParameterValues startValues_{};
   ParameterValues targets_;
   int remainingFrameCount_ = 0;
 };
