@@ -23,7 +23,7 @@ function isShortOneShot(clip: Clip, sample: Sample | undefined, bpm: number): bo
 }
 
 /** Cuts `clips` at `beat` and returns those that start before it and the others. */
-function divideClips(clips: readonly Clip[], beat: number, bpm: number, samples: SamplesById): [Clip[], Clip[]] {
+export function divideClips(clips: readonly Clip[], beat: number, bpm: number, samples: SamplesById): [Clip[], Clip[]] {
   const earlierClips: Clip[] = []
   const laterClips: Clip[] = []
   for (const clip of clips) {

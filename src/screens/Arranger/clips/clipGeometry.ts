@@ -41,19 +41,20 @@ export function listVisibleClips(
   })
 }
 
-/** Returns the topmost clip at `beat`, or else the nearest narrow clip whose 44-point touch target contains it. */
+/**
+ * Returns the clip at `beat`, or else the nearest narrow clip whose 44-point touch target contains it. Of overlapping
+ * clips it returns the shortest, so that a longer one cannot make it unreachable, and then the topmost.
+ */
 export function findClipAtBeat(clips: readonly Clip[], beat: number, scale: ClipScale): Clip | undefined {
   const x = beat * scale.pointsPerBeat
-  let nearestClip: Clip | undefined
-  let nearestDistance = Infinity
-  for (const clip of clips) {
-    const { left, right } = getClipBounds(clip, scale)
-    const distance = Math.max(0, left - x, x - right)
-    const maxDistance = Math.max(0, (MIN_TOUCH_WIDTH - (right - left)) / 2)
-    if (distance <= maxDistance && distance <= nearestDistance) {
-      nearestClip = clip
-      nearestDistance = distance
-    }
-  }
-  return nearestClip
+  const candidates = clips
+    .map((clip, index) => {
+      const { left, right } = getClipBounds(clip, scale)
+      return { clip, index, width: Math.round(right - left), distance: Math.max(0, left - x, x - right) }
+    })
+    .filter(({ width, distance }) => distance <= Math.max(0, (MIN_TOUCH_WIDTH - width) / 2))
+    .sort(
+      (first, second) => first.distance - second.distance || first.width - second.width || second.index - first.index,
+    )
+  return candidates[0]?.clip
 }

@@ -1,7 +1,7 @@
 // SVG paths for one tile of a clip, in the tile's coordinates.
 import { createWaveformPath, getMaxPeak } from '@/components/waveformPath'
 import type { AudioClip, Clip, PatternClip } from '@/domain/clip'
-import type { Note } from '@/domain/pattern/pattern'
+import { listNoteHits, type NoteHit } from '@/domain/pattern/noteHits'
 import { FRAMES_PER_PEAK } from '@/domain/sample'
 import { convertMsToFrames } from '@/domain/time'
 
@@ -22,8 +22,8 @@ export interface TileGeometry {
   pointsPerBeat: number
 }
 
-interface PositionedNote {
-  note: Note
+interface PositionedHit {
+  hit: NoteHit
   x: number
   width: number
 }
@@ -44,16 +44,16 @@ function listRepeatStarts(clip: Clip, { offsetX, width, repeatWidth }: TileGeome
   return Array.from({ length: endIndex - startIndex }, (_, index) => (startIndex + index) * repeatWidth - offsetX)
 }
 
-function listPositionedNotes(clip: PatternClip, tile: TileGeometry): PositionedNote[] {
-  const notes = clip.pattern.notes.filter(
-    (note) => note.startBeat >= clip.trimStartBeat && note.startBeat < clip.trimEndBeat,
-  )
+function listPositionedHits(clip: PatternClip, tile: TileGeometry): PositionedHit[] {
+  const hits = clip.pattern.notes
+    .flatMap((note) => listNoteHits(note, 0))
+    .filter((hit) => hit.startBeat >= clip.trimStartBeat && hit.startBeat < clip.trimEndBeat)
   return listRepeatStarts(clip, tile)
     .flatMap((repeatX) =>
-      notes.map((note) => ({
-        note,
-        x: repeatX + (note.startBeat - clip.trimStartBeat) * tile.pointsPerBeat,
-        width: Math.min(note.lengthBeats, clip.trimEndBeat - note.startBeat) * tile.pointsPerBeat,
+      hits.map((hit) => ({
+        hit,
+        x: repeatX + (hit.startBeat - clip.trimStartBeat) * tile.pointsPerBeat,
+        width: (Math.min(hit.endBeat, clip.trimEndBeat) - hit.startBeat) * tile.pointsPerBeat,
       })),
     )
     .filter(({ x, width }) => x + width + NOTE_STROKE_WIDTH > 0 && x < tile.width)
@@ -77,15 +77,11 @@ export function createHitsPath(clip: PatternClip, tile: TileGeometry): string {
   const bottom = tile.height - HIT_STROKE_WIDTH
   let path = ''
   let previousX = -Infinity
-  for (const { note, x, width } of listPositionedNotes(clip, tile)) {
-    const hitCount = note.roll?.hitCount ?? 1
-    for (let hitIndex = 0; hitIndex < hitCount; hitIndex++) {
-      const hitX = x + (width * hitIndex) / hitCount
-      if (Math.abs(hitX - previousX) < MIN_HIT_SPACING) continue
-      const barHeight = Math.min(1, note.velocity * getGainAtX(clip, hitX, tile)) * (bottom - 2 * HIT_STROKE_WIDTH)
-      path += `M${(hitX + HIT_STROKE_WIDTH).toFixed(1)} ${bottom}v${(-barHeight).toFixed(1)}`
-      previousX = hitX
-    }
+  for (const { hit, x } of listPositionedHits(clip, tile)) {
+    if (Math.abs(x - previousX) < MIN_HIT_SPACING) continue
+    const barHeight = Math.min(1, hit.gain * getGainAtX(clip, x, tile)) * (bottom - 2 * HIT_STROKE_WIDTH)
+    path += `M${(x + HIT_STROKE_WIDTH).toFixed(1)} ${bottom}v${(-barHeight).toFixed(1)}`
+    previousX = x
   }
   return path
 }
@@ -97,9 +93,9 @@ export function createNotesPath(clip: PatternClip, tile: TileGeometry): string {
   const maxPitch = Math.max(...pitches)
   const pointsPerSemitone =
     (tile.height - 2 * NOTE_STROKE_WIDTH) / Math.max(MIN_PITCH_SPAN_SEMITONES, maxPitch - minPitch)
-  return listPositionedNotes(clip, tile)
-    .map(({ note, x, width }) => {
-      const y = tile.height / 2 - (note.pitch - (minPitch + maxPitch) / 2) * pointsPerSemitone
+  return listPositionedHits(clip, tile)
+    .map(({ hit, x, width }) => {
+      const y = tile.height / 2 - (hit.pitch - (minPitch + maxPitch) / 2) * pointsPerSemitone
       // The round caps add one stroke width, and half of one separates consecutive notes.
       const lineWidth = Math.max(0.1, width - 1.5 * NOTE_STROKE_WIDTH)
       return `M${(x + NOTE_STROKE_WIDTH).toFixed(1)} ${y.toFixed(1)}h${lineWidth.toFixed(1)}`

@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus'
+import SlidersVertical from 'lucide-react-native/icons/sliders-vertical'
 import { memo, type ReactElement } from 'react'
 import { useWindowDimensions } from 'react-native'
 
@@ -9,6 +10,7 @@ import { arrangerText } from '@/lang/arranger'
 import { useTheme } from '@/theme/theme'
 
 import { useSetOverlay } from '../overlays/overlayState'
+import { DockButton } from './DockButton'
 import { SnapButton } from './SnapButton'
 import { useHistoryActions } from './useHistoryActions'
 
@@ -27,7 +29,12 @@ export const ProjectDock = memo(function ProjectDock(): ReactElement {
         onPress={() => setOverlay({ kind: 'sampleBrowser', trackId: null })}
       />
       <SnapButton isStacked={isStacked} />
-
+      <DockButton
+        label={arrangerText.mixer}
+        icon={SlidersVertical}
+        isStacked={isStacked}
+        onPress={() => setOverlay({ kind: 'mixer' })}
+      />
       <IconButton {...undo} tone="plain" />
       <IconButton {...redo} tone="plain" />
     </Dock>

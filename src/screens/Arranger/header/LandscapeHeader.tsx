@@ -1,4 +1,5 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import SlidersVertical from 'lucide-react-native/icons/sliders-vertical'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -37,7 +38,9 @@ export function LandscapeHeader({ project }: { project: Project }): ReactElement
         tone="plain"
         onPress={() => setOverlay({ kind: 'projectMenu' })}
       />
-
+      {!isCompact && (
+        <IconButton label={arrangerText.mixer} icon={SlidersVertical} onPress={() => setOverlay({ kind: 'mixer' })} />
+      )}
       <ExportButton projectId={project.id} />
       <HelpButton topicId="arranger" />
     </View>

@@ -5,6 +5,8 @@ import { findSection } from '@/domain/edits/sectionEdits'
 import type { Project } from '@/domain/project'
 import { findTrack } from '@/domain/projectTree'
 
+import { EffectsSheet } from '../../Effects/EffectsSheet'
+import { MixerSheet } from '../../Mixer/MixerSheet'
 import { KeySheet } from '../../shared/KeySheet'
 import { MetronomeSheet } from '../../shared/MetronomeSheet'
 import { PackSheet } from '../../shared/Packs/PackSheet'
@@ -48,12 +50,16 @@ export function ArrangerOverlay({ overlay, project, lengthBars }: ArrangerOverla
       return <GridSheet project={project} lengthBars={lengthBars} onClose={closeOverlay} />
     case 'metronome':
       return <MetronomeSheet onClose={closeOverlay} />
+    case 'mixer':
+      return <MixerSheet onClose={closeOverlay} />
     case 'projectMenu':
       return <ProjectMenu project={project} onClose={closeOverlay} />
     case 'sampleBrowser':
       return <AddSampleSheet project={project} trackId={overlay.trackId} onClose={closeOverlay} />
     case 'swapSample':
       return <SwapSampleSheet trackId={overlay.trackId} onClose={closeOverlay} />
+    case 'effects':
+      return <EffectsSheet trackId={overlay.trackId} onClose={closeOverlay} />
     case 'pack':
       return <PackSheet packId={overlay.packId} onClose={closeOverlay} />
     case 'trackMenu':

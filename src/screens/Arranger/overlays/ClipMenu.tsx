@@ -9,13 +9,15 @@ import type { ClipSheetProps } from './sheetProps'
 
 export function ClipMenu({ details, onClose }: ClipSheetProps): ReactElement {
   const { project, clip, sample } = details
-  const { download, pattern, duplicate, split, sound, zoom, delete: deletion } = useClipActions(details)
+  const { download, pattern, duplicate, split, effects, sound, zoom, delete: deletion } = useClipActions(details)
   return (
     <ActionSheet
       title={getClipName(clip, sample)}
       subtitle={formatPosition(clip.startBeat, project.beatsPerBar)}
       helpTopicId="trimming"
-      actions={[download, pattern, duplicate, split, sound, zoom, deletion].filter((action) => action !== null)}
+      actions={[download, pattern, duplicate, split, effects, sound, zoom, deletion].filter(
+        (action) => action !== null,
+      )}
       onClose={onClose}
     />
   )

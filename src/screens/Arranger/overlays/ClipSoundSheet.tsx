@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { Card } from '@/components/Card'
@@ -11,14 +11,13 @@ import { SwitchRow } from '@/components/SwitchRow'
 import { CLIP_GAIN_DB_RANGE, LOOP_COUNT_RANGE } from '@/config/limits'
 import { useApp } from '@/core/appContext'
 import { changeLoopCount } from '@/core/editor/clipEditing'
-import { editProject } from '@/core/editor/editor'
-import { previewEdit } from '@/core/playback/loadedProject'
 import { type ClipSound, setClipSound } from '@/domain/edits/clipEdits'
 import { getRepeatLengthBeats } from '@/domain/timeline'
 import { clipText, getClipName } from '@/lang/clips'
 import { joinDetails } from '@/lang/format'
 import { formatLength, formatLoopCount, formatPosition } from '@/lang/position'
 
+import { useDisplayedEdit, useLiveEdit } from '../../shared/useLiveEdit'
 import { ClipPreview } from './ClipPreview'
 import type { ClipSheetProps } from './sheetProps'
 
@@ -30,7 +29,9 @@ const FADE_STEP_BEATS = 0.25
 export function ClipSoundSheet({ details, onClose }: ClipSheetProps): ReactElement {
   const { project, clip, address, sample } = details
   const app = useApp()
-  const [draggedValues, setDraggedValues] = useState<Partial<ClipSound>>({})
+  const [draggedValues, edit] = useDisplayedEdit(
+    useLiveEdit((openProject, changes: Partial<ClipSound>) => setClipSound(openProject, address, changes)),
+  )
   const lengthBeats = getRepeatLengthBeats(clip, sample, project.bpm) * clip.loopCount
   const formatBeats = (beats: number): string => formatLength(beats, project.bpm, project.beatsPerBar)
   const fadeProps = {
@@ -38,21 +39,11 @@ export function ClipSoundSheet({ details, onClose }: ClipSheetProps): ReactEleme
     formatValue: (beats: number): string => (beats === 0 ? clipText.noFade : formatBeats(beats)),
   }
 
-  function previewSound(changes: Partial<ClipSound>): void {
-    setDraggedValues(changes)
-    previewEdit(app, (openProject) => setClipSound(openProject, address, changes))
-  }
-
-  function commitSound(changes: Partial<ClipSound>): void {
-    setDraggedValues({})
-    editProject(app, (openProject) => setClipSound(openProject, address, changes))
-  }
-
   function bindSlider(key: Exclude<keyof ClipSound, 'reversed'>): Pick<SliderProps, 'value' | 'onChange' | 'onCommit'> {
     return {
       value: clip[key],
-      onChange: (value) => previewSound({ [key]: value }),
-      onCommit: (value) => commitSound({ [key]: value }),
+      onChange: (value) => edit.onChange({ [key]: value }),
+      onCommit: (value) => edit.onCommit({ [key]: value }),
     }
   }
 
@@ -79,7 +70,7 @@ export function ClipSoundSheet({ details, onClose }: ClipSheetProps): ReactEleme
           label={clipText.reverse}
           subtitle={clipText.reverseDetails[clip.kind]}
           isOn={clip.reversed}
-          onChange={(reversed) => commitSound({ reversed })}
+          onChange={(reversed) => edit.onCommit({ reversed })}
         />
         <StepperRow
           label={clipText.loopCount}

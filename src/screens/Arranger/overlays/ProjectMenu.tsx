@@ -1,14 +1,21 @@
+import SlidersVertical from 'lucide-react-native/icons/sliders-vertical'
 import type { ReactElement } from 'react'
 
 import { ActionSheet } from '@/components/ActionSheet'
+import { arrangerText } from '@/lang/arranger'
 
 import { useHistoryActions } from '../dock/useHistoryActions'
 import { useSongActions } from '../ruler/useSongActions'
+import { useSetOverlay } from './overlayState'
 import type { ProjectSheetProps } from './sheetProps'
 
 /** The actions for which the landscape header has no room. */
 export function ProjectMenu({ project, onClose }: ProjectSheetProps): ReactElement {
+  const setOverlay = useSetOverlay()
   const { redo } = useHistoryActions()
   const { addSection } = useSongActions(project)
-  return <ActionSheet title={project.name} helpTopicId="arranger" actions={[addSection, redo]} onClose={onClose} />
+  const mixer = { label: arrangerText.mixer, icon: SlidersVertical, onPress: (): void => setOverlay({ kind: 'mixer' }) }
+  return (
+    <ActionSheet title={project.name} helpTopicId="arranger" actions={[addSection, mixer, redo]} onClose={onClose} />
+  )
 }

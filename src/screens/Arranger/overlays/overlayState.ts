@@ -3,9 +3,9 @@ import { createContext, use } from 'react'
 import type { ClipAddress } from '@/domain/projectTree'
 
 export type OverlayState =
-  | { kind: 'tempo' | 'key' | 'grid' | 'metronome' | 'projectMenu' }
+  | { kind: 'tempo' | 'key' | 'grid' | 'metronome' | 'mixer' | 'projectMenu' }
   | { kind: 'sampleBrowser'; trackId: string | null }
-  | { kind: 'trackMenu' | 'renameTrack' | 'pitch' | 'swapSample'; trackId: string }
+  | { kind: 'trackMenu' | 'renameTrack' | 'pitch' | 'effects' | 'swapSample'; trackId: string }
   | { kind: 'clipMenu' | 'clipSound'; address: ClipAddress }
   | { kind: 'section'; sectionId: string }
   | { kind: 'pack'; packId: string }

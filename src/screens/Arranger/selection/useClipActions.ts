@@ -3,6 +3,7 @@ import Copy from 'lucide-react-native/icons/copy'
 import Download from 'lucide-react-native/icons/download'
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3'
 import Scissors from 'lucide-react-native/icons/scissors'
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import Trash from 'lucide-react-native/icons/trash'
 import ZoomIn from 'lucide-react-native/icons/zoom-in'
 
@@ -25,7 +26,7 @@ import type { ClipDetails } from './clipDetails'
 /** The space for the handles on each side of a clip that was zoomed to, as a fraction of its length. */
 const ZOOM_MARGIN_FRACTION = 0.35
 
-interface ClipActions extends Record<'duplicate' | 'split' | 'sound' | 'zoom' | 'delete', SheetAction> {
+interface ClipActions extends Record<'duplicate' | 'split' | 'effects' | 'sound' | 'zoom' | 'delete', SheetAction> {
   /** Null for a loop. */
   pattern: SheetAction | null
   /** Null unless the pack of the clip's sample was removed. */
@@ -60,6 +61,11 @@ export function useClipActions({ project, clip, address, sample }: ClipDetails):
           },
     duplicate: { label: commonText.duplicate, icon: Copy, onPress: () => duplicateSelectedClip(app, address) },
     split: { label: clipText.splitAtPlayhead, icon: Scissors, onPress: () => splitClipAtPlayhead(app, address) },
+    effects: {
+      label: clipText.effects,
+      icon: SlidersHorizontal,
+      onPress: () => setOverlay({ kind: 'effects', trackId: address.trackId }),
+    },
     sound: { label: clipText.sound, icon: AudioLines, onPress: () => setOverlay({ kind: 'clipSound', address }) },
     zoom: { label: clipText.zoomToClip, icon: ZoomIn, onPress: zoomToClip },
     delete: {

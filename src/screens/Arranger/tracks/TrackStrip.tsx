@@ -5,23 +5,16 @@ import { Slider } from '@/components/Slider'
 import { StripButton } from '@/components/StripButton'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
-import { useApp } from '@/core/appContext'
-import { editProject } from '@/core/editor/editor'
-import { previewEdit } from '@/core/playback/loadedProject'
-import { setTrackMix } from '@/domain/edits/trackEdits'
-import { UNIT_RANGE } from '@/domain/range'
 import type { Track } from '@/domain/track'
 import { commonText } from '@/lang/common'
-import { formatPercent } from '@/lang/format'
 import { trackText } from '@/lang/tracks'
 import { SCREEN_MARGIN } from '@/theme/metrics'
 import { createThemedStyles, useTheme } from '@/theme/theme'
 
 import { MuteSoloButtons } from '../../shared/MuteSoloButtons'
+import { useTrackMixControl } from '../../shared/useTrackMixControl'
 import { useSetOverlay } from '../overlays/overlayState'
 import { useViewport } from '../viewport/viewport'
-
-const VOLUME_RANGE = { ...UNIT_RANGE, step: 0.01 }
 
 interface TrackStripProps {
   track: Track
@@ -30,23 +23,23 @@ interface TrackStripProps {
 
 /** A track's controls: one line above its lane in portrait, and two lines beside it in landscape. */
 export const TrackStrip = memo(function TrackStrip({ track, rowIndex }: TrackStripProps): ReactElement {
-  const app = useApp()
   const styles = useStyles()
   const { colors } = useTheme()
   const setOverlay = useSetOverlay()
   const { layout, readoutText } = useViewport()
+  const volumeControl = useTrackMixControl(track, 'volume')
   const { isLandscape } = layout
   const top = rowIndex * layout.rowHeight
   const pitchText = trackText.formatSemitones(track.pitchSemitones)
 
   function previewVolume(volume: number): void {
-    readoutText.set(formatPercent(volume))
-    previewEdit(app, (project) => setTrackMix(project, track.id, { volume }))
+    readoutText.set(volumeControl.formatValue(volume))
+    volumeControl.onChange?.(volume)
   }
 
   function commitVolume(volume: number): void {
     readoutText.set('')
-    editProject(app, (project) => setTrackMix(project, track.id, { volume }))
+    volumeControl.onCommit(volume)
   }
 
   const nameAndSwitches = (
@@ -67,11 +60,8 @@ export const TrackStrip = memo(function TrackStrip({ track, rowIndex }: TrackStr
   const soundControls = (
     <>
       <Slider
+        {...volumeControl}
         label={trackText.getVolumeLabel(track.name)}
-        value={track.volume}
-        range={VOLUME_RANGE}
-        color={track.category}
-        formatValue={formatPercent}
         onChange={previewVolume}
         onCommit={commitVolume}
         style={[styles.slider, isLandscape && styles.shortControl]}
@@ -82,6 +72,13 @@ export const TrackStrip = memo(function TrackStrip({ track, rowIndex }: TrackStr
         tone={track.pitchSemitones === 0 ? 'off' : 'neutral'}
         onPress={() => setOverlay({ kind: 'pitch', trackId: track.id })}
         style={[styles.pitchButton, isLandscape && styles.shortControl]}
+      />
+      <StripButton
+        label={trackText.getEffectsLabel(track.name)}
+        text={trackText.getEffectsBadge(track.effects.length)}
+        tone={track.effects.length === 0 ? 'off' : 'tonal'}
+        onPress={() => setOverlay({ kind: 'effects', trackId: track.id })}
+        style={isLandscape && styles.shortControl}
       />
     </>
   )

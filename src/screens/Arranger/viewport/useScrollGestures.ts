@@ -1,6 +1,13 @@
 import { useEffect, useMemo } from 'react'
 import { Gesture, type PanGesture, type PinchGesture } from 'react-native-gesture-handler'
-import { cancelAnimation, type SharedValue, useSharedValue, withDecay, withTiming } from 'react-native-reanimated'
+import {
+  cancelAnimation,
+  ReduceMotion,
+  type SharedValue,
+  useSharedValue,
+  withDecay,
+  withTiming,
+} from 'react-native-reanimated'
 
 import { clampToRange } from '@/domain/range'
 
@@ -23,9 +30,10 @@ function scrollByDistance(offset: SharedValue<number>, distance: number, maxOffs
   offset.set(clampToRange(offset.get() + distance, { min: 0, max: Math.max(maxOffset, offset.get()) }))
 }
 
+/** Like the system's scroll views, it also applies with reduced motion. */
 function startMomentum(offset: SharedValue<number>, velocity: number, maxOffset: number): void {
   'worklet'
-  offset.set(withDecay({ velocity, clamp: [0, Math.max(maxOffset, offset.get())] }))
+  offset.set(withDecay({ velocity, clamp: [0, Math.max(maxOffset, offset.get())], reduceMotion: ReduceMotion.Never }))
 }
 
 export function useScrollGestures(contentSeconds: number, maxScrollY: number): ScrollGestures {
