@@ -19,6 +19,7 @@ import { writeAtomically } from '@/services/temporaryFiles'
 
 import type { App } from '../app'
 import { clearUndoHistory, setSelection } from '../editor/editor'
+import { stopAudition } from '../playback/audition'
 import { putProject } from '../projects/projects'
 import { reportFailure } from '../toast'
 import { getSample, putSamples } from './samples'
@@ -117,6 +118,7 @@ export async function deleteUserSample(app: App, sampleId: string): Promise<void
     const { [sampleId]: _deletedSample, ...samples } = state.samples
     return { samples }
   })
+  stopAudition(app)
   await removeClipsFromAllProjects(app, sampleId)
   await deleteSampleFiles(app.services.fileSystem, sample).catch(app.services.logError)
 }

@@ -4,6 +4,7 @@ import { deletePackFiles } from '@/services/packs/packRepository'
 
 import type { App } from '../app'
 import { listProjectNamesUsingSamples, putSamples } from '../library/samples'
+import { stopAudition } from '../playback/audition'
 import { reportFailure } from '../toast'
 
 function findLocalPack(app: App, packId: string): LocalPack | undefined {
@@ -31,6 +32,7 @@ export function listProjectNamesUsingPack(app: App, packId: string): string[] {
 export async function removePack(app: App, packId: string): Promise<void> {
   const pack = findLocalPack(app, packId)
   if (pack?.installation !== 'installed') return
+  stopAudition(app)
   try {
     await deletePackFiles(app.services.fileSystem, packId)
     putLocalPack(app, { ...pack, installation: 'removed' })

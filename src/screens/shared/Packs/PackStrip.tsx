@@ -19,11 +19,11 @@ const TILE_GAP = 12
 interface PackStripProps {
   packs: readonly SamplePack[]
   selectedPackId: string
-  /** Null returns to the grid of all packs. */
-  onSelect: (packId: string | null) => void
+  onSelect: (packId: string) => void
+  onShowGrid: () => void
 }
 
-export function PackStrip({ packs, selectedPackId, onSelect }: PackStripProps): ReactElement {
+export function PackStrip({ packs, selectedPackId, onSelect, onShowGrid }: PackStripProps): ReactElement {
   const styles = useStyles()
   const scrollView = useRef<ScrollView>(null)
 
@@ -44,7 +44,7 @@ export function PackStrip({ packs, selectedPackId, onSelect }: PackStripProps): 
       onContentSizeChange={revealSelectedPack}
       contentContainerStyle={styles.content}
     >
-      <Touchable aria-label={packsText.allPacks} onPress={() => onSelect(null)} style={styles.gridButton}>
+      <Touchable aria-label={packsText.allPacks} onPress={onShowGrid} style={styles.gridButton}>
         <View style={styles.gridIcon}>
           <Icon source={LayoutGrid} />
         </View>

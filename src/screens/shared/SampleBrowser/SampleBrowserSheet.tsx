@@ -9,6 +9,7 @@ import { useApp, useStoreState } from '@/core/appContext'
 import { addSampleToProject } from '@/core/editor/sampleEditing'
 import { DEFAULT_SAMPLE_FILTER } from '@/domain/library/sampleFilter'
 import type { Sample } from '@/domain/sample'
+import type { Track } from '@/domain/track'
 import { libraryText } from '@/lang/library'
 
 import { BrowserSheet } from './BrowserSheet'
@@ -25,13 +26,20 @@ interface SampleBrowserSheetProps {
   onClose: () => void
 }
 
+/** Returns the pack of the last track's sound, whose other sounds fit with it, or else the first pack. */
+function useInitialPackId(tracks: readonly Track[]): string | null {
+  const firstPackId = useStoreState('packs', (state) => state.localPacks[0]?.manifest.id ?? null)
+  const lastTrack = tracks.at(-1)
+  const lastSample = useStoreState('library', (state) => lastTrack && state.samples[lastTrack.sampleId])
+  return lastSample?.downloaded === true ? (lastSample.packId ?? firstPackId) : firstPackId
+}
+
 /** Adds one sound to the open project, by its "Add" button or by a drag onto the timeline. */
 export function SampleBrowserSheet({ initialTrackId, drag, onClose }: SampleBrowserSheetProps): ReactElement {
   const app = useApp()
   const { playHaptic } = useScreenHost()
   const target = useAddTarget(initialTrackId)
-  const firstPackId = useStoreState('packs', (state) => state.localPacks[0]?.manifest.id ?? null)
-  const latestPackId = useStoreState('library', (state) => state.samples[target.tracks.at(-1)?.sampleId ?? '']?.packId)
+  const initialPackId = useInitialPackId(target.tracks)
   const [isPickingTrack, setIsPickingTrack] = useState(false)
   const [draggedSample, setDraggedSample] = useState<Sample | null>(null)
 
@@ -65,7 +73,7 @@ export function SampleBrowserSheet({ initialTrackId, drag, onClose }: SampleBrow
       <BrowserSheet
         title={libraryText.addTitle}
         subtitle={target.description}
-        initialFilter={{ ...DEFAULT_SAMPLE_FILTER, packId: latestPackId ?? firstPackId }}
+        initialFilter={{ ...DEFAULT_SAMPLE_FILTER, packId: initialPackId }}
         getAction={(sample) => createAddAction(sample, addSample)}
         drag={{ x: drag.x, y: drag.y, isActive: draggedSample !== null, onLift: liftSample, onRelease: releaseSample }}
         buttons={

@@ -1,6 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { type ReactElement, useEffect, useMemo, useRef } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 
 import type { CardProps } from '@/components/Card'
 import { SectionLabel } from '@/components/SectionLabel'
@@ -100,7 +100,7 @@ export function SampleList({
       contentContainerStyle={padding}
       maintainVisibleContentPosition={{ disabled: true }}
       scrollEnabled={!drag?.isActive}
-      keyboardDismissMode="on-drag"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
       keyboardShouldPersistTaps="handled"
     />
   )

@@ -142,5 +142,5 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   nameLine: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flexShrink: 1 },
-  menuButton: { minWidth: 36 },
+  menuButton: { minWidth: 44 },
 }))

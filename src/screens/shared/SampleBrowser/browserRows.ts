@@ -3,9 +3,9 @@ import type { Sample } from '@/domain/sample'
 import type { UnreadableDocument } from '@/services/documents'
 
 /** Width of a sample row's play tile, buttons and gaps. */
-const CONTROLS_WIDTH = 152
+const CONTROLS_WIDTH = 160
 /** Fits the usual name and description on one line each, at font scale 1. */
-const MIN_TEXT_WIDTH = 136
+const MIN_TEXT_WIDTH = 132
 const WAVEFORM_WIDTH_RANGE = { min: 24, max: 160 }
 
 export type BrowserRow = { key: string } & (
