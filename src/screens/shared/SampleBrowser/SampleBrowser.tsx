@@ -1,5 +1,5 @@
-import { type ReactElement, type ReactNode, useState } from 'react'
-import { Keyboard, StyleSheet, View } from 'react-native'
+import { type ReactElement, useState } from 'react'
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { ListState } from '@/components/ListState'
 import { useApp, useStoreState } from '@/core/appContext'
@@ -21,7 +21,7 @@ interface SampleBrowserProps extends Omit<SampleListProps, 'width' | 'padding'> 
 export function SampleBrowser({ paddingBottom, onOpenOverlay, ...listProps }: SampleBrowserProps): ReactElement {
   const app = useApp()
   const status = useStoreState('library', (state) => state.status)
-  const [containerWidth, setContainerWidth] = useState<number | null>(null)
+  const [containerWidth, setContainerWidth] = useState(useWindowDimensions().width)
   useBrowserEffects()
 
   function openOverlay(overlay: BrowserOverlayState): void {
@@ -29,7 +29,7 @@ export function SampleBrowser({ paddingBottom, onOpenOverlay, ...listProps }: Sa
     onOpenOverlay(overlay)
   }
 
-  function renderContent(): ReactNode {
+  function renderContent(): ReactElement {
     if (status === 'loading') return <ListState status="loading" />
     if (status === 'failed') {
       return (
@@ -41,7 +41,6 @@ export function SampleBrowser({ paddingBottom, onOpenOverlay, ...listProps }: Sa
         />
       )
     }
-    if (containerWidth === null) return null
     const width = Math.min(MAX_CONTENT_WIDTH, containerWidth - 2 * SCREEN_MARGIN)
     const padding = { paddingHorizontal: (containerWidth - width) / 2 - SCREEN_MARGIN, paddingBottom }
     return (

@@ -1,0 +1,48 @@
+import { buildProject } from '../support/factories'
+import { getButton, tapButton } from '../support/preview/actions'
+import { buildSampleTrack, openSeededProject } from '../support/preview/arranger'
+import { expect, readOpenProject, test } from '../support/preview/fixtures'
+import { getPoint } from '../support/preview/touch'
+
+async function readClipSampleIds(page) {
+  return (await readOpenProject(page)).tracks.map((track) => track.clips.map((clip) => clip.sampleId))
+}
+
+test.beforeEach(({ page, topScreen }) => {
+  const tracks = [buildSampleTrack('Kick Knock')]
+  return openSeededProject(page, topScreen, buildProject({ tracks, loopRegion: { startBar: 0, endBar: 1 }, loopEnabled: true }))
+})
+
+test('adds to the track that the user picks', async ({ page, topScreen }) => {
+  await tapButton(topScreen, 'Add track')
+  await tapButton(topScreen, 'Change track')
+  await tapButton(topScreen, 'Kick Knock')
+  await expect(topScreen.getByText('Adding to Kick Knock at bar 1')).toBeVisible()
+
+  await tapButton(topScreen, 'Add Kick Punch')
+
+  expect(await readClipSampleIds(page)).toEqual([['essentials/kick-knock', 'essentials/kick-punch']])
+})
+
+test("swaps a track's sound while the song keeps playing", async ({ page, topScreen }) => {
+  await tapButton(topScreen, 'More for Kick Knock')
+  await tapButton(topScreen, 'Swap sound')
+  await tapButton(topScreen, 'Play song')
+
+  await tapButton(topScreen, 'Use Kick Punch')
+
+  expect(await readClipSampleIds(page)).toEqual([['essentials/kick-punch']])
+  await expect(getButton(topScreen, 'Pause song')).toBeVisible()
+})
+
+test('comes back when a drag is cancelled', async ({ page, topScreen, touch }) => {
+  const row = getButton(topScreen, 'Play Kick Punch')
+  await tapButton(topScreen, 'Add track')
+  await touch.pressAt(await getPoint(row))
+  await expect(row).not.toBeInViewport()
+
+  await touch.cancelTouches()
+
+  await expect(row).toBeInViewport()
+  expect(await readClipSampleIds(page)).toEqual([['essentials/kick-knock']])
+})

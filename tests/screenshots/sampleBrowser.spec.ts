@@ -1,0 +1,33 @@
+import { buildProject } from '../support/factories'
+import { getButton, tapButton } from '../support/preview/actions'
+import { buildSampleTrack, openSeededProject } from '../support/preview/arranger'
+import { expect, test } from '../support/preview/fixtures'
+import { saveScreenshot } from '../support/preview/screenshot'
+import { getPoint } from '../support/preview/touch'
+
+test.beforeEach(({ page, topScreen }) => {
+  const tracks = [buildSampleTrack('Clap Dry'), buildSampleTrack('Glass Bells')]
+  return openSeededProject(page, topScreen, buildProject({ name: 'Night Shift', tracks }))
+})
+
+test('adding a sound @main', async ({ page, topScreen }) => {
+  await tapButton(topScreen, 'Add track')
+  await saveScreenshot(page, 'browser')
+  await tapButton(topScreen, 'Change track')
+  await saveScreenshot(page, 'browser-track-picker')
+})
+
+test('dragging a sound', async ({ page, topScreen, touch }) => {
+  const row = getButton(topScreen, 'Play Kick Punch')
+  await tapButton(topScreen, 'Add track')
+  await touch.pressAt(await getPoint(row))
+  await expect(row).not.toBeInViewport()
+  await touch.moveTo({ x: 220, y: 300 })
+  await saveScreenshot(page, 'browser-drag')
+})
+
+test("swapping a track's sound", async ({ page, topScreen }) => {
+  await tapButton(topScreen, 'More for Clap Dry')
+  await tapButton(topScreen, 'Swap sound')
+  await saveScreenshot(page, 'browser-swap')
+})
