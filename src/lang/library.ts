@@ -54,6 +54,7 @@ export const libraryText = {
   addTitle: 'Add a sound',
   add: 'Add',
   synth: 'Synth',
+  dragHint: 'Tap to listen. Hold to drag.',
   changeTrack: 'Change track',
   trackPickerTitle: 'Add sounds to',
   newTrack: 'New track',
@@ -64,7 +65,7 @@ export const libraryText = {
   getSongPickerSubtitle: (name: string): string => `${name} goes on a new track at bar 1`,
   getAddedMessage: (name: string, songName: string): string => `Added ${name} to ${songName}`,
   getTargetText: (trackName: string | null, barNumber: number | null): string =>
-    `Adding to ${trackName ?? 'a new track'} at ${barNumber === null ? 'the playhead' : `bar ${barNumber}`}`,
+    `Adding to ${trackName ?? 'a new track'} at ${barNumber === null ? 'the playhead' : `bar\u00A0${barNumber}`}`,
 
   swapTitle: 'Swap sound',
   use: 'Use',
@@ -142,7 +143,7 @@ function formatBarCount(durationMs: number, bpm: number): string {
 
 function formatSampleDuration(durationMs: number): string {
   if (durationMs >= MS_PER_MINUTE) return formatDuration(durationMs)
-  return `${(durationMs / 1000).toFixed(durationMs < 100 ? 2 : 1)} s`
+  return durationMs < 100 ? `${Math.round(durationMs)} ms` : `${(durationMs / 1000).toFixed(1)} s`
 }
 
 /** Returns a line such as "One-shot · 0.4 s", "F1 · 2.1 s", "2 bars · 140 BPM" or "140 BPM · F minor". */

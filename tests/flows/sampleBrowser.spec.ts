@@ -46,3 +46,14 @@ test('comes back when a drag is cancelled', async ({ page, topScreen, touch }) =
   await expect(row).toBeInViewport()
   expect(await readClipSampleIds(page)).toEqual([['essentials/kick-knock']])
 })
+
+test('scrolls when a finger swipes over a sound', async ({ page, topScreen }) => {
+  await tapButton(topScreen, 'Add track')
+  const startPoint = await getPoint(getButton(topScreen, 'Play Kick Punch'))
+  const session = await page.context().newCDPSession(page)
+
+  // The browser paces this gesture itself, so a slow test process cannot turn it into a hold.
+  await session.send('Input.synthesizeScrollGesture', { ...startPoint, yDistance: -300, speed: 3000, gestureSourceType: 'touch' })
+
+  await expect(getButton(topScreen, 'Add Snare Classic')).toBeInViewport()
+})

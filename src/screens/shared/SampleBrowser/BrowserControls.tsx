@@ -54,7 +54,7 @@ export function BrowserControls({ filter, onFilterChange, width }: FilterProps &
 }
 
 const styles = StyleSheet.create({
-  controls: { alignSelf: 'center', gap: 10, paddingBottom: 4 },
+  controls: { alignSelf: 'center', gap: 10, paddingVertical: 4 },
   sideBySide: { flexDirection: 'row' },
   searchRow: { flexDirection: 'row', gap: 8 },
   fill: { flex: 1 },

@@ -68,6 +68,7 @@ export function BrowserSheet({
 const useStyles = createThemedStyles(({ colors }) => ({
   buttons: {
     flexDirection: 'row',
+    alignItems: 'center',
     gap: 8,
     paddingHorizontal: SCREEN_MARGIN,
     paddingVertical: 6,

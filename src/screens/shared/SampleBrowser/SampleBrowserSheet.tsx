@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { useScreenHost } from '@/components/screenHost'
+import { Text } from '@/components/Text'
 import { useApp, useStoreState } from '@/core/appContext'
 import { addSampleToProject } from '@/core/editor/sampleEditing'
 import { DEFAULT_SAMPLE_FILTER } from '@/domain/library/sampleFilter'
@@ -32,6 +33,28 @@ function useInitialPackId(tracks: readonly Track[]): string | null {
   const lastTrack = tracks.at(-1)
   const lastSample = useStoreState('library', (state) => lastTrack && state.samples[lastTrack.sampleId])
   return lastSample?.downloaded === true ? (lastSample.packId ?? firstPackId) : firstPackId
+}
+
+interface SheetButtonsProps {
+  hasTracks: boolean
+  onPickTrack: () => void
+  onOpenSynth: () => void
+}
+
+function SheetButtons({ hasTracks, onPickTrack, onOpenSynth }: SheetButtonsProps): ReactElement {
+  const buttonProps = { size: 'small', tone: 'neutral', style: styles.grow } as const
+  return (
+    <>
+      {hasTracks ? (
+        <Button {...buttonProps} label={libraryText.changeTrack} icon={ListMusic} onPress={onPickTrack} />
+      ) : (
+        <Text variant="secondary" color="textSecondary" style={styles.grow}>
+          {libraryText.dragHint}
+        </Text>
+      )}
+      <Button {...buttonProps} label={libraryText.synth} icon={Piano} onPress={onOpenSynth} />
+    </>
+  )
 }
 
 /** Adds one sound to the open project, by its "Add" button or by a drag onto the timeline. */
@@ -67,7 +90,6 @@ export function SampleBrowserSheet({ initialTrackId, drag, onClose }: SampleBrow
     else setDraggedSample(null)
   }
 
-  const buttonProps = { size: 'small', tone: 'neutral', style: styles.button } as const
   return (
     <>
       <BrowserSheet
@@ -76,19 +98,7 @@ export function SampleBrowserSheet({ initialTrackId, drag, onClose }: SampleBrow
         initialFilter={{ ...DEFAULT_SAMPLE_FILTER, packId: initialPackId }}
         getAction={(sample) => createAddAction(sample, addSample)}
         drag={{ x: drag.x, y: drag.y, isActive: draggedSample !== null, onLift: liftSample, onRelease: releaseSample }}
-        buttons={
-          <>
-            {target.tracks.length > 0 && (
-              <Button
-                {...buttonProps}
-                label={libraryText.changeTrack}
-                icon={ListMusic}
-                onPress={() => setIsPickingTrack(true)}
-              />
-            )}
-            <Button {...buttonProps} label={libraryText.synth} icon={Piano} onPress={openSynth} />
-          </>
-        }
+        buttons={<SheetButtons hasTracks={target.tracks.length > 0} onPickTrack={() => setIsPickingTrack(true)} onOpenSynth={openSynth} />}
         overlay={isPickingTrack && <TrackPickerSheet target={target} onClose={() => setIsPickingTrack(false)} />}
         onClose={onClose}
       />
@@ -97,4 +107,4 @@ export function SampleBrowserSheet({ initialTrackId, drag, onClose }: SampleBrow
   )
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } })
+const styles = StyleSheet.create({ grow: { flexGrow: 1, flexShrink: 1 } })

@@ -75,4 +75,4 @@ export function SwapSampleSheet({ trackId, onClose }: { trackId: string; onClose
   )
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } })
+const styles = StyleSheet.create({ button: { flex: 1 } })
