@@ -54,6 +54,7 @@ export const libraryText = {
   addTitle: 'Add a sound',
   add: 'Add',
   synth: 'Synth',
+  openLibrary: 'Open the full library',
   dragHint: 'Tap to listen. Hold to drag.',
   changeTrack: 'Change track',
   trackPickerTitle: 'Add sounds to',

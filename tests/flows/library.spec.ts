@@ -31,7 +31,9 @@ test('adds a sound to a song that is not open', async ({ page, topScreen }) => {
   await tapButton(topScreen, 'Night Shift')
   await tapButton(topScreen, 'Open')
 
-  await expect.poll(() => readOpenProject(page)).toMatchObject({ name: 'Night Shift', tracks: [{ name: 'Glass Bells' }] })
+  await expect
+    .poll(() => readOpenProject(page))
+    .toMatchObject({ name: 'Night Shift', tracks: [{ name: 'Glass Bells' }] })
 })
 
 test('saves a sound as a WAV file', async ({ page, topScreen }) => {
@@ -113,7 +115,10 @@ test.describe('a pack on the server', () => {
     await tapButton(topScreen, 'Open 808 Vault')
     await expect(getAddButtons(topScreen).first()).toBeVisible({ timeout: 60_000 })
     await startAudioCapture(page)
-    await topScreen.getByRole('button', { name: /^Play / }).first().tap()
+    await topScreen
+      .getByRole('button', { name: /^Play / })
+      .first()
+      .tap()
 
     await expectAudibleOutput(page)
   })

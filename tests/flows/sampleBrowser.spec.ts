@@ -10,7 +10,11 @@ async function readClipSampleIds(page) {
 
 test.beforeEach(({ page, topScreen }) => {
   const tracks = [buildSampleTrack('Kick Knock')]
-  return openSeededProject(page, topScreen, buildProject({ tracks, loopRegion: { startBar: 0, endBar: 1 }, loopEnabled: true }))
+  return openSeededProject(
+    page,
+    topScreen,
+    buildProject({ tracks, loopRegion: { startBar: 0, endBar: 1 }, loopEnabled: true }),
+  )
 })
 
 test('adds to the track that the user picks', async ({ page, topScreen }) => {
@@ -22,6 +26,17 @@ test('adds to the track that the user picks', async ({ page, topScreen }) => {
   await tapButton(topScreen, 'Add Kick Punch')
 
   expect(await readClipSampleIds(page)).toEqual([['essentials/kick-knock', 'essentials/kick-punch']])
+})
+
+test('leads to the full library, which stays open for several sounds', async ({ page, topScreen }) => {
+  await tapButton(topScreen, 'Add track')
+  await tapButton(topScreen, 'Open the full library')
+  await tapButton(topScreen, 'Open Essentials')
+
+  await tapButton(topScreen, 'Add Kick Punch')
+  await tapButton(topScreen, 'Add Kick Classic')
+
+  expect((await readClipSampleIds(page)).slice(1)).toEqual([['essentials/kick-punch'], ['essentials/kick-classic']])
 })
 
 test("swaps a track's sound while the song keeps playing", async ({ page, topScreen }) => {
@@ -53,7 +68,12 @@ test('scrolls when a finger swipes over a sound', async ({ page, topScreen }) =>
   const session = await page.context().newCDPSession(page)
 
   // The browser paces this gesture itself, so a slow test process cannot turn it into a hold.
-  await session.send('Input.synthesizeScrollGesture', { ...startPoint, yDistance: -300, speed: 3000, gestureSourceType: 'touch' })
+  await session.send('Input.synthesizeScrollGesture', {
+    ...startPoint,
+    yDistance: -300,
+    speed: 3000,
+    gestureSourceType: 'touch',
+  })
 
   await expect(getButton(topScreen, 'Add Snare Classic')).toBeInViewport()
 })

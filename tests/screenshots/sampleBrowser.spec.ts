@@ -15,6 +15,9 @@ test('adding a sound @main', async ({ page, topScreen }) => {
   await saveScreenshot(page, 'browser')
   await tapButton(topScreen, 'Change track')
   await saveScreenshot(page, 'browser-track-picker')
+  await tapButton(topScreen, 'New track')
+  await tapButton(topScreen, 'Open the full library')
+  await saveScreenshot(page, 'library-in-project')
 })
 
 test('dragging a sound', async ({ page, topScreen, touch }) => {

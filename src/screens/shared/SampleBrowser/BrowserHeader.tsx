@@ -27,17 +27,34 @@ export function BrowserHeader({ filter, onFilterChange, hasRows }: FilterProps &
   const hasRoomForStrip = useWindowDimensions().height >= MIN_STRIP_WINDOW_HEIGHT
   const isBundledTab = filter.tab === 'bundled'
   const openPack = packs.find((pack) => pack.id === getOpenPackId(filter))
-  const hasCategories = isBundledTab ? openPack === undefined || isPackPlayable(openPack) : hasRows || filter.category !== null
+  const hasCategories = isBundledTab
+    ? openPack === undefined || isPackPlayable(openPack)
+    : hasRows || filter.category !== null
   const showPackGrid = (): void => onFilterChange(DEFAULT_SAMPLE_FILTER)
 
   return (
     <>
       {openPack && hasRoomForStrip && (
-        <PackStrip packs={packs} selectedPackId={openPack.id} onSelect={(packId) => onFilterChange({ ...filter, packId })} onShowGrid={showPackGrid} />
+        <PackStrip
+          packs={packs}
+          selectedPackId={openPack.id}
+          onSelect={(packId) => onFilterChange({ ...filter, packId })}
+          onShowGrid={showPackGrid}
+        />
       )}
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.chips}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
         {openPack && !hasRoomForStrip && (
-          <Chip label={openPack.title} accessibilityHint={packsText.allPacks} trailingIcon={ChevronDown} onPress={showPackGrid} />
+          <Chip
+            label={openPack.title}
+            accessibilityHint={packsText.allPacks}
+            trailingIcon={ChevronDown}
+            onPress={showPackGrid}
+          />
         )}
         {hasCategories && <CategoryChips filter={filter} onFilterChange={onFilterChange} />}
       </ScrollView>

@@ -1,9 +1,11 @@
 import ListMusic from 'lucide-react-native/icons/list-music'
+import Maximize2 from 'lucide-react-native/icons/maximize-2'
 import Piano from 'lucide-react-native/icons/piano'
 import { type ReactElement, useState } from 'react'
 import { Keyboard, StyleSheet } from 'react-native'
 
 import { Button } from '@/components/Button'
+import { IconButton } from '@/components/IconButton'
 import { useScreenHost } from '@/components/screenHost'
 import { Text } from '@/components/Text'
 import { useApp, useStoreState } from '@/core/appContext'
@@ -38,10 +40,10 @@ function useInitialPackId(tracks: readonly Track[]): string | null {
 interface SheetButtonsProps {
   hasTracks: boolean
   onPickTrack: () => void
-  onOpenSynth: () => void
+  onOpenScreen: (route: 'synth' | 'library') => void
 }
 
-function SheetButtons({ hasTracks, onPickTrack, onOpenSynth }: SheetButtonsProps): ReactElement {
+function SheetButtons({ hasTracks, onPickTrack, onOpenScreen }: SheetButtonsProps): ReactElement {
   const buttonProps = { size: 'small', tone: 'neutral', style: styles.grow } as const
   return (
     <>
@@ -52,7 +54,15 @@ function SheetButtons({ hasTracks, onPickTrack, onOpenSynth }: SheetButtonsProps
           {libraryText.dragHint}
         </Text>
       )}
-      <Button {...buttonProps} label={libraryText.synth} icon={Piano} onPress={onOpenSynth} />
+      <Button {...buttonProps} label={libraryText.synth} icon={Piano} onPress={() => onOpenScreen('synth')} />
+      <IconButton
+        label={libraryText.openLibrary}
+        icon={Maximize2}
+        tone="neutral"
+        diameter={36}
+        onPress={() => onOpenScreen('library')}
+        style={styles.libraryButton}
+      />
     </>
   )
 }
@@ -71,9 +81,9 @@ export function SampleBrowserSheet({ initialTrackId, drag, onClose }: SampleBrow
     onClose()
   }
 
-  function openSynth(): void {
+  function openScreen(route: 'synth' | 'library'): void {
     onClose()
-    app.services.navigator.pushScreen('synth', {})
+    app.services.navigator.pushScreen(route, {})
   }
 
   function liftSample(sample: Sample): void {
@@ -98,7 +108,13 @@ export function SampleBrowserSheet({ initialTrackId, drag, onClose }: SampleBrow
         initialFilter={{ ...DEFAULT_SAMPLE_FILTER, packId: initialPackId }}
         getAction={(sample) => createAddAction(sample, addSample)}
         drag={{ x: drag.x, y: drag.y, isActive: draggedSample !== null, onLift: liftSample, onRelease: releaseSample }}
-        buttons={<SheetButtons hasTracks={target.tracks.length > 0} onPickTrack={() => setIsPickingTrack(true)} onOpenSynth={openSynth} />}
+        buttons={
+          <SheetButtons
+            hasTracks={target.tracks.length > 0}
+            onPickTrack={() => setIsPickingTrack(true)}
+            onOpenScreen={openScreen}
+          />
+        }
         overlay={isPickingTrack && <TrackPickerSheet target={target} onClose={() => setIsPickingTrack(false)} />}
         onClose={onClose}
       />
@@ -107,4 +123,4 @@ export function SampleBrowserSheet({ initialTrackId, drag, onClose }: SampleBrow
   )
 }
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1, flexShrink: 1 } })
+const styles = StyleSheet.create({ grow: { flexGrow: 1, flexShrink: 1 }, libraryButton: { marginHorizontal: -6 } })

@@ -4,13 +4,13 @@ import { RowGroup } from '@/components/RowGroup'
 import { StepperRow } from '@/components/StepperRow'
 import { SwitchRow } from '@/components/SwitchRow'
 import type { NumberRange } from '@/config/limits'
+import { SEMITONES_PER_OCTAVE } from '@/domain/key'
 import { DEFAULT_ROOT_NOTE } from '@/domain/pattern/pattern'
 import { sampleDetailsText } from '@/lang/library'
 import { formatPitchClass } from '@/lang/music'
 
 /** C0 to B8. */
 const ROOT_NOTE_RANGE: NumberRange = { min: 12, max: 119 }
-const SEMITONES_PER_OCTAVE = 12
 
 interface RootNoteFieldProps {
   rootNote: number | null
@@ -31,9 +31,16 @@ export function RootNoteField({ rootNote, onChange }: RootNoteFieldProps): React
         isOn={rootNote !== null}
         onChange={(isOn) => onChange(isOn ? DEFAULT_ROOT_NOTE : null)}
       />
-      {stepperProps && <StepperRow {...stepperProps} label={sampleDetailsText.rootNote} formatValue={formatPitchClass} />}
       {stepperProps && (
-        <StepperRow {...stepperProps} label={sampleDetailsText.octave} step={SEMITONES_PER_OCTAVE} formatValue={formatOctave} />
+        <StepperRow {...stepperProps} label={sampleDetailsText.rootNote} formatValue={formatPitchClass} />
+      )}
+      {stepperProps && (
+        <StepperRow
+          {...stepperProps}
+          label={sampleDetailsText.octave}
+          step={SEMITONES_PER_OCTAVE}
+          formatValue={formatOctave}
+        />
       )}
     </RowGroup>
   )
