@@ -1,5 +1,6 @@
 import type { DeviceServices, Services } from '@/services/services'
 
+import { createFakeAccountServices } from '../accounts/fakeAccountServices'
 import { createEmitter } from '../emitter'
 import { createFakeNetworkMonitor } from '../fakeNetworkMonitor'
 import { createFaultStore } from '../faults'
@@ -12,7 +13,7 @@ function throwNoScreen(): never {
   throw new Error('The Linux host has no screen')
 }
 
-/** Services for running the app's use cases on the phone's audio engine, without screens or accounts. */
+/** Services for running the app's use cases on the phone's audio engine, without screens. */
 export function createHostServices(): Services & HostEngine {
   const engine = createHostEngine()
   const faults = createFaultStore()
@@ -38,5 +39,5 @@ export function createHostServices(): Services & HostEngine {
     },
     logError: console.error,
   }
-  return { ...device, cloudFiles: null, audioShare: null, packServerUrl: null }
+  return { ...device, ...createFakeAccountServices(device, faults), packServerUrl: null }
 }

@@ -17,6 +17,10 @@ function loadEngineModule(): WebAssembly.Module {
   return new WebAssembly.Module(readFileSync('build/wasm/engine.wasm'))
 }
 
+function throwNoStockNodes(): never {
+  throw new Error('Node has no Web Audio nodes; the synthesizer is tested in tests/native/ and tests/flows/')
+}
+
 function startLocalWorker(): Promise<EngineWorker> {
   const api = createWorkerApi(loadEngineModule())
   return Promise.resolve({
@@ -44,6 +48,13 @@ export function createWasmAudioBackend(fileSystem: FileSystem): ManualAudioBacke
 
     return Promise.resolve({
       ...createNodeFactory(createRendererDriver(output.renderer, buffers, fileSystem)),
+      stockNodes: {
+        createGain: throwNoStockNodes,
+        createOscillator: throwNoStockNodes,
+        createFilter: throwNoStockNodes,
+        createNoise: throwNoStockNodes,
+      },
+      connectStockNode: throwNoStockNodes,
       getCurrentFrame: () => output.currentFrame,
       resumeOutput: () => setRunning(true),
       suspendOutput: () => setRunning(false),

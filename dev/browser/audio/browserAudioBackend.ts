@@ -6,6 +6,7 @@ import type { FrameRange } from '@/domain/time'
 import type { AudioBackend } from '@/services/audio/audioBackend'
 import type { LiveGraph } from '@/services/audio/audioGraph'
 import { createNodeFactory } from '@/services/audio/graphNodes'
+import { createStockNodeFactory } from '@/services/audio/stockNodes'
 import type { FileSystem } from '@/services/fileSystem'
 
 import engineUrl from '../../../build/wasm/engine.wasm?url'
@@ -14,6 +15,9 @@ import { createRendererDriver } from '../../wasm/rendererDriver'
 import { createSharedBackend, type EngineWorker, type WorkerApi } from '../../wasm/sharedBackend'
 import type { WorkletApi } from './engineWorklet'
 import workletUrl from './engineWorklet?worker&url'
+
+/** Each running or fading synthesizer instrument takes one. */
+const WORKLET_INPUT_COUNT = 8
 
 /** How the end-to-end tests hear the preview. They can request the capture before the live graph exists. */
 interface OutputCapture {
@@ -50,6 +54,7 @@ async function createLiveGraph(
   // The phone's context starts suspended.
   await Promise.all([context.suspend(), context.audioWorklet.addModule(workletUrl)])
   const worklet = new AudioWorkletNode(context, 'engine', {
+    numberOfInputs: WORKLET_INPUT_COUNT,
     channelCount: 2,
     channelCountMode: 'explicit',
     outputChannelCount: [2],
@@ -60,8 +65,27 @@ async function createLiveGraph(
   capture.worklet = renderer
   if (capture.isRequested) void renderer.startCapture()
 
+  const nodeFactory = createNodeFactory(createRendererDriver(renderer, buffers, fileSystem))
+  const inputBusIds = new Array<number | null>(WORKLET_INPUT_COUNT).fill(null)
+
+  function routeInput(inputIndex: number, busId: number | null): void {
+    inputBusIds[inputIndex] = busId
+    void renderer.setInputBuses(inputBusIds)
+  }
+
   return {
-    ...createNodeFactory(createRendererDriver(renderer, buffers, fileSystem)),
+    ...nodeFactory,
+    stockNodes: createStockNodeFactory<BaseAudioContext>(window, context),
+    connectStockNode: (node, bus) => {
+      if (!(node instanceof AudioNode)) throw new TypeError('node must be an AudioNode')
+      const inputIndex = inputBusIds.indexOf(null)
+      node.connect(worklet, 0, inputIndex)
+      routeInput(inputIndex, nodeFactory.getBusHandle(bus))
+      return () => {
+        node.disconnect()
+        routeInput(inputIndex, null)
+      }
+    },
     getCurrentFrame: () => Math.round(context.currentTime * SAMPLE_RATE),
     resumeOutput: () => context.resume(),
     suspendOutput: () => context.suspend(),

@@ -9,8 +9,8 @@ declare const AudioWorkletProcessor: new () => { readonly port: MessagePort }
 declare function registerProcessor(name: string, processorClass: unknown): void
 
 export interface WorkletApi extends WasmRenderer {
-  /** Routes the AudioWorkletNode's input to a bus. */
-  setInputBus: (nodeId: number) => void
+  /** Routes each input of the AudioWorkletNode to a bus, or nowhere. */
+  setInputBuses: (nodeIds: (number | null)[]) => void
   /** Discards the captured output and captures from the next block on. */
   startCapture: () => void
   getCapturedFrameCount: () => number
@@ -19,7 +19,7 @@ export interface WorkletApi extends WasmRenderer {
 
 class EngineProcessor extends AudioWorkletProcessor {
   private readonly renderer: WasmRenderer
-  private inputBusId: number | null = null
+  private inputBusIds: (number | null)[] = []
   private capturedChannels: number[][] = []
 
   constructor({ processorOptions }: { processorOptions: { module: WebAssembly.Module } }) {
@@ -27,7 +27,7 @@ class EngineProcessor extends AudioWorkletProcessor {
     this.renderer = createWasmRenderer(processorOptions.module)
     const api: WorkletApi = {
       ...this.renderer,
-      setInputBus: (nodeId) => void (this.inputBusId = nodeId),
+      setInputBuses: (nodeIds) => void (this.inputBusIds = nodeIds),
       startCapture: () => void (this.capturedChannels = [[], []]),
       getCapturedFrameCount: () => this.capturedChannels[0]?.length ?? 0,
       getCapturedChannels: () => this.capturedChannels.map((channel) => Float32Array.from(channel)),
@@ -35,8 +35,10 @@ class EngineProcessor extends AudioWorkletProcessor {
     expose(api, this.port)
   }
 
-  process([input = []]: Float32Array[][], [output = []]: Float32Array[][]): boolean {
-    if (this.inputBusId !== null) this.renderer.setInputBlock(this.inputBusId, input)
+  process(inputs: Float32Array[][], [output = []]: Float32Array[][]): boolean {
+    this.inputBusIds.forEach((nodeId, index) => {
+      if (nodeId !== null) this.renderer.setInputBlock(nodeId, inputs[index] ?? [])
+    })
     this.renderer.renderFrames(currentFrame, output)
     output.forEach((channel, index) => this.capturedChannels[index]?.push(...channel))
     return true

@@ -3,6 +3,7 @@ import type { BaseAudioContext } from 'react-native-audio-api'
 import { SAMPLE_RATE } from '@/config/limits'
 import type { LiveGraph, OfflineGraph } from '@/services/audio/audioGraph'
 import { createNodeFactory } from '@/services/audio/graphNodes'
+import { createStockNodeFactory } from '@/services/audio/stockNodes'
 
 import type { NativeEngine } from './nativeEngine'
 import { createNativeNodeDriver } from './nativeNodeDriver'
@@ -15,8 +16,14 @@ function getCurrentFrame(context: BaseAudioContext): number {
 
 export function createLiveGraph(engine: NativeEngine): LiveGraph {
   const context = new engine.audioApi.AudioContext({ sampleRate: SAMPLE_RATE })
+  const nodeFactory = createNodeFactory(createNativeNodeDriver(engine, context))
   return {
-    ...createNodeFactory(createNativeNodeDriver(engine, context)),
+    ...nodeFactory,
+    stockNodes: createStockNodeFactory<BaseAudioContext>(engine.audioApi, context),
+    connectStockNode: (node, bus) => {
+      node.connect(nodeFactory.getBusHandle(bus).audioNode)
+      return () => node.disconnect()
+    },
     getCurrentFrame: () => getCurrentFrame(context),
     resumeOutput: () => context.resume(),
     suspendOutput: () => context.suspend(),

@@ -4,6 +4,7 @@ import type { GainPoint, SampleEvent } from '@/domain/events/sampleEvent'
 import type { FrameRange } from '@/domain/time'
 
 import type { FileLocation } from '../fileSystem'
+import type { StockNode, StockNodeFactory } from './stockNodes'
 
 /** Decoded 44,100 Hz mono or stereo audio. */
 export interface PcmBuffer {
@@ -90,6 +91,9 @@ export interface AudioGraph {
 }
 
 export interface LiveGraph extends AudioGraph {
+  stockNodes: StockNodeFactory
+  /** Returns a function that disconnects `node` again. */
+  connectStockNode: (node: StockNode, bus: BusNode) => () => void
   resumeOutput: () => Promise<void>
   suspendOutput: () => Promise<void>
 }

@@ -1,0 +1,51 @@
+import { createPreset } from './createPreset'
+
+export const LEAD_PRESETS = [
+  createPreset('Rage Lead', {
+    osc1: { wave: 'saw', octave: 0, detuneCents: -22, level: 1 },
+    osc2: { wave: 'saw', octave: 1, detuneCents: 22, level: 1 },
+    oscMix: 0.5,
+    filter: { type: 'lowpass', cutoffHz: 7500, resonance: 0.2 },
+    ampEnv: { a: 0.003, d: 0.6, s: 0.8, r: 0.25 },
+    lfo: { rateHz: 6.2, depth: 0.08, target: 'pitch' },
+  }),
+  createPreset('Smoke Flute', {
+    osc1: { wave: 'triangle', octave: 1, detuneCents: 0, level: 0.8 },
+    osc2: { wave: 'noise', octave: 0, detuneCents: 0, level: 0.4 },
+    oscMix: 0.2,
+    filter: { type: 'lowpass', cutoffHz: 2400, resonance: 0.2 },
+    ampEnv: { a: 0.06, d: 0.8, s: 0.75, r: 0.3 },
+    lfo: { rateHz: 5.2, depth: 0.1, target: 'pitch' },
+    isMono: true,
+    glideSeconds: 0.08,
+  }),
+  createPreset('Coast Whistle', {
+    osc1: { wave: 'sine', octave: 2, detuneCents: 0, level: 0.55 },
+    osc2: { wave: 'saw', octave: 2, detuneCents: 0, level: 0.4 },
+    oscMix: 0.2,
+    filter: { type: 'lowpass', cutoffHz: 6000, resonance: 0 },
+    ampEnv: { a: 0.02, d: 0.5, s: 0.9, r: 0.25 },
+    lfo: { rateHz: 5.8, depth: 0.14, target: 'pitch' },
+    isMono: true,
+    glideSeconds: 0.3,
+  }),
+  createPreset('Arcade Lead', {
+    osc1: { wave: 'square', octave: 0, detuneCents: 0, level: 0.55 },
+    osc2: { wave: 'square', octave: 1, detuneCents: 6, level: 0.45 },
+    oscMix: 0.3,
+    filter: { type: 'lowpass', cutoffHz: 9000, resonance: 0 },
+    ampEnv: { a: 0.001, d: 0.4, s: 0.7, r: 0.06 },
+    isMono: true,
+    glideSeconds: 0,
+  }),
+  createPreset('Trap Brass', {
+    osc1: { wave: 'saw', octave: -1, detuneCents: -9, level: 1 },
+    osc2: { wave: 'saw', octave: 0, detuneCents: 9, level: 1 },
+    oscMix: 0.45,
+    filter: { type: 'lowpass', cutoffHz: 500, resonance: 0.15 },
+    ampEnv: { a: 0.02, d: 1, s: 0.8, r: 0.25 },
+    filterEnv: { a: 0.07, d: 0.9, s: 0.45, r: 0.3 },
+    filterEnvAmount: 0.6,
+  }),
+  createPreset('Plain Saw', {}),
+]
