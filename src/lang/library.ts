@@ -81,7 +81,6 @@ export const libraryText = {
   editDetails: 'Edit tempo, category and note',
   renameTitle: 'Rename sample',
   deleteFailed: "Couldn't delete the sample. Try again.",
-  getDeleteLabel: (name: string): string => `Delete ${name}`,
   getDeleteTitle: (name: string): string => `Delete “${name}”?`,
   getDeleteMessage: (songNames: readonly string[]): string =>
     songNames.length === 0

@@ -4,10 +4,12 @@ import { Keyboard, StyleSheet, View } from 'react-native'
 
 import type { CardProps } from '@/components/Card'
 import { SectionLabel } from '@/components/SectionLabel'
+import { UnreadableRow } from '@/components/UnreadableRow'
 import { useStoreState } from '@/core/appContext'
 import { useSampleSections } from '@/core/library/useSampleSections'
 import { isNarrowed, isPackGridShown } from '@/domain/library/sampleFilter'
 import type { Sample, SampleRole } from '@/domain/sample'
+import { libraryText } from '@/lang/library'
 import { SCREEN_MARGIN } from '@/theme/metrics'
 import { useTheme } from '@/theme/theme'
 
@@ -18,7 +20,6 @@ import type { BrowserOverlayState } from './BrowserOverlay'
 import { type BrowserRow, getWaveformWidth, listBrowserRows } from './browserRows'
 import type { RowDrag } from './sampleDrag'
 import { type SampleAction, SampleRow } from './SampleRow'
-import { UnreadableSampleRow } from './UnreadableSampleRow'
 
 export interface SampleListProps extends FilterProps {
   getAction: (sample: Sample) => SampleAction
@@ -75,9 +76,11 @@ export function SampleList({
         )
       case 'unreadable':
         return (
-          <View style={styles.margins}>
-            <UnreadableSampleRow
-              document={row.document}
+          <View style={styles.unreadable}>
+            <UnreadableRow
+              name={row.document.name ?? libraryText.unreadableName}
+              reasonText={libraryText.unreadableReasons[row.document.reason]}
+              tileSize={40}
               onDelete={() => onOpenOverlay({ kind: 'deleteUnreadable', document: row.document })}
             />
           </View>
@@ -108,5 +111,6 @@ export function SampleList({
 
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: SCREEN_MARGIN - 4, paddingTop: 2, paddingBottom: 4 },
+  unreadable: { paddingLeft: SCREEN_MARGIN, paddingRight: 6 },
   margins: { paddingHorizontal: SCREEN_MARGIN },
 })
