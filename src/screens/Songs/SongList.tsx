@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 
 import { useDockClearance } from '@/components/Dock'
 import { Text } from '@/components/Text'
+import { UnreadableRow } from '@/components/UnreadableRow'
 import { useContentStyle } from '@/components/useContentStyle'
 import { useApp } from '@/core/appContext'
 import type { Project } from '@/domain/project'
@@ -12,9 +13,8 @@ import { songsText } from '@/lang/songs'
 import type { UnreadableDocument } from '@/services/documents'
 
 import { HeroCard } from './HeroCard'
-import { SongRow } from './SongRow'
+import { ROW_COVER_SIZE, SongRow } from './SongRow'
 import type { SongsOverlayState } from './SongsOverlay'
-import { UnreadableSongRow } from './UnreadableSongRow'
 
 interface SongListProps {
   /** Newest first. */
@@ -63,9 +63,11 @@ export function SongList({ projects, unreadableProjects, onOpenOverlay }: SongLi
       ListFooterComponent={
         <>
           {unreadableProjects.map((document) => (
-            <UnreadableSongRow
+            <UnreadableRow
               key={document.key}
-              document={document}
+              name={document.name ?? songsText.unreadableName}
+              reasonText={songsText.unreadableReasons[document.reason]}
+              tileSize={ROW_COVER_SIZE}
               onDelete={() => onOpenOverlay({ kind: 'deleteUnreadable', document })}
             />
           ))}
