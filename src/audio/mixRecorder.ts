@@ -12,6 +12,8 @@ import type { ProjectPlayer } from './projectPlayer'
 
 /** A take that reaches the end of the song continues this long, for the last sounds to ring out. */
 const TAIL_FRAMES = convertMsToFrames(2000)
+/** Covers the fade that follows a pause, so that the file does not end with a click. */
+const STOP_FADE_FRAMES = convertMsToFrames(50)
 
 export interface TakeRequest {
   file: FileLocation
@@ -23,6 +25,8 @@ export interface TakeRequest {
 export interface MixRecorder {
   /** Plays after a one-bar count-in. Resolves with the number of frames written, 0 if it ended during the count-in. */
   recordTake: (request: TakeRequest) => Promise<number>
+  /** Ends the take at once, for when the output is about to be suspended. */
+  stopTake: () => void
   setClickGain: (gain: number) => void
   /** Negative during the count-in, and null when no take is running. */
   getElapsedFrames: () => number | null
@@ -32,6 +36,7 @@ interface Take {
   output: OutputLease
   click: ClickPlayer
   startFrame: number
+  recording?: Recording
 }
 
 export function createMixRecorder(player: ProjectPlayer, liveOutput: LiveOutput, backend: AudioBackend): MixRecorder {
@@ -52,20 +57,23 @@ export function createMixRecorder(player: ProjectPlayer, liveOutput: LiveOutput,
     })
   }
 
-  /** Reports the status, and stops `recording` when the song pauses or has rung out. */
-  function watchRecording({ output, startFrame }: Take, recording: Recording, request: TakeRequest): Unsubscribe {
-    let endFrame = Infinity
-    function checkRecording(): void {
+  /** Reports the status, and stops the recording once the song has stopped and its sound has faded. */
+  function watchTake(take: Take, { onStatusChange }: TakeRequest): Unsubscribe {
+    let endFrame: number | undefined
+    function checkTake(): void {
       const { isPlaying, hasEnded } = player.store.getState()
-      const frame = output.graph.getCurrentFrame()
-      if (!isPlaying || endFrame !== Infinity) endFrame = Math.min(endFrame, hasEnded ? frame + TAIL_FRAMES : frame)
-      if (frame >= startFrame) request.onStatusChange(endFrame === Infinity ? 'recording' : 'saving')
-      if (frame >= endFrame) recording.stop()
+      const frame = take.output.graph.getCurrentFrame()
+      if (frame < take.startFrame) {
+        if (!isPlaying) take.recording?.stop()
+        return
+      }
+      if (!isPlaying) endFrame ??= frame + (hasEnded ? TAIL_FRAMES : STOP_FADE_FRAMES)
+      onStatusChange(endFrame === undefined ? 'recording' : 'saving')
+      if (endFrame !== undefined && (frame >= endFrame || isPlaying)) take.recording?.stop()
     }
-    const timer = setInterval(checkRecording, CLOCK_POLL_INTERVAL_MS)
-    // Timers do not run in the background, so a pause is handled by subscription.
-    const unsubscribe = player.store.subscribe(checkRecording)
-    checkRecording()
+    const timer = setInterval(checkTake, CLOCK_POLL_INTERVAL_MS)
+    const unsubscribe = player.store.subscribe(checkTake)
+    checkTake()
     return () => {
       clearInterval(timer)
       unsubscribe()
@@ -79,9 +87,9 @@ export function createMixRecorder(player: ProjectPlayer, liveOutput: LiveOutput,
         startFrame: take.startFrame,
         endFrame: take.startFrame + convertMsToFrames(MAX_RENDER_DURATION_MS),
       }
-      const recording = await take.output.master.startRecording(request.file, range)
-      subscriptions.push(watchRecording(take, recording, request))
-      return await recording.completion
+      take.recording = await take.output.master.startRecording(request.file, range)
+      subscriptions.push(watchTake(take, request))
+      return await take.recording.completion
     } finally {
       for (const unsubscribe of subscriptions) unsubscribe()
     }
@@ -115,5 +123,5 @@ export function createMixRecorder(player: ProjectPlayer, liveOutput: LiveOutput,
     return currentTake === null ? null : currentTake.output.graph.getCurrentFrame() - currentTake.startFrame
   }
 
-  return { recordTake, setClickGain, getElapsedFrames }
+  return { recordTake, setClickGain, getElapsedFrames, stopTake: () => currentTake?.recording?.stop() }
 }

@@ -44,6 +44,7 @@ function silenceOutput(app: App): void {
   pausePlayback(app)
   stopAudition(app)
   stopMetronome(app)
+  app.audio.recorder.stopTake()
   app.audio.output.suspendOutput()
 }
 

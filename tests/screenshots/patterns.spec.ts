@@ -1,0 +1,46 @@
+import { buildProject } from '../support/factories'
+import { getButton, tapButton } from '../support/preview/actions'
+import { expect, test } from '../support/preview/fixtures'
+import { getStepPad, openPatternEditor } from '../support/preview/patterns'
+import { saveScreenshot } from '../support/preview/screenshot'
+import { buildPatternTrack, buildTrapBeat } from '../support/trapBeat'
+
+test('step editor and its sheets @main', async ({ page, topScreen, touch }) => {
+  await openPatternEditor(page, buildTrapBeat(), 'Hat Crisp')
+  await touch.longPressOn(getStepPad(topScreen, 7))
+  await saveScreenshot(page, 'pattern-steps')
+  for (const [buttonName, sceneName] of [
+    ['Roll shape', 'pattern-roll-shape'],
+    ['Fill', 'pattern-fill'],
+    ['Erase', 'pattern-erase'],
+    ['Key and swing', 'pattern-key'],
+  ]) {
+    await tapButton(topScreen, buttonName)
+    await saveScreenshot(page, sceneName)
+    await tapButton(topScreen, 'Close')
+  }
+})
+
+test('note editor @main', async ({ page, topScreen }) => {
+  await openPatternEditor(page, buildTrapBeat(), '808 Trunk')
+  await getButton(topScreen, 'A♭1 at beat 3').tap()
+  await saveScreenshot(page, 'pattern-notes')
+  await tapButton(topScreen, 'Snap to 1/16')
+  await saveScreenshot(page, 'pattern-snap')
+})
+
+test('empty, trimmed pattern with seven beats of triplets', async ({ page, topScreen }) => {
+  const tracks = [buildPatternTrack('Hat Crisp', [], { lengthBeats: 7, trimEndBeat: 3 })]
+  await openPatternEditor(page, buildProject({ beatsPerBar: 7, tracks }), 'Hat Crisp')
+  await topScreen.getByRole('switch', { name: 'Triplets' }).tap()
+  await saveScreenshot(page, 'pattern-steps-empty')
+  await topScreen.getByRole('tab', { name: 'Notes' }).tap()
+  await saveScreenshot(page, 'pattern-notes-empty')
+})
+
+test('pattern whose sound is missing', async ({ page, topScreen }) => {
+  const tracks = [buildPatternTrack('Hat Crisp', [], { sampleId: 'deleted' })]
+  await openPatternEditor(page, buildProject({ tracks }), 'Hat Crisp')
+  await expect(topScreen.getByText('This sound is missing')).toBeVisible()
+  await saveScreenshot(page, 'pattern-missing-sound')
+})
