@@ -4,6 +4,7 @@ import { editProject, redoEdit, undoEdit } from '@/core/editor/editor'
 import { playProject, seekToBeat, stopPlayback } from '@/core/playback/transport'
 
 import { getBundledSample } from '../support/bundledSamples'
+import { editArbitrary } from '../support/editArbitraries'
 import { indexSamples } from '../support/factories'
 import {
   playNewProject,
@@ -13,7 +14,6 @@ import {
   startAudioApp,
   waitForPlaybackState,
 } from '../support/playback'
-import { editArbitrary } from '../support/editArbitraries'
 import { measureMaxDifference, measurePeak } from '../support/signal/measure'
 import { buildTrapBeat } from '../support/trapBeat'
 

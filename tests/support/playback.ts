@@ -12,6 +12,8 @@ import { createTemporaryLocation } from '@/services/temporaryFiles'
 
 import { createEngine } from './engine'
 import { buildPatternClip, buildProject, buildSample, buildTrack } from './factories'
+import { generateSine } from './signal/generate'
+import { measureAmplitudeAt } from './signal/measure'
 import { encodeWav, parseWav } from './signal/wav'
 import { createTestServices, startTestApp } from './testApp'
 
@@ -96,4 +98,17 @@ export async function renderProject(app, overrides, options) {
   const file = createTemporaryLocation('.wav')
   await renderMix(app, buildProject(overrides), file, createRenderOptions(options))
   return readWavFile(app, file)
+}
+
+/** Returns a track whose id is `frequencyHz` and which holds that tone, at amplitude 0.25, for 8 seconds. */
+export async function addToneTrack(app, frequencyHz, overrides = {}) {
+  const id = String(frequencyHz)
+  const sample = await addSignalSample(app, generateSine({ frequencyHz, amplitude: 0.25, frameCount: 11_025 }), { id })
+  return buildClipTrack(sample, [{ loopCount: 32 }], { id, ...overrides })
+}
+
+/** Returns those of `frequenciesHz` that the speaker plays once pending changes have taken effect. */
+export function listAudibleTones(app, frequenciesHz) {
+  const output = renderSpeaker(app, 8192).subarray(4096)
+  return frequenciesHz.filter((frequencyHz) => measureAmplitudeAt(output, frequencyHz) > 0.01)
 }

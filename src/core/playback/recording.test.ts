@@ -1,0 +1,120 @@
+import { setTrackMix } from '@/domain/edits/trackEdits'
+
+import { buildProject } from '../../../tests/support/factories'
+import { addToneTrack, openNewProject, readWavFile, renderSpeaker, startAudioApp, waitForPlaybackState } from '../../../tests/support/playback'
+import { generateSine } from '../../../tests/support/signal/generate'
+import { findOnsetFrames, measureMaxDifference, measurePeak } from '../../../tests/support/signal/measure'
+import { closeProject, editProject } from '../editor/editor'
+import { getTakeElapsedMs, recordMix } from './recording'
+import { getContextFrame, seekToBeat, stopPlayback } from './transport'
+
+const BEAT_FRAMES = 22_050
+
+/** Starts recording a 400 Hz tone of 16 beats at 120 BPM, and returns before the count-in. */
+async function startTake({ startBeat = 0, ...overrides } = {}) {
+  const app = await startAudioApp()
+  openNewProject(app, { bpm: 120, tracks: [await addToneTrack(app, 400)], ...overrides })
+  seekToBeat(app, startBeat)
+  const completion = recordMix(app)
+  do await new Promise(setImmediate)
+  while (getTakeElapsedMs(app) === null)
+  return { app, completion }
+}
+
+function renderCountIn(app) {
+  const frameCount = app.stores.playback.getState().transport.contextFrame - getContextFrame(app)
+  return renderSpeaker(app, frameCount).subarray(0, frameCount)
+}
+
+function listExports(app) {
+  return Object.values(app.stores.exports.getState().records)
+}
+
+async function stopAndReadTake({ app, completion }) {
+  stopPlayback(app)
+  renderSpeaker(app, 4096)
+  await completion
+  return (await readWavFile(app, { root: 'documents', path: listExports(app)[0].mix.filePath })).left
+}
+
+test('counts in one bar of clicks', async () => {
+  const countIn = renderCountIn((await startTake()).app)
+
+  const beatsBeforeStart = findOnsetFrames(countIn).map((frame) => (countIn.length - frame + 1) / BEAT_FRAMES)
+
+  expect(beatsBeforeStart).toEqual([4, 3, 2, 1])
+})
+
+test('counts in silently when the click is off', async () => {
+  const { app } = await startTake({ metronome: { ...buildProject().metronome, onRecord: false } })
+
+  expect(measurePeak(renderCountIn(app))).toBe(0)
+})
+
+test('captures the song from its first frame, without the click', async () => {
+  const take = await startTake()
+  renderCountIn(take.app)
+  renderSpeaker(take.app, 45_000)
+
+  const signal = await stopAndReadTake(take)
+
+  expect(measureMaxDifference(generateSine({ frequencyHz: 400, amplitude: 0.25 }), signal)).toBeLessThan(0.0001)
+})
+
+test('captures a mute that is made during the take', async () => {
+  const take = await startTake()
+  renderCountIn(take.app)
+  renderSpeaker(take.app, 10_000)
+
+  editProject(take.app, (project) => setTrackMix(project, '400', { muted: true }))
+  renderSpeaker(take.app, 10_000)
+
+  const signal = await stopAndReadTake(take)
+  expect(measurePeak(signal.subarray(8000, 10_000))).toBeCloseTo(0.25, 2)
+  expect(measurePeak(signal.subarray(12_000))).toBe(0)
+})
+
+test('keeps the take when a call interrupts it', async () => {
+  const { app, completion } = await startTake()
+  renderCountIn(app)
+  renderSpeaker(app, 44_100)
+
+  app.services.controls.interruptions.emit()
+  await completion
+
+  expect(listExports(app)).toMatchObject([{ kind: 'take', durationMs: expect.closeTo(1000, -1) }])
+})
+
+test('keeps the take when the project is closed', async () => {
+  const { app, completion } = await startTake()
+  renderCountIn(app)
+  renderSpeaker(app, 44_100)
+
+  closeProject(app)
+  renderSpeaker(app, 4096)
+  await completion
+
+  expect(listExports(app)).toHaveLength(1)
+})
+
+test('saves the take two seconds after the song ends', async () => {
+  const { app, completion } = await startTake({ startBeat: 14 })
+  renderCountIn(app)
+  renderSpeaker(app, 44_100)
+  await waitForPlaybackState(app, (state) => !state.isPlaying)
+
+  renderSpeaker(app, 88_200)
+  await completion
+
+  expect(listExports(app)[0].durationMs).toBeCloseTo(3000, -2)
+})
+
+test('saves nothing when it is stopped during the count-in', async () => {
+  const { app, completion } = await startTake()
+  renderSpeaker(app, BEAT_FRAMES)
+
+  stopPlayback(app)
+  await completion
+
+  expect(listExports(app)).toEqual([])
+})
