@@ -7,6 +7,7 @@ import { createLiveOutput, type LiveOutput } from './liveOutput'
 import { createMetronome, type Metronome } from './metronome'
 import { createMixRecorder, type MixRecorder } from './mixRecorder'
 import { createProjectPlayer, type ProjectPlayer } from './projectPlayer'
+import { createSynth, type Synth } from './synth/synth'
 
 export interface AudioEngine {
   backend: AudioBackend
@@ -18,6 +19,7 @@ export interface AudioEngine {
   filePlayer: FilePlayer
   metronome: Metronome
   recorder: MixRecorder
+  synth: Synth
 }
 
 /** Creates no audio context; the first sound does. */
@@ -34,5 +36,6 @@ export function createAudioEngine({ audioBackend: backend, logError }: Services)
     filePlayer: createFilePlayer(output, backend),
     metronome: createMetronome(output, backend),
     recorder: createMixRecorder(songPlayer, output, backend),
+    synth: createSynth(output),
   }
 }

@@ -25,7 +25,10 @@ const FIRST_BAR_LOOP = { loopRegion: { startBar: 0, endBar: 1 }, loopEnabled: tr
 function buildFullSong() {
   const effects = [createEffectSlot('echo'), createEffectSlot('reverb')]
   const ducking = { sourceTrackId: 'Kick Punch', depth: 0.5, releaseMs: 150 }
-  const bells = buildClipTrack(getBundledSample('Glass Bells'), [{ trimStartMs: 123.4, trimEndMs: 2345.6 }], { effects, ducking })
+  const bells = buildClipTrack(getBundledSample('Glass Bells'), [{ trimStartMs: 123.4, trimEndMs: 2345.6 }], {
+    effects,
+    ducking,
+  })
   return buildTrapBeat({ bpm: 140, swing: 0.3, tracks: [...buildTrapBeat().tracks, bells] })
 }
 
@@ -33,7 +36,9 @@ function buildFullSong() {
 async function playEchoAfterTempoChange() {
   const app = await startAudioApp()
   const impulse = await addSignalSample(app, generateImpulse())
-  await playNewProject(app, { tracks: [buildClipTrack(impulse, [{ startBeat: 1 }], { effects: [createEffectSlot('echo')] })] })
+  await playNewProject(app, {
+    tracks: [buildClipTrack(impulse, [{ startBeat: 1 }], { effects: [createEffectSlot('echo')] })],
+  })
   renderSpeaker(app, 4096)
   editProject(app, (project) => setBpm(project, 70))
   return app
@@ -48,7 +53,11 @@ test('plays the event at the start of a loop on each of 100 passes, and the one 
   const app = await startAudioApp()
   const impulse = await addSignalSample(app, generateImpulse({ amplitude: 0.5 }))
   const notes = [buildNote({ startBeat: 0, velocity: 0.5 }), buildNote({ startBeat: 4 })]
-  await playNewProject(app, { bpm: 110, ...FIRST_BAR_LOOP, tracks: [buildNoteTrack(impulse, { lengthBeats: 8, notes })] })
+  await playNewProject(app, {
+    bpm: 110,
+    ...FIRST_BAR_LOOP,
+    tracks: [buildNoteTrack(impulse, { lengthBeats: 8, notes })],
+  })
 
   const output = renderFromTransportStart(app, 100 * 96_218)
 
@@ -92,7 +101,9 @@ test('has the same trims and render after 140, 60, 200 and 140 BPM', async () =>
   }
 
   expect(getOpenProject(app).tracks).toEqual(project.tracks)
-  expect(measureMaxDifference((await renderProject(app, getOpenProject(app))).left, before.left)).toBeLessThanOrEqual(2 ** -15)
+  expect(measureMaxDifference((await renderProject(app, getOpenProject(app))).left, before.left)).toBeLessThanOrEqual(
+    2 ** -15,
+  )
 })
 
 test('plays a quarter-note echo 37,800 frames late after a change from 140 to 70 BPM', async () => {

@@ -3,7 +3,13 @@ import { ROLL_HIT_COUNTS } from '@/domain/pattern/pattern'
 import { buildNote } from '../support/factories'
 import { addSignalSample, buildNoteTrack, renderProject, startAudioApp } from '../support/playback'
 import { generateImpulse, generateSine } from '../support/signal/generate'
-import { findOnsetFrames, measureFrequencyHz, measureMaxDifference, measureMaxStep, measurePeak } from '../support/signal/measure'
+import {
+  findOnsetFrames,
+  measureFrequencyHz,
+  measureMaxDifference,
+  measureMaxStep,
+  measurePeak,
+} from '../support/signal/measure'
 
 const BEAT_FRAMES = (60 * 44_100) / 143
 const A1 = 33
@@ -78,7 +84,11 @@ test('plays only the new note after it cuts a held 808', async () => {
 })
 
 test('cuts 808 notes without a click', async () => {
-  const notes = Array.from({ length: 16 }, (_, step) => ({ startBeat: step / 4, lengthBeats: 1, pitch: A1 + (step % 7) }))
+  const notes = Array.from({ length: 16 }, (_, step) => ({
+    startBeat: step / 4,
+    lengthBeats: 1,
+    pitch: A1 + (step % 7),
+  }))
 
   expect(measureMaxStep(await renderBassLine(...notes))).toBeLessThan(0.01)
 })

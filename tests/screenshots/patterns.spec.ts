@@ -1,12 +1,14 @@
 import { buildProject } from '../support/factories'
 import { getButton, tapButton } from '../support/preview/actions'
+import { buildSampleTrack, getClip, openSeededProject } from '../support/preview/arranger'
 import { expect, test } from '../support/preview/fixtures'
 import { getStepPad, openPatternEditor } from '../support/preview/patterns'
 import { saveScreenshot } from '../support/preview/screenshot'
 import { buildPatternTrack, buildTrapBeat } from '../support/trapBeat'
 
 test('step editor and its sheets @main', async ({ page, topScreen, touch }) => {
-  await openPatternEditor(page, buildTrapBeat(), 'Hat Crisp')
+  await openPatternEditor(page, topScreen, buildTrapBeat())
+  await topScreen.getByRole('radio', { name: 'Hat Crisp' }).tap()
   await touch.longPressOn(getStepPad(topScreen, 7))
   await saveScreenshot(page, 'pattern-steps')
   for (const [buttonName, sceneName] of [
@@ -22,7 +24,7 @@ test('step editor and its sheets @main', async ({ page, topScreen, touch }) => {
 })
 
 test('note editor @main', async ({ page, topScreen }) => {
-  await openPatternEditor(page, buildTrapBeat(), '808 Trunk')
+  await openPatternEditor(page, topScreen, buildTrapBeat({ tracks: buildTrapBeat().tracks.toReversed() }))
   await getButton(topScreen, 'A♭1 at beat 3').tap()
   await saveScreenshot(page, 'pattern-notes')
   await tapButton(topScreen, 'Snap to 1/16')
@@ -31,7 +33,7 @@ test('note editor @main', async ({ page, topScreen }) => {
 
 test('empty, trimmed pattern with seven beats of triplets', async ({ page, topScreen }) => {
   const tracks = [buildPatternTrack('Hat Crisp', [], { lengthBeats: 7, trimEndBeat: 3 })]
-  await openPatternEditor(page, buildProject({ beatsPerBar: 7, tracks }), 'Hat Crisp')
+  await openPatternEditor(page, topScreen, buildProject({ beatsPerBar: 7, tracks }))
   await topScreen.getByRole('switch', { name: 'Triplets' }).tap()
   await saveScreenshot(page, 'pattern-steps-empty')
   await topScreen.getByRole('tab', { name: 'Notes' }).tap()
@@ -40,7 +42,16 @@ test('empty, trimmed pattern with seven beats of triplets', async ({ page, topSc
 
 test('pattern whose sound is missing', async ({ page, topScreen }) => {
   const tracks = [buildPatternTrack('Hat Crisp', [], { sampleId: 'deleted' })]
-  await openPatternEditor(page, buildProject({ tracks }), 'Hat Crisp')
+  await openPatternEditor(page, topScreen, buildProject({ tracks }))
   await expect(topScreen.getByText('This sound is missing')).toBeVisible()
   await saveScreenshot(page, 'pattern-missing-sound')
+})
+
+test('pattern whose creation was undone', async ({ page, topScreen }) => {
+  await openSeededProject(page, topScreen, buildProject({ tracks: [buildSampleTrack('808 Trunk')] }))
+  await getClip(topScreen, '808 Trunk').tap()
+  await tapButton(topScreen, 'Edit')
+  await expect(topScreen.getByRole('tab', { name: 'Steps' })).toBeVisible()
+  await tapButton(topScreen, 'Undo')
+  await saveScreenshot(page, 'pattern-undone')
 })

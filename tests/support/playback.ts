@@ -40,7 +40,11 @@ export async function addSignalSample(app, signal, overrides = {}) {
 
 /** Returns a track at full volume with one audio clip of `sample` for each of `clips`. */
 export function buildClipTrack(sample, clips = [{}], overrides = {}) {
-  return buildTrack({ volume: 1, clips: clips.map((clip) => ({ ...createAudioClip(sample, 0), ...clip })), ...overrides })
+  return buildTrack({
+    volume: 1,
+    clips: clips.map((clip) => ({ ...createAudioClip(sample, 0), ...clip })),
+    ...overrides,
+  })
 }
 
 /** Returns a track at full volume with one pattern clip of `sample`. */

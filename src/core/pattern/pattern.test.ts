@@ -63,7 +63,9 @@ test('keeps the length of a looped clip when its pattern gains a bar', async () 
 
 test('follows the kicks that play during the pattern', async () => {
   const otherTracks = [buildTrack({ clips: [buildAudioClip({ startBeat: 0.5, loopCount: 8 })] })]
-  const { app, openPattern } = await startWithClip(buildPatternClip({ sampleId: 'bass', startBeat: 4 }), { otherTracks })
+  const { app, openPattern } = await startWithClip(buildPatternClip({ sampleId: 'bass', startBeat: 4 }), {
+    otherTracks,
+  })
 
   followKick(app, openPattern, createRandom(1))
 

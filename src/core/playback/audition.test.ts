@@ -2,7 +2,15 @@ import { MONITOR_GAIN } from '@/audio/liveOutput'
 import { createTemporaryLocation } from '@/services/temporaryFiles'
 
 import { buildProject } from '../../../tests/support/factories'
-import { addSignalSample, addToneTrack, listAudibleTones, playNewProject, renderSpeaker, startAudioApp, waitForPlaybackState } from '../../../tests/support/playback'
+import {
+  addSignalSample,
+  addToneTrack,
+  listAudibleTones,
+  playNewProject,
+  renderSpeaker,
+  startAudioApp,
+  waitForPlaybackState,
+} from '../../../tests/support/playback'
 import { generateImpulse, generateSine } from '../../../tests/support/signal/generate'
 import { findOnsetFrames, measureMaxDifference } from '../../../tests/support/signal/measure'
 import { auditionFile, auditionProject, auditionSample, stopAudition } from './audition'
@@ -48,7 +56,10 @@ test('puts a loop on the bar lines of the playing song', async () => {
   renderSpeaker(app, 30_000)
   const expectedFrame = secondBarFrame - getContextFrame(app)
 
-  await auditionSample(app, await addSignalSample(app, generateImpulse({ frameCount: 88_200 }).fill(0.5, 0, 64), { originalBpm: 120 }))
+  await auditionSample(
+    app,
+    await addSignalSample(app, generateImpulse({ frameCount: 88_200 }).fill(0.5, 0, 64), { originalBpm: 120 }),
+  )
 
   // The first frame of a loop is the silent start of its fade-in.
   expect(findOnsetFrames(renderSpeaker(app, 80_000), { threshold: 0.001 })).toEqual([expectedFrame + 1])

@@ -1,4 +1,10 @@
-import { addToneTrack, listAudibleTones, openNewProject, renderFromTransportStart, startAudioApp } from '../../../tests/support/playback'
+import {
+  addToneTrack,
+  listAudibleTones,
+  openNewProject,
+  renderFromTransportStart,
+  startAudioApp,
+} from '../../../tests/support/playback'
 import { startFocusedLoop, stopFocusedLoop } from './focusedLoop'
 import { getPlayheadBeat, playProject, seekToBeat } from './transport'
 

@@ -1,7 +1,14 @@
 import { setTrackMix } from '@/domain/edits/trackEdits'
 
 import { buildProject } from '../../../tests/support/factories'
-import { addToneTrack, openNewProject, readWavFile, renderSpeaker, startAudioApp, waitForPlaybackState } from '../../../tests/support/playback'
+import {
+  addToneTrack,
+  openNewProject,
+  readWavFile,
+  renderSpeaker,
+  startAudioApp,
+  waitForPlaybackState,
+} from '../../../tests/support/playback'
 import { generateSine } from '../../../tests/support/signal/generate'
 import { findOnsetFrames, measureMaxDifference, measurePeak } from '../../../tests/support/signal/measure'
 import { closeProject, editProject } from '../editor/editor'

@@ -1,7 +1,14 @@
 import { createTemporaryLocation } from '@/services/temporaryFiles'
 
 import { buildProject, buildSample } from '../../../tests/support/factories'
-import { addSignalSample, addToneTrack, buildClipTrack, createRenderOptions, renderProject, startAudioApp } from '../../../tests/support/playback'
+import {
+  addSignalSample,
+  addToneTrack,
+  buildClipTrack,
+  createRenderOptions,
+  renderProject,
+  startAudioApp,
+} from '../../../tests/support/playback'
 import { generateImpulse } from '../../../tests/support/signal/generate'
 import { measurePeak } from '../../../tests/support/signal/measure'
 import { putSamples } from '../library/samples'

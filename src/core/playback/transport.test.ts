@@ -2,7 +2,17 @@ import { setBpm } from '@/domain/edits/timingEdits'
 import { addTrack, deleteTrack, setTrackMix } from '@/domain/edits/trackEdits'
 
 import { buildProject, buildSample } from '../../../tests/support/factories'
-import { addSignalSample, addToneTrack, buildClipTrack, listAudibleTones, playNewProject, renderFromTransportStart, renderSpeaker, startAudioApp, waitForPlaybackState } from '../../../tests/support/playback'
+import {
+  addSignalSample,
+  addToneTrack,
+  buildClipTrack,
+  listAudibleTones,
+  playNewProject,
+  renderFromTransportStart,
+  renderSpeaker,
+  startAudioApp,
+  waitForPlaybackState,
+} from '../../../tests/support/playback'
 import { generateImpulse, generateSine } from '../../../tests/support/signal/generate'
 import { findOnsetFrames } from '../../../tests/support/signal/measure'
 import { closeProject, editProject } from '../editor/editor'

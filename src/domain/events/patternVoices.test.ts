@@ -1,4 +1,11 @@
-import { buildNote, buildPatternClip, buildProject, buildSample, buildTrack, indexSamples } from '../../../tests/support/factories'
+import {
+  buildNote,
+  buildPatternClip,
+  buildProject,
+  buildSample,
+  buildTrack,
+  indexSamples,
+} from '../../../tests/support/factories'
 import { compileTrackEvents } from './compileTrackEvents'
 
 /** At 105 BPM a beat is 25,200 frames, which every roll and swing position divides. */
@@ -7,7 +14,10 @@ const BASS = { track: { category: 'bass' }, sample: { rootNote: 36, durationMs: 
 
 function compileClips(clips, { sample = {}, track = {}, song = {} } = {}) {
   return compileTrackEvents(
-    buildTrack({ ...track, clips: clips.map((clip) => buildPatternClip({ ...clip, notes: clip.notes.map(buildNote) })) }),
+    buildTrack({
+      ...track,
+      clips: clips.map((clip) => buildPatternClip({ ...clip, notes: clip.notes.map(buildNote) })),
+    }),
     buildProject({ bpm: 105, ...song }),
     indexSamples(buildSample(sample)),
   ).events
@@ -79,19 +89,31 @@ test('compiles a split pattern like the unsplit one', () => {
     { pitch: 43, startBeat: 2, lengthBeats: 1, glide: true },
   ]
 
-  const events = compileClips([{ notes, trimEndBeat: 1 }, { notes, startBeat: 1, trimStartBeat: 1 }], BASS)
+  const events = compileClips(
+    [
+      { notes, trimEndBeat: 1 },
+      { notes, startBeat: 1, trimStartBeat: 1 },
+    ],
+    BASS,
+  )
 
   expect(events).toEqual(compileClips([{ notes }], BASS))
 })
 
 test('continues the sample through a glide from a held note', () => {
-  const notes = [{ pitch: 36, lengthBeats: 1 }, { pitch: 48, startBeat: 1, glide: true }]
+  const notes = [
+    { pitch: 36, lengthBeats: 1 },
+    { pitch: 48, startBeat: 1, glide: true },
+  ]
 
   expect(compileClips([{ notes }], BASS)[1]).toMatchObject({ offsetFrames: BEAT_FRAMES, glideStartRate: 1, rate: 2 })
 })
 
 test('triggers the sample again for a glide from a note that has decayed', () => {
-  const notes = [{ pitch: 36, lengthBeats: 3 }, { pitch: 48, startBeat: 3, glide: true }]
+  const notes = [
+    { pitch: 36, lengthBeats: 3 },
+    { pitch: 48, startBeat: 3, glide: true },
+  ]
 
   expect(compileClips([{ notes }], BASS)[1]).toMatchObject({ offsetFrames: 0, glideStartRate: 1, rate: 2 })
 })

@@ -44,7 +44,10 @@ test('starts every kick pattern on the downbeat', () => {
 
 test('accents the third beat of each bar in every snare pattern', () => {
   for (const seed of SEEDS) {
-    expect(generateTwoBars('snare', seed).filter((note) => note.velocity === 1)).toMatchObject([{ startBeat: 2 }, { startBeat: 6 }])
+    expect(generateTwoBars('snare', seed).filter((note) => note.velocity === 1)).toMatchObject([
+      { startBeat: 2 },
+      { startBeat: 6 },
+    ])
   }
 })
 
@@ -58,7 +61,9 @@ test('puts one bass note on each kick', () => {
 
 test('keeps every bass note in the key', () => {
   const keyArbitrary = fc.record({ tonic: fc.nat(11), scale: fc.constantFrom(...SCALES) })
-  const property = fc.property(keyArbitrary, fc.nat(), (key, seed) => generateLine(key, seed).every((note) => isInKey(note.pitch, key)))
+  const property = fc.property(keyArbitrary, fc.nat(), (key, seed) =>
+    generateLine(key, seed).every((note) => isInKey(note.pitch, key)),
+  )
 
   fc.assert(property, { seed: 1 })
 })

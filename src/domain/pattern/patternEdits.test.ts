@@ -7,7 +7,10 @@ const DRUM = { pitch: 60, holdBeats: 0, isPitched: false, isMonophonic: false }
 const BASS = { pitch: 29, holdBeats: 2.9, isPitched: true, isMonophonic: true }
 
 function buildPattern(startBeats, overrides = {}) {
-  return { ...buildPatternClip({ notes: startBeats.map((startBeat) => buildNote({ startBeat })) }).pattern, ...overrides }
+  return {
+    ...buildPatternClip({ notes: startBeats.map((startBeat) => buildNote({ startBeat })) }).pattern,
+    ...overrides,
+  }
 }
 
 function listStartBeats(pattern) {

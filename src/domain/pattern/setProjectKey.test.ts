@@ -1,4 +1,11 @@
-import { buildNote, buildPatternClip, buildProject, buildSample, buildTrack, indexSamples } from '../../../tests/support/factories'
+import {
+  buildNote,
+  buildPatternClip,
+  buildProject,
+  buildSample,
+  buildTrack,
+  indexSamples,
+} from '../../../tests/support/factories'
 import { setProjectKey } from './setProjectKey'
 
 const F_MINOR_TRIAD = [29, 32, 36]

@@ -1,19 +1,13 @@
-import { seedProjects } from './fixtures'
+import { tapButton } from './actions'
+import { getClip, openSeededProject } from './arranger'
+import { expect } from './fixtures'
 
-function pushScreen(page, name, params) {
-  return page.evaluate((route) => window.previewApp.services.navigator.pushScreen(...route), [name, params])
-}
-
-export async function openSeededProject(page, project) {
-  await seedProjects(page, [project])
-  await page.getByRole('button', { name: `Open ${project.name}` }).first().tap()
-  await page.waitForFunction(() => window.previewApp.stores.editor.getState().projectId !== null)
-}
-
-export async function openPatternEditor(page, project, trackId) {
-  await openSeededProject(page, project)
-  await page.waitForTimeout(600)
-  await pushScreen(page, 'pattern', { trackId, clipId: trackId })
+/** Stores `project` and opens the editor on the first pattern of a track. */
+export async function openPatternEditor(page, topScreen, project, trackIndex = 0) {
+  await openSeededProject(page, topScreen, project)
+  await getClip(topScreen, 'Pattern A').nth(trackIndex).tap()
+  await tapButton(topScreen, 'Edit')
+  await expect(topScreen.getByRole('tab', { name: 'Steps' })).toBeVisible()
 }
 
 export function getStepPad(scope, stepNumber) {
