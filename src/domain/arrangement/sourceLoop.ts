@@ -1,0 +1,64 @@
+import type { Clip } from '../clip'
+import { divideClips } from '../edits/sectionContentEdits'
+import type { BarRange, Project } from '../project'
+import type { SamplesById } from '../sample'
+import { getClipEndBeat, getRepeatLengthBeats, roundUpToBars } from '../timeline'
+import type { BeatRange } from '../transport'
+
+/** A longer sample without a tempo is a recording, whose whole length counts. */
+const MAX_HIT_BEATS = 8
+
+export function convertBarsToBeats({ startBar, endBar }: BarRange, beatsPerBar: number): BeatRange {
+  return { startBeat: startBar * beatsPerBar, endBeat: endBar * beatsPerBar }
+}
+
+/** Returns the parts of `clips` within `range`. */
+export function sliceClips(clips: readonly Clip[], range: BeatRange, bpm: number, samples: SamplesById): Clip[] {
+  const [, laterClips] = divideClips(clips, range.startBeat, bpm, samples)
+  return divideClips(laterClips, range.endBeat, bpm, samples)[0]
+}
+
+/** A hit's decay does not lengthen the loop. Hits after the last loop or pattern extend it to a power of two. */
+function findContentBars(project: Project, clips: readonly Clip[], samples: SamplesById): BarRange {
+  const { bpm, beatsPerBar } = project
+  let startBar = Infinity
+  let endBar = 0
+  let lastHitBar = -1
+  for (const clip of clips) {
+    const sample = samples[clip.sampleId]
+    const repeatBeats = getRepeatLengthBeats(clip, sample, bpm)
+    const endBeat = getClipEndBeat(clip, sample, bpm)
+    const isHit = clip.kind === 'audio' && sample?.originalBpm === null && repeatBeats <= MAX_HIT_BEATS
+    startBar = Math.min(startBar, Math.floor(clip.startBeat / beatsPerBar))
+    if (isHit)
+      lastHitBar = Math.max(lastHitBar, Math.floor((clip.startBeat + (clip.loopCount - 1) * repeatBeats) / beatsPerBar))
+    else endBar = Math.max(endBar, roundUpToBars(endBeat, project))
+  }
+  if (lastHitBar < endBar) return { startBar, endBar }
+  return { startBar, endBar: startBar + 2 ** Math.ceil(Math.log2(lastHitBar + 1 - startBar)) }
+}
+
+/** Returns the first of these that has clips: the active loop region, the first hook, the whole project. */
+export function findSourceLoop(project: Project, samples: SamplesById): BarRange | null {
+  const clips = project.tracks.flatMap((track) => track.clips)
+  if (clips.length === 0) return null
+  const candidates = [
+    project.loopEnabled ? project.loopRegion : null,
+    project.sections.find(({ kind }) => kind === 'hook'),
+  ]
+  const hasClips = (bars: BarRange): boolean =>
+    sliceClips(clips, convertBarsToBeats(bars, project.beatsPerBar), project.bpm, samples).length > 0
+  return candidates.find((bars) => bars && hasClips(bars)) ?? findContentBars(project, clips, samples)
+}
+
+/** An arrangement replaces the timeline, so it would discard such clips. */
+export function hasClipsOutside(project: Project, loop: BarRange, samples: SamplesById): boolean {
+  const { startBeat, endBeat } = convertBarsToBeats(loop, project.beatsPerBar)
+  const [earlierClips, remainingClips] = divideClips(
+    project.tracks.flatMap((track) => track.clips),
+    startBeat,
+    project.bpm,
+    samples,
+  )
+  return earlierClips.length > 0 || divideClips(remainingClips, endBeat, project.bpm, samples)[1].length > 0
+}
