@@ -1,4 +1,22 @@
 export const accountsText = {
+  title: 'Accounts',
+  genericNames: { cloudFiles: 'Cloud storage', audioShare: 'Audio sharing' },
+  statuses: {
+    loading: 'Checking…',
+    unavailable: 'Unavailable in this version',
+    disconnected: 'Not connected',
+    connecting: 'Connecting…',
+    expired: 'Sign-in expired',
+  },
+  connect: 'Connect',
+  reconnect: 'Reconnect',
+  disconnect: 'Disconnect',
+  getActionLabel: (action: string, service: string): string => `${action} ${service}`,
+  signInTitle: 'Sign in',
+  openInBrowser: 'Open in browser',
+  browserHint: 'Signing in with Google, Apple or Facebook?',
+  browserFailed: "Couldn't open a browser.",
+  pageFailedTitle: "Couldn't load the page",
   failures: {
     unreachable: (service: string): string => `Couldn't reach ${service}. Check your connection and try again.`,
     timeout: (service: string): string => `${service} took too long to answer. Try again.`,

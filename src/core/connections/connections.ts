@@ -35,10 +35,9 @@ export async function connectAccount(app: App, kind: AccountKind): Promise<boole
   const account = app.services[kind]
   const previousState = app.stores.connections.getState()[kind]
   if (!account || previousState.status === 'connecting') return false
-  setConnectionState(app, kind, { status: 'connecting' })
   try {
-    const connection = await account.connect()
-    setConnectionState(app, kind, connection ? convertToState(connection) : previousState)
+    const connection = await account.connect(() => setConnectionState(app, kind, { status: 'connecting' }))
+    if (connection) setConnectionState(app, kind, convertToState(connection))
     return connection !== null
   } catch (error) {
     setConnectionState(app, kind, previousState)

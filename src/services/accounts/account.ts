@@ -11,8 +11,11 @@ export interface Account {
   serviceName: string
   /** Returns the stored connection without a request. */
   getConnection: () => Promise<Connection | null>
-  /** Opens the sign-in screen. Resolves with null if the user leaves it or denies access. */
-  connect: () => Promise<Connection | null>
+  /**
+   * Opens the sign-in screen, and calls `onAuthorized` when the user has granted access there.
+   * Resolves with null if the user leaves the screen or denies access.
+   */
+  connect: (onAuthorized?: () => void) => Promise<Connection | null>
   /** Deletes the stored tokens, and revokes them if the service is reachable. */
   disconnect: () => Promise<void>
 }
