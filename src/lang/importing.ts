@@ -14,7 +14,8 @@ export const importText = {
   getSource: (service: string): string => `From ${service}`,
   refusals,
   unavailableTitle: 'Import is unavailable',
-  unavailableMessage: "This version of Trunkline can't connect to cloud storage. You can still record your own sounds in the synth.",
+  unavailableMessage:
+    "This version of Trunkline can't connect to cloud storage. You can still record your own sounds in the synth.",
   connectTitle: 'Bring in your own sounds',
   getConnectMessage: (service: string): string =>
     `Connect ${service} to import WAV, AIFF, MP3 and M4A files. Trunkline never changes anything there.`,
@@ -48,5 +49,6 @@ export const importText = {
   getEditLabel: (name: string): string => `Edit ${name}`,
   getRetryLabel: (fileCount: number): string => `Retry ${formatCount(fileCount, 'sound')}`,
   reconnectAndRetry: 'Reconnect and retry',
+  showResults: 'Show',
   importMore: 'Import more',
 }

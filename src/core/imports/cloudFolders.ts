@@ -13,7 +13,11 @@ function getSortKey({ kind, name }: CloudEntry): string {
 }
 
 /** Returns the subfolders and then the audio files, each sorted by name. */
-export async function listCloudFolder(app: App, cloudFiles: CloudFiles, folderId: string | null): Promise<CloudEntry[]> {
+export async function listCloudFolder(
+  app: App,
+  cloudFiles: CloudFiles,
+  folderId: string | null,
+): Promise<CloudEntry[]> {
   const entries = await runAccountRequest(app, 'cloudFiles', () => cloudFiles.listFolder(folderId))
   return entries
     .filter((entry) => entry.kind === 'folder' || hasAudioExtension(entry.name))

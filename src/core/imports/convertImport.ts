@@ -8,7 +8,11 @@ import type { FileLocation } from '@/services/fileSystem'
 const PADDING_ALLOWANCE_MS = 100
 
 /** Returns the duration in milliseconds, or rejects with an `ImportRefusal`. The caller deletes both files. */
-export async function convertImport(converter: WavConverter, sourceFile: FileLocation, wavFile: FileLocation): Promise<number> {
+export async function convertImport(
+  converter: WavConverter,
+  sourceFile: FileLocation,
+  wavFile: FileLocation,
+): Promise<number> {
   const maxFrameCount = convertMsToFrames(MAX_IMPORT_DURATION_MS + PADDING_ALLOWANCE_MS)
   const { status, frameCount } = await converter.convertToWav(sourceFile, wavFile, maxFrameCount)
   if (status !== 'converted') throw new ImportRefusal(status)

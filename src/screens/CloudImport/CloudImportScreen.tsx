@@ -44,14 +44,23 @@ function AvailableImportScreen({ cloudFiles }: { cloudFiles: CloudFiles }): Reac
   function renderContent(): ReactElement {
     if (hasTasks) return <ImportTaskList onEditSample={setEditedSample} />
     if (!isOnline) {
-      return <CenteredState status="empty" icon={WifiOff} title={importText.offlineTitle} message={importText.offlineMessage} />
+      return (
+        <CenteredState
+          status="empty"
+          icon={WifiOff}
+          title={importText.offlineTitle}
+          message={importText.offlineMessage}
+        />
+      )
     }
     if (!isConnected) return <ConnectPrompt serviceName={cloudFiles.serviceName} />
     return <FilePicker browser={browser} selection={selection} />
   }
 
   return (
-    <Screen overlay={editedSample && <SampleDetailsSheet sample={editedSample} onClose={() => setEditedSample(null)} />}>
+    <Screen
+      overlay={editedSample && <SampleDetailsSheet sample={editedSample} onClose={() => setEditedSample(null)} />}
+    >
       <ScreenHeader
         title={importText.title}
         subtitle={importText.getSource(cloudFiles.serviceName)}
@@ -70,7 +79,12 @@ export function CloudImportScreen(): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={importText.title} helpTopicId="importing" />
-      <CenteredState status="empty" icon={CloudOff} title={importText.unavailableTitle} message={importText.unavailableMessage} />
+      <CenteredState
+        status="empty"
+        icon={CloudOff}
+        title={importText.unavailableTitle}
+        message={importText.unavailableMessage}
+      />
     </Screen>
   )
 }

@@ -31,7 +31,9 @@ function FolderContent({ browser, selection }: FilePickerProps): ReactElement {
     return <CenteredState status="error" title={importText.listFailedTitle} message={listing.message} action={action} />
   }
   if (listing.entries.length === 0) {
-    return <CenteredState status="empty" icon={FolderOpen} title={importText.emptyTitle} message={importText.emptyMessage} />
+    return (
+      <CenteredState status="empty" icon={FolderOpen} title={importText.emptyTitle} message={importText.emptyMessage} />
+    )
   }
   return <EntryList entries={listing.entries} selection={selection} onOpenFolder={browser.openSubfolder} />
 }
@@ -52,8 +54,19 @@ export function FilePicker({ browser, selection }: FilePickerProps): ReactElemen
       <FolderContent key={browser.folder.id} browser={browser} selection={selection} />
       {files.length > 0 && (
         <Dock>
-          <IconButton label={importText.clearSelection} icon={X} tone="neutral" diameter={52} onPress={clearSelection} />
-          <Button label={importText.getImportLabel(files.length)} icon={Download} onPress={importSelection} style={styles.importButton} />
+          <IconButton
+            label={importText.clearSelection}
+            icon={X}
+            tone="neutral"
+            diameter={52}
+            onPress={clearSelection}
+          />
+          <Button
+            label={importText.getImportLabel(files.length)}
+            icon={Download}
+            onPress={importSelection}
+            style={styles.importButton}
+          />
         </Dock>
       )}
     </>

@@ -30,8 +30,17 @@ export function ImportTaskList({ onEditSample }: { onEditSample: (sample: Sample
       />
       {!isRunning && (
         <Dock>
-          <Button label={importText.importMore} tone="neutral" onPress={() => dismissImportResults(app)} style={styles.moreButton} />
-          <Button label={commonText.done} onPress={() => app.services.navigator.popScreen()} style={styles.doneButton} />
+          <Button
+            label={importText.importMore}
+            tone="neutral"
+            onPress={() => dismissImportResults(app)}
+            style={styles.moreButton}
+          />
+          <Button
+            label={commonText.done}
+            onPress={() => app.services.navigator.popScreen()}
+            style={styles.doneButton}
+          />
         </Dock>
       )}
     </>

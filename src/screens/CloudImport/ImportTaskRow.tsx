@@ -47,7 +47,9 @@ interface ImportTaskRowProps {
 }
 
 export function ImportTaskRow({ task: { file, phase }, onEditSample }: ImportTaskRowProps): ReactElement {
-  const sample = useStoreState('library', ({ samples }) => (phase.status === 'imported' ? samples[phase.sampleId] : undefined))
+  const sample = useStoreState('library', ({ samples }) =>
+    phase.status === 'imported' ? samples[phase.sampleId] : undefined,
+  )
   const tile = STATUS_TILES[phase.status]
   return (
     <ListRow
@@ -55,7 +57,11 @@ export function ImportTaskRow({ task: { file, phase }, onEditSample }: ImportTas
       subtitle={describePhase(phase, sample)}
       subtitleColor={tile.color === 'error' ? 'error' : 'textSecondary'}
       leading={<IconTile {...tile} size={40} />}
-      accessory={phase.status === 'downloading' && <ProgressBar label={file.name} progress={phase.progress} style={styles.progress} />}
+      accessory={
+        phase.status === 'downloading' && (
+          <ProgressBar label={file.name} progress={phase.progress} style={styles.progress} />
+        )
+      }
       trailing={
         sample && (
           <Button

@@ -6,7 +6,8 @@ import { listCloudFolder } from '@/core/imports/cloudFolders'
 import { importText } from '@/lang/importing'
 import type { CloudEntry, CloudFiles, CloudFolder } from '@/services/accounts/cloudFiles'
 
-type Listing = { status: 'loading' } | { status: 'failed'; message: string } | { status: 'ready'; entries: CloudEntry[] }
+type Listing =
+  { status: 'loading' } | { status: 'failed'; message: string } | { status: 'ready'; entries: CloudEntry[] }
 
 interface OpenFolder {
   id: string | null

@@ -74,7 +74,13 @@ export function SignInScreen(params: SignInParams): ReactElement {
             <Text variant="secondary" color="textSecondary" maxFontScale={1.2} style={styles.fill}>
               {accountsText.browserHint}
             </Text>
-            <Button label={accountsText.openInBrowser} icon={ExternalLink} tone="tonal" size="small" onPress={openInBrowser} />
+            <Button
+              label={accountsText.openInBrowser}
+              icon={ExternalLink}
+              tone="tonal"
+              size="small"
+              onPress={openInBrowser}
+            />
           </View>
         </View>
       </KeyboardAvoidingView>
