@@ -34,10 +34,12 @@ class OnsetDetector {
   static constexpr int HOP_FRAMES = WINDOW_SIZE / 4;
   static constexpr std::array BAND_EDGE_BINS{0, 3, 6, 10, 15, 22, 32, 46, 66, 94, 134, 190, 256};
   static constexpr size_t BAND_COUNT = BAND_EDGE_BINS.size() - 1;
-  // A band is compared with its maximum over these earlier hops. They reach back one period of a 30 Hz note, so
-  // that the cycles of a sawtooth bass are not onsets.
+  // A band is compared with its maximum over earlier hops. They normally reach back one period of a 30 Hz note, so
+  // that the cycles of a sawtooth bass are not onsets. Without bass, a shorter reach resolves fast hi-hat rolls.
   static constexpr int MIN_LAG_HOPS = 4;
   static constexpr int MAX_LAG_HOPS = 12;
+  static constexpr int MAX_LAG_HOPS_WITHOUT_BASS = 6;
+  static constexpr float MIN_BASS_POWER_FRACTION = 0.05f;
   static constexpr float POWER_FLOOR = 0.02f;
   static constexpr float MIN_BAND_RISE = 1.6f;
   static constexpr float MIN_FLUX_DB = 10;
@@ -47,6 +49,7 @@ class OnsetDetector {
   static constexpr double ENERGY_FLOOR = 1e-5;
 
   using BandPowers = std::array<float, BAND_COUNT>;
+  using PowersByLag = std::array<BandPowers, MAX_LAG_HOPS + 1>;
 
   BandPowers measureBandPowers(int hop) {
     stft_.analyzeSignal(signal_, hop * HOP_FRAMES, spectrum_);
@@ -58,19 +61,36 @@ class OnsetDetector {
     return bandPowers;
   }
 
-  // Returns, for each hop, the sum over the bands of the rise in decibels beyond `MIN_BAND_RISE`.
+  static bool containsBass(const PowersByLag &powersByLag) {
+    float bassPower = 0;
+    float totalPower = 0;
+    for (const BandPowers &powers : powersByLag) {
+      bassPower += powers.front() - POWER_FLOOR;
+      totalPower += std::reduce(powers.begin(), powers.end());
+    }
+    return bassPower >= MIN_BASS_POWER_FRACTION * totalPower;
+  }
+
+  // Returns the sum over the bands of the rise beyond `MIN_BAND_RISE`.
+  static float measureRiseDb(const PowersByLag &powersByLag) {
+    const int maxLag = containsBass(powersByLag) ? MAX_LAG_HOPS : MAX_LAG_HOPS_WITHOUT_BASS;
+    float riseDb = 0;
+    for (size_t band = 0; band < BAND_COUNT; ++band) {
+      float baseline = 0;
+      for (int lag = MIN_LAG_HOPS; lag <= maxLag; ++lag) baseline = std::max(baseline, powersByLag[lag][band]);
+      const float rise = powersByLag[0][band] / (baseline * MIN_BAND_RISE);
+      if (rise > 1) riseDb += 10 * std::log10(rise);
+    }
+    return riseDb;
+  }
+
   std::vector<float> computeFlux(const CancellationCheck &isCancelled) {
-    std::array<BandPowers, MAX_LAG_HOPS + 1> powersByLag{};
+    PowersByLag powersByLag{};
     for (int lag = 1; lag <= MAX_LAG_HOPS; ++lag) powersByLag[lag] = measureBandPowers(-lag);
     std::vector<float> fluxDb(signal_.getFrameCount() / HOP_FRAMES);
     for (int hop = 0; hop < static_cast<int>(fluxDb.size()) && !isCancelled(); ++hop) {
       powersByLag[0] = measureBandPowers(hop);
-      for (size_t band = 0; band < BAND_COUNT; ++band) {
-        float baseline = 0;
-        for (int lag = MIN_LAG_HOPS; lag <= MAX_LAG_HOPS; ++lag) baseline = std::max(baseline, powersByLag[lag][band]);
-        const float rise = powersByLag[0][band] / (baseline * MIN_BAND_RISE);
-        if (rise > 1) fluxDb[hop] += 10 * std::log10(rise);
-      }
+      fluxDb[hop] = measureRiseDb(powersByLag);
       std::copy_backward(powersByLag.begin(), powersByLag.end() - 1, powersByLag.end());
     }
     return fluxDb;

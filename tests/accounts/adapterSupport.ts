@@ -52,7 +52,12 @@ export async function waitForRequest(server, path) {
 
 export function buildTokenReply(tokenNumber, overrides = {}) {
   return {
-    body: { access_token: `access-${tokenNumber}`, refresh_token: `refresh-${tokenNumber}`, expires_in: 3600, ...overrides },
+    body: {
+      access_token: `access-${tokenNumber}`,
+      refresh_token: `refresh-${tokenNumber}`,
+      expires_in: 3600,
+      ...overrides,
+    },
   }
 }
 

@@ -56,7 +56,10 @@ describe('listFolder', () => {
   })
 
   test('follows the cursor through every page', async () => {
-    const pages = { second: buildPageReply([buildFileEntry('b')], 'third'), third: buildPageReply([buildFileEntry('c')]) }
+    const pages = {
+      second: buildPageReply([buildFileEntry('b')], 'third'),
+      third: buildPageReply([buildFileEntry('c')]),
+    }
     server.setReplies(LIST_PATH, buildPageReply([buildFileEntry('a')], 'second'))
     server.setReplies(CONTINUE_PATH, ({ body }) => pages[body.cursor])
 
@@ -64,7 +67,11 @@ describe('listFolder', () => {
   })
 
   test('starts again when the cursor is reset', async () => {
-    server.setReplies(LIST_PATH, buildPageReply([buildFileEntry('old')], 'second'), buildPageReply([buildFileEntry('new')]))
+    server.setReplies(
+      LIST_PATH,
+      buildPageReply([buildFileEntry('old')], 'second'),
+      buildPageReply([buildFileEntry('new')]),
+    )
     server.setReplies(CONTINUE_PATH, buildRouteErrorReply('reset'))
 
     expect(await listRootNames()).toEqual(['new'])

@@ -94,7 +94,9 @@ describe('with an access token that the service rejects', () => {
   beforeEach(async () => {
     await signIn(dropbox, services)
     server.setReplies(TOKEN_PATH, buildTokenReply(2, { refresh_token: undefined }))
-    server.setReplies(LIST_PATH, ({ headers }) => (headers.authorization === 'Bearer access-2' ? buildPageReply() : EXPIRED_REPLY))
+    server.setReplies(LIST_PATH, ({ headers }) =>
+      headers.authorization === 'Bearer access-2' ? buildPageReply() : EXPIRED_REPLY,
+    )
   })
 
   test('refreshes it and repeats the request', async () => {

@@ -44,7 +44,12 @@ function buildTrackReply(overrides = {}) {
 
 function postToTokenRoute(params) {
   const headers = { 'Content-Type': 'application/x-www-form-urlencoded' }
-  return appServer.inject({ method: 'POST', url: '/soundcloud/token', headers, body: String(new URLSearchParams(params)) })
+  return appServer.inject({
+    method: 'POST',
+    url: '/soundcloud/token',
+    headers,
+    body: String(new URLSearchParams(params)),
+  })
 }
 
 describe('token route', () => {

@@ -18,7 +18,10 @@ export async function startScriptedServer() {
     const replies = repliesByPath.get(url) ?? [{ status: 404 }]
     const nextReply = replies.length > 1 ? replies.shift() : replies[0]
     const response = typeof nextReply === 'function' ? await nextReply(request) : nextReply
-    return reply.code(response.status ?? 200).headers(response.headers ?? {}).send(response.body)
+    return reply
+      .code(response.status ?? 200)
+      .headers(response.headers ?? {})
+      .send(response.body)
   })
   return {
     origin: await server.listen({ host: '127.0.0.1', port: 0 }),
