@@ -57,7 +57,7 @@
         // A browser cannot open the app's URL scheme, so the preview names a channel that delivers the URL.
         if (query.has('channel')) {
           new BroadcastChannel(query.get('channel')).postMessage(url)
-          window.close()
+          document.querySelector('main').textContent = 'You can return to Trunkline.'
         } else {
           location.href = url
         }
