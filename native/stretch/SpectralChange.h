@@ -78,10 +78,13 @@ class ChangeAnalyzer {
   // In a drum roll the previous hit is inside the longer window, and only the brief one shows the rise.
   bool risesAbruptly(int bin) const {
     const int briefBin = bin * BRIEF_WINDOW_SIZE / VOCODER_FFT_SIZE;
-    return sumAdjacentPowers(brieflyAfter_, briefBin) > MIN_ABRUPT_POWER_CHANGE * sumAdjacentPowers(brieflyBefore_, briefBin);
+    return sumAdjacentPowers(brieflyAfter_, briefBin) >
+           MIN_ABRUPT_POWER_CHANGE * sumAdjacentPowers(brieflyBefore_, briefBin);
   }
 
-  static float sumPowers(const Spectrum &spectrum) { return std::reduce(spectrum.powers.begin(), spectrum.powers.end()); }
+  static float sumPowers(const Spectrum &spectrum) {
+    return std::reduce(spectrum.powers.begin(), spectrum.powers.end());
+  }
 
   static float sumAdjacentPowers(const Spectrum &spectrum, size_t bin) {
     return spectrum.powers[bin] + spectrum.powers[std::min(bin + 1, spectrum.powers.size() - 1)];

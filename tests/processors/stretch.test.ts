@@ -23,8 +23,14 @@ const { backend } = createEngine()
 
 async function stretchChannels(channels, ratio, isLoop = false) {
   const frameCount = channels[0].length
-  const request = { range: { startFrame: 0, endFrame: frameCount }, outputFrameCount: Math.round(frameCount * ratio), isLoop }
-  return backend.readChannels(await backend.stretchBuffer(backend.createBuffer(channels), request, new AbortController().signal))
+  const request = {
+    range: { startFrame: 0, endFrame: frameCount },
+    outputFrameCount: Math.round(frameCount * ratio),
+    isLoop,
+  }
+  return backend.readChannels(
+    await backend.stretchBuffer(backend.createBuffer(channels), request, new AbortController().signal),
+  )
 }
 
 async function stretchMono(signal, ratio, isLoop) {
@@ -110,7 +116,9 @@ describe.each([...USUAL_RATIOS, 10])('hi-hats stretched by %p', (ratio) => {
 
 describe.each(USUAL_RATIOS)('at ratio %p', (ratio) => {
   test('a note inside a chord varies in level by less than 0.3 dB', async () => {
-    const chord = mixSignals(...[220, 261.63, 329.63].map((frequencyHz) => generateSine({ frequencyHz, amplitude: 0.2 })))
+    const chord = mixSignals(
+      ...[220, 261.63, 329.63].map((frequencyHz) => generateSine({ frequencyHz, amplitude: 0.2 })),
+    )
 
     const output = trimEdges(await stretchMono(chord, ratio))
 

@@ -1,4 +1,10 @@
-import { approveSignIn, connectDropbox, getCloudFile, getSignInPage, openImportScreen } from '../support/preview/accounts'
+import {
+  approveSignIn,
+  connectDropbox,
+  getCloudFile,
+  getSignInPage,
+  openImportScreen,
+} from '../support/preview/accounts'
 import { getButton, tapButton } from '../support/preview/actions'
 import { expect, setFaults, test } from '../support/preview/fixtures'
 import { saveScreenshot } from '../support/preview/screenshot'
