@@ -14,7 +14,7 @@ const HEADLESS_SIGN_IN: SignInSetup = { authorizationEndpoint: 'https://sign-in.
 export function createFakeAccountServices(
   device: DeviceServices,
   faults: FaultStore,
-  { SignInView, ...signInPage }: SignInSetup = HEADLESS_SIGN_IN,
+  { SignInView, ...signInPage } = HEADLESS_SIGN_IN,
 ): AccountServices {
   const environment = { device, faults, signInPage }
   return { cloudFiles: createFakeCloudFiles(environment), audioShare: createFakeAudioShare(environment), SignInView }

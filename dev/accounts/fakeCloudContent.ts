@@ -1,13 +1,10 @@
 // The files of the fake cloud storage, made from the bundled samples.
 import { strToU8 as encodeUtf8 } from 'fflate'
 
-import { SAMPLE_RATE } from '@/config/limits'
 import type { FileSystem } from '@/services/fileSystem'
 
-const WAV_HEADER_SIZE = 44
-const RIFF_SIZE_OFFSET = 4
-const FRAME_SIZE_OFFSET = 32
-const DATA_SIZE_OFFSET = 40
+import { resizeWav } from './resizeWav'
+
 const BAR_SECONDS_AT_140_BPM = (4 * 60) / 140
 
 export interface FakeFile {
@@ -28,7 +25,7 @@ export const FAKE_FILES: FakeFile[] = [
   // 3.0 million bytes.
   { path: 'Midnight Keys.wav', sampleName: 'glass-bells', durationSeconds: 10 * BAR_SECONDS_AT_140_BPM },
   { path: 'Intro Riser.wav', sampleName: 'riser-dust' },
-  { path: 'Café 東京 🔥 #1.WAV', sampleName: 'clap-dry' },
+  { path: 'Café Clap #1 (100% wet).WAV', sampleName: 'clap-dry' },
   { path: 'Drum Kit/Kick 2.wav', sampleName: 'kick-punch' },
   { path: 'Drum Kit/Kick 10.wav', sampleName: 'kick-punch' },
   { path: 'Drum Kit/Snare.wav', sampleName: 'snare-brick' },
@@ -44,21 +41,6 @@ export const FAKE_FILES: FakeFile[] = [
   { path: 'Problem Files/Long Jam.wav', sampleName: 'kick-punch', durationSeconds: 301 },
   { path: 'Problem Files/Stalled.wav', sampleName: 'glass-bells', downloadFault: 'stalled' },
 ]
-
-function resizeWav(wav: Uint8Array, durationSeconds: number): Uint8Array {
-  const frameSize = new DataView(wav.buffer, wav.byteOffset).getUint16(FRAME_SIZE_OFFSET, true)
-  const dataSize = Math.round(durationSeconds * SAMPLE_RATE) * frameSize
-  const resized = new Uint8Array(WAV_HEADER_SIZE + dataSize)
-  resized.set(wav.subarray(0, WAV_HEADER_SIZE))
-  const samples = wav.subarray(WAV_HEADER_SIZE)
-  for (let offset = WAV_HEADER_SIZE; offset < resized.length; offset += samples.length) {
-    resized.set(samples.subarray(0, resized.length - offset), offset)
-  }
-  const header = new DataView(resized.buffer)
-  header.setUint32(RIFF_SIZE_OFFSET, resized.length - 8, true)
-  header.setUint32(DATA_SIZE_OFFSET, dataSize, true)
-  return resized
-}
 
 export async function readFakeFile(
   fileSystem: FileSystem,

@@ -10,7 +10,7 @@ import type { DeviceServices } from '@/services/services'
 
 import type { FaultStore } from '../faults'
 
-const LATENCY_MS = 40
+const LATENCY_MS = 15
 const TRANSFER_STEP_COUNT = 5
 const TOKEN_LIFETIME_MS = 3_600_000
 const STATUS_OK = 200

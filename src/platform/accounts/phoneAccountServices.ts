@@ -11,7 +11,7 @@ import { SignInWebView } from './SignInWebView'
 
 export function createPhoneAccountServices(
   device: DeviceServices & { fileSystem: DiskFileSystem },
-  { dropboxClientId, soundCloudClientId, serverUrl }: BuildConfig = BUILD_CONFIG,
+  { dropboxClientId, soundCloudClientId, serverUrl } = BUILD_CONFIG,
 ): AccountServices {
   const transport = createPhoneFileTransport(device.fileSystem)
   const services: AccountServices = { cloudFiles: null, audioShare: null, SignInView: SignInWebView }
