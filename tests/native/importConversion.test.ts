@@ -91,7 +91,7 @@ test.each([
   ...['pcm_u8', 'pcm_alaw', 'pcm_mulaw', 'adpcm_ima_wav', 'adpcm_ms'].map((codec) => `-f wav -c:a ${codec}`),
   ...['pcm_s8', 'pcm_u8', 'pcm_alaw', 'pcm_mulaw', 'adpcm_ima_qt'].map((codec) => `-f aiff -c:a ${codec}`),
   '-f mp3',
-  '-f ipod -c:a aac',
+  '-f ipod -c:a aac -b:a 192k',
 ])('decodes the lossy format "%s" in time and with under 10%% error', async (options) => {
   const [decoded] = (await convertBytes(await encodeSine(options))).channels
 

@@ -1,4 +1,4 @@
-import { BUILD_CONFIG, type BuildConfig } from '@/config/buildConfig'
+import { BUILD_CONFIG } from '@/config/buildConfig'
 import type { AccountServices } from '@/services/accounts/accountServices'
 import { DROPBOX_ORIGINS } from '@/services/accounts/dropbox/dropboxApi'
 import { createDropboxFiles } from '@/services/accounts/dropbox/dropboxFiles'
