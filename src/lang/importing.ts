@@ -36,7 +36,6 @@ export const importText = {
   queued: 'Waiting',
   converting: 'Converting…',
   getDownloading: (percent: string): string => `Downloading… ${percent}`,
-  sampleDeleted: 'Deleted from your library',
   getRunningTitle: (fileNumber: number, fileCount: number): string => `Importing ${fileNumber} of ${fileCount}`,
   runningHint: 'You can go back to your song. Importing carries on.',
   getSummary: (importedCount: number, fileCount: number): string =>

@@ -61,7 +61,7 @@ function announceResults(app: App): void {
 async function runQueue(app: App): Promise<void> {
   const { cloudFiles } = app.services
   const store = app.stores.imports
-  if (cloudFiles === null || store.getState().isRunning) return
+  if (cloudFiles === null || store.getState().isRunning || !findQueuedTask(app)) return
   store.setState({ isRunning: true })
   for (let task = findQueuedTask(app); task; task = findQueuedTask(app)) {
     setPhase(app, task.file.id, await runTask(app, cloudFiles, task))

@@ -15,7 +15,10 @@ export function SignInWebView({ url, shouldLoadUrl, onLoad, onError }: SignInVie
       originWhitelist={ALL_ORIGINS}
       onShouldStartLoadWithRequest={(request) => shouldLoadUrl(request.url)}
       onLoad={onLoad}
-      onError={onError}
+      onError={({ nativeEvent }) => {
+        // Android waits only 250 ms for `shouldLoadUrl`. After that, the redirect arrives as a failed load.
+        if (shouldLoadUrl(nativeEvent.url)) onError()
+      }}
       onContentProcessDidTerminate={onError}
       onRenderProcessGone={onError}
     />

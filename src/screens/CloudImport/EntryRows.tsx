@@ -16,13 +16,13 @@ import type { CloudFile, CloudFolder } from '@/services/accounts/cloudFiles'
 import { RADII } from '@/theme/metrics'
 import { createThemedStyles } from '@/theme/theme'
 
-const TILE_SIZE = 40
+export const ROW_TILE_SIZE = 40
 
 export function FolderRow({ folder, onOpen }: { folder: CloudFolder; onOpen: () => void }): ReactElement {
   return (
     <ListRow
       title={folder.name}
-      leading={<IconTile icon={Folder} size={TILE_SIZE} isIconFilled />}
+      leading={<IconTile icon={Folder} size={ROW_TILE_SIZE} isIconFilled />}
       accessory={<Icon source={ChevronRight} color="textSecondary" />}
       onPress={onOpen}
     />
@@ -45,7 +45,7 @@ export function FileRow({ file, isSelected, onToggle }: FileRowProps): ReactElem
         titleColor="textSecondary"
         subtitle={joinDetails(size, importText.refusals.tooLarge)}
         subtitleColor="error"
-        leading={<IconTile icon={AudioLines} color="textSecondary" size={TILE_SIZE} />}
+        leading={<IconTile icon={AudioLines} color="textSecondary" size={ROW_TILE_SIZE} />}
       />
     )
   }
@@ -54,7 +54,7 @@ export function FileRow({ file, isSelected, onToggle }: FileRowProps): ReactElem
       <ListRow
         title={file.name}
         subtitle={size}
-        leading={<IconTile icon={AudioLines} color="other" size={TILE_SIZE} isSolid={isSelected} />}
+        leading={<IconTile icon={AudioLines} color="other" size={ROW_TILE_SIZE} isSolid={isSelected} />}
         accessory={
           <View style={[styles.checkbox, isSelected && styles.checked]}>
             {isSelected && <Icon source={Check} color="onAccent" size={16} />}

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list'
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect } from 'react'
 import { StyleSheet } from 'react-native'
 
 import { Button } from '@/components/Button'
@@ -7,6 +7,7 @@ import { Dock, useDockClearance } from '@/components/Dock'
 import { useContentStyle } from '@/components/useContentStyle'
 import { useApp, useStoreState } from '@/core/appContext'
 import { dismissImportResults } from '@/core/imports/importQueue'
+import { stopAudition } from '@/core/playback/audition'
 import type { Sample } from '@/domain/sample'
 import { commonText } from '@/lang/common'
 import { importText } from '@/lang/importing'
@@ -18,6 +19,9 @@ export function ImportTaskList({ onEditSample }: { onEditSample: (sample: Sample
   const app = useApp()
   const { tasks, isRunning } = useStoreState('imports', (state) => state)
   const contentStyle = { ...useContentStyle(), paddingBottom: useDockClearance() }
+
+  useEffect(() => () => stopAudition(app), [app])
+
   return (
     <>
       <FlashList
