@@ -28,7 +28,6 @@ export const songsText = {
     newerVersion: 'Update Trunkline to open this song',
   },
   getCopyName: (name: string): string => truncateName(name, MAX_NAME_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX,
-  getDeleteLabel: (name: string): string => `Delete ${name}`,
   getDeleteTitle: (name: string): string => `Delete “${name}”?`,
   getEditedText: (relativeTime: string): string => `Edited ${relativeTime}`,
   getOpenLabel: (name: string): string => `Open ${name}`,
