@@ -5,7 +5,7 @@ import type { DeviceServices, Services } from '@/services/services'
 import { createFakeNetworkMonitor } from '../fakeNetworkMonitor'
 import { createTableFileSystem } from '../storage/tableFileSystem'
 import { createTableKeyValueStore } from '../storage/tableKeyValueStore'
-import { createBrowserAccountServices } from './accounts/browserAccountServices'
+import { createBrowserAccountServices, URL_CHANNEL_NAME } from './accounts/browserAccountServices'
 import { createBrowserAudioBackend } from './audio/browserAudioBackend'
 import { createBrowserDisplay } from './browserDisplay'
 import { createIndexedDbTable } from './indexedDbTable'
@@ -13,9 +13,6 @@ import { getPackServerUrl } from './packs/packServerUrl'
 import type { PreviewControls } from './previewControls'
 import { createBrowserSharingServices } from './sharing/browserSharingServices'
 import { createStackNavigator } from './stackNavigator'
-
-/** Another tab delivers a URL to the app by posting it on this BroadcastChannel. */
-const URL_CHANNEL_NAME = 'trunkline-urls'
 
 async function fetchAsset({ root, path }: FileLocation): Promise<Uint8Array> {
   const response = await fetch(`/${root}/${path}`)

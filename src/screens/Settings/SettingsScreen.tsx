@@ -12,6 +12,7 @@ import { clearCache, measureStorageUsage, type StorageKind } from '@/core/settin
 import { commonText } from '@/lang/common'
 import { settingsText } from '@/lang/settings'
 
+import { AccountsSection } from '../shared/AccountsSection'
 import { useLoadedValue } from '../shared/useLoadedValue'
 import { AboutSection } from './AboutSection'
 import { PreferencesSection } from './PreferencesSection'
@@ -45,6 +46,7 @@ export function SettingsScreen(): ReactElement {
     <Screen overlay={isCacheDialogOpen && cacheDialog}>
       <ScreenHeader title={settingsText.title} helpTopicId="settings" />
       <ScrollView contentContainerStyle={[contentStyle, styles.content]}>
+        <AccountsSection />
         <PreferencesSection />
         <SectionLabel>{settingsText.storage}</SectionLabel>
         {usage.status === 'loading' && <ListState status="loading" message={settingsText.measuring} />}
