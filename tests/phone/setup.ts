@@ -1,3 +1,14 @@
-require('react-native-reanimated').setUpTests()
+import '@shopify/flash-list/jestSetup'
+
+import { configure } from '@testing-library/react-native'
+import { mockNativeComponents } from 'react-native-navigation/Mock'
+import { setUpTests as setUpReanimated } from 'react-native-reanimated'
+
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
-require('react-native-navigation/Mock').mockNativeComponents()
+jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
+jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }))
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }))
+
+configure({ asyncUtilTimeout: 15_000 })
+setUpReanimated()
+mockNativeComponents()

@@ -1,5 +1,6 @@
 import { buildExportRecord, buildThreeTrackProject } from '../support/exports'
 import { buildAudioClip, buildProject, buildTrack } from '../support/factories'
+import { approveSignIn } from '../support/preview/accounts'
 import { tapButton } from '../support/preview/actions'
 import { exportSong, openExportScreen } from '../support/preview/exports'
 import { expect, seedStorage, setFaults, test } from '../support/preview/fixtures'
@@ -103,4 +104,36 @@ test('exports of all songs', async ({ page }) => {
   await seedStorage(page, { ...buildStoredExports(), 'export/corrupt': '{' })
   await openAllExports(page)
   await saveScreenshot(page, 'exports')
+})
+
+test('uploading @main', async ({ page, topScreen }) => {
+  await openExportScreen(page, topScreen)
+  await exportSong(topScreen)
+  await tapButton(topScreen, 'Upload')
+  await saveScreenshot(page, 'export-upload')
+  await setFaults(page, { isOffline: true })
+  await saveScreenshot(page, 'export-upload-offline')
+  await setFaults(page, { isOffline: false, upload: 'stalled' })
+  await tapButton(topScreen, 'Connect and upload')
+  await approveSignIn(topScreen)
+  await expect(topScreen.getByText('Uploading… 20%')).toBeVisible()
+  await saveScreenshot(page, 'export-uploading')
+  await tapButton(topScreen, 'Cancel upload')
+  await setFaults(page, { upload: 'normal' })
+  await tapButton(topScreen, 'Upload')
+  await tapButton(topScreen, 'Upload to SoundCloud')
+  await expect(topScreen.getByText('On SoundCloud, private')).toBeVisible()
+  await saveScreenshot(page, 'export-uploaded')
+})
+
+test('a build without uploads on a phone without mail', async ({ page, topScreen }) => {
+  await openExportScreen(page, topScreen)
+  await exportSong(topScreen)
+  await page.evaluate(() => (window.previewApp.services.audioShare = null))
+  await tapButton(topScreen, 'Upload')
+  await saveScreenshot(page, 'export-upload-unavailable')
+  await tapButton(topScreen, 'Cancel')
+  await setFaults(page, { hasNoMailAccount: true })
+  await tapButton(topScreen, 'Email')
+  await saveScreenshot(page, 'export-no-mail')
 })

@@ -6,15 +6,16 @@ import { ListRow } from '@/components/ListRow'
 import { ListState } from '@/components/ListState'
 import { RowGroup } from '@/components/RowGroup'
 import { SectionLabel } from '@/components/SectionLabel'
+import { UnreadableRow } from '@/components/UnreadableRow'
 import { useApp, useStoreState } from '@/core/appContext'
 import { restoreExports } from '@/core/exports/exportRecords'
 import { type ExportRecord, selectExports } from '@/domain/exports/exportRecord'
 import { commonText } from '@/lang/common'
 import { exportsText } from '@/lang/exports'
+import { getExportIdFromKey } from '@/services/exportRepository'
 
 import type { OpenExportOverlay } from './ExportOverlay'
 import { ExportRow } from './ExportRow'
-import { UnreadableExportRow } from './UnreadableExportRow'
 
 interface ExportRowsProps {
   records: readonly ExportRecord[]
@@ -36,9 +37,17 @@ function ExportRows({ records, onOpenOverlay }: ExportRowsProps): ReactElement {
           onOpenOverlay={onOpenOverlay}
         />
       ))}
-      {unreadableExports.map((document) => (
-        <UnreadableExportRow key={document.key} document={document} onOpenOverlay={onOpenOverlay} />
-      ))}
+      {unreadableExports.map(({ key, name, reason }) => {
+        const title = name ?? exportsText.unreadableName
+        return (
+          <UnreadableRow
+            key={key}
+            name={title}
+            reasonText={exportsText.unreadableReasons[reason]}
+            onDelete={() => onOpenOverlay({ kind: 'delete', exportId: getExportIdFromKey(key), title })}
+          />
+        )
+      })}
     </RowGroup>
   )
 }
