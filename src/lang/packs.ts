@@ -29,6 +29,7 @@ export const packsText = {
   getActionLabel: (action: string, title: string): string => `${action} ${title}`,
   getOpenLabel: (title: string): string => `Open ${title}`,
   getProgressLabel: (title: string): string => `Download of ${title}`,
+  getReadyMessage: (title: string): string => `${title} is ready to use`,
   getRemoveTitle: (title: string): string => `Remove “${title}”?`,
   getRemoveMessage: (sizeBytes: number, songNames: readonly string[]): string => {
     const freedText = `This frees ${formatBytes(sizeBytes)}.`

@@ -6,6 +6,7 @@ import type { Sample } from '@/domain/sample'
 import { libraryText } from '@/lang/library'
 
 import type { App } from '../app'
+import { getOpenProject } from '../editor/editor'
 import { addProject, listProjectNames } from '../projects/projects'
 import { showToast } from '../toast'
 
@@ -14,6 +15,8 @@ function saveWithSample(app: App, project: Project, sample: Sample): void {
 }
 
 function openArranger(app: App, project: Project): void {
+  // The toast can outlast the library, and the user may have opened a song meanwhile.
+  if (getOpenProject(app) !== undefined) return
   app.services.navigator.pushScreen('arranger', { projectId: project.id })
 }
 

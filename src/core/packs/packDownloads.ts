@@ -6,7 +6,7 @@ import { PackError } from '@/services/packs/packError'
 import { deletePartialArchive, getReceivedFraction, loadPartialArchives } from '@/services/packs/partialArchive'
 
 import type { App } from '../app'
-import { reportFailure, showErrorToast } from '../toast'
+import { reportFailure, showErrorToast, showToast } from '../toast'
 import { isPackInstalled, putLocalPack } from './localPacks'
 import { refreshPackIndex } from './packIndex'
 
@@ -46,6 +46,7 @@ async function downloadAndInstall(app: App, packId: string, signal: AbortSignal)
   setDownload(app, packId, { state: 'installing' })
   putLocalPack(app, await installArchive(app.services, packId, app.stores.library.getState().samples))
   await discardDownload(app, packId)
+  showToast(app, packsText.getReadyMessage(pack.title))
 }
 
 function getFailureReason(error: unknown, signal: AbortSignal): PackFailureReason {
