@@ -1,7 +1,7 @@
 // The two requests of the pack server.
-import { NETWORK_TIMEOUT_MS } from '@/config/limits'
 import { type PackIndexEntry, packIndexSchema } from '@/domain/packManifest'
 
+import { runWithIdleTimeout } from '../accounts/http/idleTimeout'
 import type { ByteRange } from '../fileSystem'
 import { PackError } from './packError'
 
@@ -28,18 +28,12 @@ async function sendRequest<Result>(
   { url, headers, signal }: GetRequest,
   readResponse: (response: Response) => Promise<Result>,
 ): Promise<Result> {
-  const controller = new AbortController()
-  const abortRequest = (): void => controller.abort()
-  const timer = setTimeout(abortRequest, NETWORK_TIMEOUT_MS)
-  signal?.addEventListener('abort', abortRequest)
-  if (signal?.aborted) abortRequest()
   try {
-    return await readResponse(await fetch(url, { headers, signal: controller.signal }))
+    return await runWithIdleTimeout({ signal }, async (request) =>
+      readResponse(await fetch(url, { headers, signal: request.signal })),
+    )
   } catch (error) {
     throw error instanceof PackError ? error : new PackError('connection', `GET ${url} failed: ${String(error)}`)
-  } finally {
-    clearTimeout(timer)
-    signal?.removeEventListener('abort', abortRequest)
   }
 }
 

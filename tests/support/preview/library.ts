@@ -1,6 +1,7 @@
 import { getBundledSample } from '../bundledSamples'
-import { tapButton } from './actions'
-import { seedStorage } from './fixtures'
+import { getButton, tapButton } from './actions'
+import { expect, seedStorage } from './fixtures'
+import { getPoint } from './touch'
 
 export function searchSounds(topScreen, query) {
   return topScreen.getByRole('textbox', { name: 'Search sounds' }).fill(query)
@@ -10,6 +11,13 @@ export function searchSounds(topScreen, query) {
 export async function addSound(topScreen, name) {
   await searchSounds(topScreen, name)
   await tapButton(topScreen, `Add ${name}`)
+}
+
+/** Holds a sound of the browser sheet until the sheet retracts. The finger stays down. */
+export async function liftSound(topScreen, touch, name) {
+  const row = getButton(topScreen, `Play ${name}`)
+  await touch.pressAt(await getPoint(row))
+  await expect(row).not.toBeInViewport()
 }
 
 /** Stores each entry as an imported copy of the bundled sample named `copyOf`, and restarts the app. */

@@ -1,4 +1,3 @@
-import ListMusic from 'lucide-react-native/icons/list-music'
 import Maximize2 from 'lucide-react-native/icons/maximize-2'
 import Piano from 'lucide-react-native/icons/piano'
 import { type ReactElement, useState } from 'react'
@@ -48,7 +47,7 @@ function SheetButtons({ hasTracks, onPickTrack, onOpenScreen }: SheetButtonsProp
   return (
     <>
       {hasTracks ? (
-        <Button {...buttonProps} label={libraryText.changeTrack} icon={ListMusic} onPress={onPickTrack} />
+        <Button {...buttonProps} label={libraryText.changeTrack} onPress={onPickTrack} />
       ) : (
         <Text variant="secondary" color="textSecondary" style={styles.grow}>
           {libraryText.dragHint}
