@@ -62,5 +62,5 @@ export const EffectControls = memo(function EffectControls({ trackId, slot }: Ef
 
 const styles = StyleSheet.create({
   body: { paddingHorizontal: 14, paddingBottom: 6 },
-  actions: { flexDirection: 'row', marginRight: -14 },
+  actions: { flexDirection: 'row', alignItems: 'flex-end', marginRight: -14 },
 })

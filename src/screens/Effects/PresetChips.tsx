@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Chip } from '@/components/Chip'
 import type { ParameterValues } from '@/domain/effects/effectParameters'
@@ -15,18 +15,12 @@ interface PresetChipsProps {
 export function PresetChips({ slot, onSelect }: PresetChipsProps): ReactElement {
   const selectedId = findMatchingPreset(slot)?.id
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={effectsText.presets}
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.content}
-    >
+    <View role="radiogroup" aria-label={effectsText.presets} style={styles.chips}>
       {listPresets(slot.type).map(({ id, params }) => (
         <Chip key={id} label={presetNames[id]} isSelected={id === selectedId} onPress={() => onSelect(params)} />
       ))}
-    </ScrollView>
+    </View>
   )
 }
 
-const styles = StyleSheet.create({ content: { gap: 6 } })
+const styles = StyleSheet.create({ chips: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 } })

@@ -11,6 +11,8 @@ import { createThemedStyles, useTheme } from '@/theme/theme'
 
 const CAP_WIDTH = 38
 const CAP_HEIGHT = 22
+/** The top padding and the line that shows the value. */
+const HEIGHT_AROUND_BODY = 30
 const TICK_POSITIONS = [0, 0.2, 0.4, 0.6, 0.8, 1]
 
 interface FaderProps extends SliderProps {
@@ -23,13 +25,13 @@ interface FaderProps extends SliderProps {
 export function Fader({ height, meter, color = 'accent', ...props }: FaderProps): ReactElement {
   const styles = useStyles()
   const backgroundColor = useTheme().colors[color]
-  const travelLength = height - CAP_HEIGHT
+  const travelLength = height - HEIGHT_AROUND_BODY - CAP_HEIGHT
   const { gesture, displayedValue } = useVerticalDrag(props, travelLength)
   const capBottom = convertValueToPosition(displayedValue, props.range) * travelLength
   return (
     <GestureDetector gesture={gesture} touchAction="pan-x">
       <View {...getAdjustableProps(props)} style={styles.target}>
-        <View style={[styles.body, { height }]}>
+        <View style={[styles.body, { height: travelLength + CAP_HEIGHT }]}>
           <View style={styles.column}>
             {TICK_POSITIONS.map((position) => (
               <View key={position} style={[styles.tick, { bottom: CAP_HEIGHT / 2 + position * travelLength }]} />
@@ -52,7 +54,7 @@ export function Fader({ height, meter, color = 'accent', ...props }: FaderProps)
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { alignItems: 'center' },
+  target: { alignItems: 'center', paddingTop: 6, paddingHorizontal: 8 },
   body: { flexDirection: 'row', gap: 8 },
   column: { width: CAP_WIDTH, alignItems: 'center', paddingVertical: CAP_HEIGHT / 2 },
   tick: { position: 'absolute', width: 22, height: 1, backgroundColor: colors.border },

@@ -50,6 +50,6 @@ export function MasterCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 8, paddingRight: 14 },
-  meters: { flex: 1 },
+  card: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 6, paddingLeft: 10, paddingRight: 14 },
+  meters: { flex: 1, gap: 2, paddingBottom: 4 },
 })

@@ -5,9 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { ListState } from '@/components/ListState'
 import { Sheet } from '@/components/Sheet'
-import type { NumberRange } from '@/config/limits'
 import { useOpenProject } from '@/core/editor/useOpenProject'
-import { clampToRange } from '@/domain/range'
 import { isTrackAudible, type Track } from '@/domain/track'
 import { mixerText } from '@/lang/mixer'
 import { SCREEN_MARGIN } from '@/theme/metrics'
@@ -16,10 +14,7 @@ import { EffectsSheet } from '../Effects/EffectsSheet'
 import { ChannelStrip, type TrackSheet } from './ChannelStrip'
 import { DuckingSheet } from './DuckingSheet'
 import { MasterCard } from './MasterCard'
-
-const STRIP_HEIGHT_RANGE: NumberRange = { min: 330, max: 460 }
-/** The sheet's margins and header, and the master card. */
-const HEIGHT_AROUND_STRIPS = 220
+import { getStripHeight, STRIP_GAP } from './stripLayout'
 
 interface StripListProps {
   tracks: readonly Track[]
@@ -27,7 +22,7 @@ interface StripListProps {
 }
 
 function StripList({ tracks, onOpenSheet }: StripListProps): ReactElement {
-  const height = clampToRange(useWindowDimensions().height - HEIGHT_AROUND_STRIPS, STRIP_HEIGHT_RANGE)
+  const height = getStripHeight(useWindowDimensions().height)
   const isAnyTrackSoloed = tracks.some((track) => track.solo)
   return (
     <View style={[styles.list, { height }]}>
@@ -85,5 +80,5 @@ export function MixerSheet({ onClose }: { onClose: () => void }): ReactElement {
 
 const styles = StyleSheet.create({
   list: { marginHorizontal: -SCREEN_MARGIN },
-  listContent: { paddingHorizontal: SCREEN_MARGIN - 3 },
+  listContent: { paddingHorizontal: SCREEN_MARGIN - STRIP_GAP / 2 },
 })
