@@ -31,8 +31,6 @@ export const arrangerText = {
   metronome: 'Metronome',
   playhead: 'Playhead',
   scrollTracks: 'Scroll tracks',
-  makeSong: 'Make it a song',
-  makeSongDetail: 'Builds an intro, hooks, verses and an outro',
   getElapsedText: (elapsed: string, total: string): string => `${elapsed} of ${total}`,
   getMissingText: (sampleName: string): string => `${sampleName} is silent until you download its pack.`,
   getTrackCountText: (trackCount: number): string => formatCount(trackCount, 'track'),

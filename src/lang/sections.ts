@@ -19,5 +19,6 @@ export const sectionText = {
   removeLabel: 'Remove the label only',
   delete: 'Delete with its clips',
   getDeletedText: (name: string): string => `Deleted the ${name.toLowerCase()} and its clips`,
+  getEndLabel: (name: string): string => `End of ${name}`,
   getLabel: (name: string, bars: string): string => `${name} section, ${bars}`,
 }

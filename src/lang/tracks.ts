@@ -5,8 +5,6 @@ export const trackText = {
   soloInitial: 'S',
   addSound: 'Add a sound at the playhead',
   swapSound: 'Swap sound',
-  regenerate: 'Generate again',
-  regenerateDetail: 'A new sound and part for this track',
   renameTitle: 'Rename track',
   position: 'Position',
   pitch: 'Pitch',

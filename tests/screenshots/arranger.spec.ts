@@ -3,19 +3,13 @@ import { createEffectSlot } from '@/domain/effects/effectPresets'
 import { getBundledSample } from '../support/bundledSamples'
 import { buildNote, buildPatternClip, buildProject } from '../support/factories'
 import { createBlankSong, getButton, tapButton } from '../support/preview/actions'
-import {
-  buildSampleTrack,
-  closeSheet,
-  getClip,
-  getHandle,
-  openSeededProject,
-  openTempoSheet,
-  tapLane,
-} from '../support/preview/arranger'
+import { closeSheet, getClip, getHandle, openSeededProject, openTempoSheet, tapLane } from '../support/preview/arranger'
 import { test } from '../support/preview/fixtures'
 import { searchSounds } from '../support/preview/library'
 import { saveScreenshot } from '../support/preview/screenshot'
 import { getPoint } from '../support/preview/touch'
+import { buildSampleTrack } from '../support/sampleTrack'
+import { buildStyledProject } from '../support/styledProject'
 
 function buildPatternTrack(sampleName, notes, placements, overrides = {}) {
   const sampleId = getBundledSample(sampleName).id
@@ -80,6 +74,14 @@ test('sections @main', async ({ page, topScreen }) => {
   await saveScreenshot(page, 'arranger-sections')
   await tapButton(topScreen, 'Hook section, Bars 3–6')
   await saveScreenshot(page, 'arranger-section-sheet')
+})
+
+test('a generated song @main', async ({ page, topScreen, viewport }) => {
+  await openSeededProject(page, topScreen, buildStyledProject('drill', 3))
+  if (viewport.width > viewport.height) await tapButton(topScreen, 'More')
+  await saveScreenshot(page, 'arranger-make-song')
+  await tapButton(topScreen, 'Make it a song')
+  await saveScreenshot(page, 'arranger-song')
 })
 
 test('track sheets', async ({ page, topScreen }) => {

@@ -1,18 +1,9 @@
-import { createAudioClip } from '@/domain/clip'
-import { createTrack } from '@/domain/track'
-
-import { getBundledSample } from '../bundledSamples'
 import { getButton, tapButton } from './actions'
 import { expect, readOpenProject, seedProjects } from './fixtures'
 import { addSound } from './library'
 import { getPoint } from './touch'
 
-/** Returns a track of the bundled sample `sampleName` with one audio clip for each of `clipOverrides`. */
-export function buildSampleTrack(sampleName, clipOverrides = [{}], trackOverrides = {}) {
-  const sample = getBundledSample(sampleName)
-  const clips = clipOverrides.map((overrides) => ({ ...createAudioClip(sample, 0), ...overrides }))
-  return { ...createTrack(sample), clips, ...trackOverrides }
-}
+export { buildSampleTrack } from '../sampleTrack'
 
 /** Stores `project` and opens it from the songs screen. */
 export async function openSeededProject(page, topScreen, project) {

@@ -6,13 +6,14 @@ import type { Project } from '@/domain/project'
 import { sectionText } from '@/lang/sections'
 import { MAX_OVERLAY_WIDTH } from '@/theme/metrics'
 
-import { useSongActions } from '../ruler/useSongActions'
+import { useSongActions } from './useSongActions'
 
 /** The ways to give a project its first sections. */
 export function SongButtons({ project }: { project: Project }): ReactElement {
-  const { addSection } = useSongActions(project)
+  const { addSection, makeSong } = useSongActions(project)
   return (
     <View style={styles.row}>
+      <Button {...makeSong} tone="tonal" size="small" style={styles.mainButton} />
       <Button {...addSection} aria-label={addSection.label} label={sectionText.section} tone="neutral" size="small" />
     </View>
   )
@@ -20,4 +21,5 @@ export function SongButtons({ project }: { project: Project }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 8, width: '100%', maxWidth: MAX_OVERLAY_WIDTH, marginTop: 2, marginBottom: -6 },
+  mainButton: { flex: 1 },
 })

@@ -7,6 +7,7 @@ import { findTrack } from '@/domain/projectTree'
 
 import { EffectsSheet } from '../../Effects/EffectsSheet'
 import { MixerSheet } from '../../Mixer/MixerSheet'
+import { ArrangeSongDialog } from '../../shared/ArrangeSongDialog'
 import { KeySheet } from '../../shared/KeySheet'
 import { MetronomeSheet } from '../../shared/MetronomeSheet'
 import { PackSheet } from '../../shared/Packs/PackSheet'
@@ -54,6 +55,8 @@ export function ArrangerOverlay({ overlay, project, lengthBars }: ArrangerOverla
       return <MixerSheet onClose={closeOverlay} />
     case 'projectMenu':
       return <ProjectMenu project={project} onClose={closeOverlay} />
+    case 'arrangeSong':
+      return <ArrangeSongDialog project={project} onClose={closeOverlay} />
     case 'sampleBrowser':
       return <AddSampleSheet project={project} trackId={overlay.trackId} onClose={closeOverlay} />
     case 'swapSample':

@@ -5,7 +5,7 @@ import { ActionSheet } from '@/components/ActionSheet'
 import { arrangerText } from '@/lang/arranger'
 
 import { useHistoryActions } from '../dock/useHistoryActions'
-import { useSongActions } from '../ruler/useSongActions'
+import { useSongActions } from '../header/useSongActions'
 import { useSetOverlay } from './overlayState'
 import type { ProjectSheetProps } from './sheetProps'
 
@@ -13,9 +13,14 @@ import type { ProjectSheetProps } from './sheetProps'
 export function ProjectMenu({ project, onClose }: ProjectSheetProps): ReactElement {
   const setOverlay = useSetOverlay()
   const { redo } = useHistoryActions()
-  const { addSection } = useSongActions(project)
+  const { addSection, makeSong } = useSongActions(project)
   const mixer = { label: arrangerText.mixer, icon: SlidersVertical, onPress: (): void => setOverlay({ kind: 'mixer' }) }
   return (
-    <ActionSheet title={project.name} helpTopicId="arranger" actions={[addSection, mixer, redo]} onClose={onClose} />
+    <ActionSheet
+      title={project.name}
+      helpTopicId="arranger"
+      actions={[makeSong, addSection, mixer, redo]}
+      onClose={onClose}
+    />
   )
 }

@@ -1,5 +1,6 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right'
 import Copy from 'lucide-react-native/icons/copy'
+import Dices from 'lucide-react-native/icons/dices'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
 import Trash from 'lucide-react-native/icons/trash'
@@ -8,11 +9,14 @@ import type { ReactElement } from 'react'
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet'
 import { RowGroup } from '@/components/RowGroup'
 import { StepperRow } from '@/components/StepperRow'
-import { useApp } from '@/core/appContext'
+import { useApp, useStoreState } from '@/core/appContext'
 import { editProject } from '@/core/editor/editor'
 import { showUndoToast } from '@/core/editor/undoToast'
+import { regenerateProjectTrack } from '@/core/styles/styles'
 import { deleteTrack, duplicateTrack, moveTrack } from '@/domain/edits/trackEdits'
+import { canRegenerateTrack } from '@/domain/styles/regenerateTrack'
 import { commonText } from '@/lang/common'
+import { stylesText } from '@/lang/styles'
 import { trackText } from '@/lang/tracks'
 
 import { useSetOverlay } from './overlayState'
@@ -21,6 +25,7 @@ import type { TrackSheetProps } from './sheetProps'
 export function TrackMenu({ project: { tracks }, track, onClose }: TrackSheetProps): ReactElement {
   const app = useApp()
   const setOverlay = useSetOverlay()
+  const samples = useStoreState('library', (state) => state.samples)
   const trackId = track.id
 
   function deleteWithUndo(): void {
@@ -28,7 +33,13 @@ export function TrackMenu({ project: { tracks }, track, onClose }: TrackSheetPro
     showUndoToast(app, trackText.getDeletedText(track.name))
   }
 
+  const regenerate: SheetAction = {
+    label: stylesText.regenerateTrack,
+    icon: Dices,
+    onPress: () => regenerateProjectTrack(app, trackId),
+  }
   const actions: SheetAction[] = [
+    ...(canRegenerateTrack(track, samples) ? [regenerate] : []),
     { label: trackText.swapSound, icon: ArrowLeftRight, onPress: () => setOverlay({ kind: 'swapSample', trackId }) },
     { label: trackText.addSound, icon: Plus, onPress: () => setOverlay({ kind: 'sampleBrowser', trackId }) },
     { label: commonText.rename, icon: Pencil, onPress: () => setOverlay({ kind: 'renameTrack', trackId }) },

@@ -3,7 +3,7 @@ import { createContext, use } from 'react'
 import type { ClipAddress } from '@/domain/projectTree'
 
 export type OverlayState =
-  | { kind: 'tempo' | 'key' | 'grid' | 'metronome' | 'mixer' | 'projectMenu' }
+  | { kind: 'tempo' | 'key' | 'grid' | 'metronome' | 'mixer' | 'projectMenu' | 'arrangeSong' }
   | { kind: 'sampleBrowser'; trackId: string | null }
   | { kind: 'trackMenu' | 'renameTrack' | 'pitch' | 'effects' | 'swapSample'; trackId: string }
   | { kind: 'clipMenu' | 'clipSound'; address: ClipAddress }

@@ -1,81 +1,43 @@
-import { memo, type ReactElement, useEffect } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
-import Animated, { type SharedValue, useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
-import { scheduleOnRN } from 'react-native-worklets'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
-import { useScreenHost } from '@/components/screenHost'
 import { useApp } from '@/core/appContext'
 import { editProject } from '@/core/editor/editor'
 import { setLoopRegion } from '@/domain/edits/timingEdits'
 import type { BarRange } from '@/domain/project'
 import { clampToRange } from '@/domain/range'
 import { arrangerText } from '@/lang/arranger'
-import { formatBarRange } from '@/lang/position'
 import { createThemedStyles } from '@/theme/theme'
 
 import { DragHandle } from '../viewport/DragHandle'
 import { convertBeatToX } from '../viewport/timeAxis'
-import { useTimelineDrag } from '../viewport/useTimelineDrag'
 import { useViewport } from '../viewport/viewport'
-import { getDraggedRegion, type LoopRegionHandle } from './loopDrag'
+import { useBarRangeDrag, useDraftRange } from './useBarRangeDrag'
 
 const HANDLE_WIDTH = 44
-const HANDLE_LABELS = { start: arrangerText.loopStart, body: arrangerText.loopRegion, end: arrangerText.loopEnd }
+const HANDLE_HEIGHT = 22
 
 interface LoopRegionProps {
   region: BarRange
   beatsPerBar: number
 }
 
-interface RegionHandleProps extends LoopRegionProps {
-  handle: LoopRegionHandle
-  draft: SharedValue<BarRange>
-}
-
-function RegionHandle({ handle, region, beatsPerBar, draft }: RegionHandleProps): ReactElement {
-  const app = useApp()
-  const styles = useStyles()
-  const { playHaptic } = useScreenHost()
-  const { timeAxis, readoutText } = useViewport()
-
-  function commitRegion(range: BarRange): void {
-    editProject(app, (project) => setLoopRegion(project, range))
-  }
-
-  const drag = useTimelineDrag({
-    onMove: (distance) => {
-      'worklet'
-      const range = getDraggedRegion(region, handle, distance.x / timeAxis.get().pointsPerBeat / beatsPerBar)
-      if (range.startBar !== draft.get().startBar || range.endBar !== draft.get().endBar) {
-        scheduleOnRN(playHaptic, 'selection')
-      }
-      draft.set(range)
-      readoutText.set(formatBarRange(range))
-    },
-    onEnd: (isCompleted) => {
-      'worklet'
-      if (isCompleted) scheduleOnRN(commitRegion, draft.get())
-      else draft.set(region)
-    },
-  })
-
-  return (
-    <DragHandle
-      label={HANDLE_LABELS[handle]}
-      valueText={formatBarRange(region)}
-      gesture={drag}
-      onStep={(direction) => commitRegion(getDraggedRegion(region, handle, direction))}
-      style={handle === 'body' ? styles.bodyHandle : styles.edgeHandle}
-    />
-  )
-}
-
 /** The handles take the upper part of the ruler, which leaves the lower part for seeking. */
 export const LoopRegion = memo(function LoopRegion({ region, beatsPerBar }: LoopRegionProps): ReactElement {
+  const app = useApp()
   const styles = useStyles()
   const { layout, timeAxis } = useViewport()
-  const draft = useSharedValue(region)
-  useEffect(() => draft.set(region), [draft, region])
+  const draft = useDraftRange(region)
+  const draggableRange = {
+    range: region,
+    draft,
+    beatsPerBar,
+    onCommit: (range: BarRange): void => editProject(app, (project) => setLoopRegion(project, range)),
+  }
+  const startProps = useBarRangeDrag('start', draggableRange)
+  const bodyProps = useBarRangeDrag('body', draggableRange)
+  const endProps = useBarRangeDrag('end', draggableRange)
 
   const frameStyle = useAnimatedStyle(() => {
     const limits = { min: -HANDLE_WIDTH, max: layout.laneWidth + HANDLE_WIDTH }
@@ -91,9 +53,9 @@ export const LoopRegion = memo(function LoopRegion({ region, beatsPerBar }: Loop
         <View style={styles.bar} />
         <View style={[styles.grip, styles.endGrip]} />
       </View>
-      {(['start', 'body', 'end'] as const).map((handle) => (
-        <RegionHandle key={handle} handle={handle} region={region} beatsPerBar={beatsPerBar} draft={draft} />
-      ))}
+      <DragHandle {...startProps} label={arrangerText.loopStart} style={styles.edgeHandle} />
+      <DragHandle {...bodyProps} label={arrangerText.loopRegion} style={styles.bodyHandle} />
+      <DragHandle {...endProps} label={arrangerText.loopEnd} style={styles.edgeHandle} />
     </Animated.View>
   )
 })
@@ -116,6 +78,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   grip: { flexShrink: 1, width: 13, height: 12, backgroundColor: colors.accent },
   startGrip: { borderBottomRightRadius: 10 },
   endGrip: { borderBottomLeftRadius: 10 },
-  edgeHandle: { flexShrink: 1, width: HANDLE_WIDTH, height: 24 },
-  bodyHandle: { flexGrow: 1, width: 16, height: 18 },
+  edgeHandle: { flexShrink: 1, width: HANDLE_WIDTH, height: HANDLE_HEIGHT },
+  bodyHandle: { flexGrow: 1, width: 16, height: HANDLE_HEIGHT },
 }))

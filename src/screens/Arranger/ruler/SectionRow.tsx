@@ -8,7 +8,7 @@ import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { useApp } from '@/core/appContext'
 import { addSectionAtBeat } from '@/core/editor/sectionEditing'
-import { findSectionAtBar } from '@/domain/edits/sectionEdits'
+import { findSectionAtBar, getSectionLimits } from '@/domain/edits/sectionEdits'
 import type { Project, SectionKind } from '@/domain/project'
 import type { SampleCategory } from '@/domain/sample'
 import { formatBarRange } from '@/lang/position'
@@ -22,8 +22,10 @@ import { useViewport } from '../viewport/viewport'
 import type { RenderWindow } from '../viewport/viewportGeometry'
 import type { GridRange } from './rulerTicks'
 import { listSectionBlocks, type SectionBlock } from './sectionBlocks'
+import { SectionEndHandle } from './SectionEndHandle'
 
 const MIN_FULL_NAME_WIDTH = 48
+const MIN_RESIZABLE_WIDTH = 64
 const SECTION_COLORS: Record<SectionKind, SampleCategory> = {
   intro: 'other',
   hook: 'drums',
@@ -45,6 +47,10 @@ export function SectionRow({ project, renderWindow, gridRange, scrollPan }: Sect
   const { colors } = useTheme()
   const setOverlay = useSetOverlay()
   const { layout, timeAxis } = useViewport()
+  const pointsPerBar = gridRange.pointsPerBeat * project.beatsPerBar
+  const wideSections = project.sections.filter(
+    ({ startBar, endBar }) => (endBar - startBar) * pointsPerBar >= MIN_RESIZABLE_WIDTH,
+  )
 
   function openSectionAtBeat(beat: number): void {
     const section =
@@ -84,6 +90,16 @@ export function SectionRow({ project, renderWindow, gridRange, scrollPan }: Sect
         <TimeLayer renderWindow={renderWindow}>
           {listSectionBlocks(project.sections, gridRange).map(renderBlock)}
         </TimeLayer>
+        {wideSections.map((section) => (
+          <SectionEndHandle
+            key={section.id}
+            section={section}
+            maxEndBar={getSectionLimits(project.sections, section).endBar}
+            beatsPerBar={project.beatsPerBar}
+            color={colors[SECTION_COLORS[section.kind]]}
+            scrollPan={scrollPan}
+          />
+        ))}
       </View>
     </GestureDetector>
   )

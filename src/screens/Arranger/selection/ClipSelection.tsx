@@ -11,20 +11,19 @@ import { formatLength, formatPosition } from '@/lang/position'
 
 import { DragHandle } from '../viewport/DragHandle'
 import { useViewport } from '../viewport/viewport'
-import type { ClipDetails } from './clipDetails'
 import { LoopHandle } from './LoopHandle'
 import { MovingClip } from './MovingClip'
 import { getSelectionBounds, MIN_BODY_WIDTH, TRIM_HANDLE_OUTSET } from './selectionGeometry'
 import { SelectionOutline } from './SelectionOutline'
-import { useClipDrag } from './useClipDrag'
+import { type DraggableClip, useClipDrag } from './useClipDrag'
 
 /** The distance of one accessibility action while snapping is off. */
 const UNSNAPPED_STEP_BEATS = 0.125
 const MAX_TRIM_STEP_FRACTION = 0.25
 
 /** The selected clip's frame with its move, trim and loop handles. */
-export function ClipSelection({ details }: { details: ClipDetails }): ReactElement {
-  const { project, track, clip, address, sample } = details
+export function ClipSelection(props: Omit<DraggableClip, 'placement' | 'draft'>): ReactElement {
+  const { project, track, clip, address, sample } = props.details
   const app = useApp()
   const { layout, timeAxis } = useViewport()
   const { startBeat, loopCount } = clip
@@ -52,16 +51,17 @@ export function ClipSelection({ details }: { details: ClipDetails }): ReactEleme
     transform: [{ translateX: bounds.get().loopHandleX }, { translateY: bounds.get().top }],
   }))
 
-  const startDrag = useClipDrag('start', details, placement, draft)
-  const bodyDrag = useClipDrag('body', details, placement, draft)
-  const endDrag = useClipDrag('end', details, placement, draft)
+  const draggableClip = { ...props, placement, draft }
+  const startDrag = useClipDrag('start', draggableClip)
+  const bodyDrag = useClipDrag('body', draggableClip)
+  const endDrag = useClipDrag('end', draggableClip)
   const moveStepBeats = useGridBeats(project.beatsPerBar) || UNSNAPPED_STEP_BEATS
   const trimStepBeats = Math.min(moveStepBeats, repeatBeats * MAX_TRIM_STEP_FRACTION)
   const lengthText = formatLength(repeatBeats, project.bpm, project.beatsPerBar)
 
   return (
     <>
-      <MovingClip details={details} placement={placement} draft={draft} />
+      <MovingClip {...draggableClip} />
       <Animated.View style={[styles.frame, { height: layout.clipHeight }, frameStyle]}>
         <SelectionOutline />
         <DragHandle
@@ -89,7 +89,7 @@ export function ClipSelection({ details }: { details: ClipDetails }): ReactEleme
         />
       </Animated.View>
       <Animated.View style={[styles.loopHandle, { height: layout.clipHeight }, loopHandleStyle]}>
-        <LoopHandle details={details} placement={placement} draft={draft} />
+        <LoopHandle {...draggableClip} />
       </Animated.View>
     </>
   )

@@ -2,7 +2,6 @@ import Repeat from 'lucide-react-native/icons/repeat'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 import { Gesture } from 'react-native-gesture-handler'
-import type { SharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { Icon } from '@/components/Icon'
@@ -17,23 +16,16 @@ import { createThemedStyles } from '@/theme/theme'
 import { useSetOverlay } from '../overlays/overlayState'
 import { DragHandle } from '../viewport/DragHandle'
 import { useWorkletState } from '../viewport/useWorkletState'
-import type { ClipDetails } from './clipDetails'
-import type { ClipPlacement } from './clipDrag'
 import { LOOP_HANDLE_WIDTH } from './selectionGeometry'
-import { useClipDrag } from './useClipDrag'
-
-interface LoopHandleProps {
-  details: ClipDetails
-  placement: ClipPlacement
-  draft: SharedValue<ClipPlacement>
-}
+import { type DraggableClip, useClipDrag } from './useClipDrag'
 
 /** A drag sets the loop count, and a tap opens the clip's sheet. */
-export function LoopHandle({ details, placement, draft }: LoopHandleProps): ReactElement {
+export function LoopHandle(draggableClip: DraggableClip): ReactElement {
+  const { details, placement, draft } = draggableClip
   const app = useApp()
   const styles = useStyles()
   const setOverlay = useSetOverlay()
-  const drag = useClipDrag('loop', details, placement, draft)
+  const drag = useClipDrag('loop', draggableClip)
   const loopCount = useWorkletState(() => {
     'worklet'
     return draft.get().loopCount

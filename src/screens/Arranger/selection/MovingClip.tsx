@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react'
 import { StyleSheet } from 'react-native'
-import Animated, { type SharedValue, useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated'
+import Animated, { useAnimatedReaction, useAnimatedStyle } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { useStoreState } from '@/core/appContext'
@@ -9,17 +9,10 @@ import { listVisibleClips } from '../clips/clipGeometry'
 import { ClipView } from '../clips/ClipView'
 import { convertBeatToX, type TimeAxis } from '../viewport/timeAxis'
 import { useViewport } from '../viewport/viewport'
-import type { ClipDetails } from './clipDetails'
-import type { ClipPlacement } from './clipDrag'
-
-interface MovingClipProps {
-  details: ClipDetails
-  placement: ClipPlacement
-  draft: SharedValue<ClipPlacement>
-}
+import type { DraggableClip } from './useClipDrag'
 
 /** A copy of the clip that follows `draft` during a move. It is rendered once, when the move starts. */
-export function MovingClip({ details, placement, draft }: MovingClipProps): ReactElement {
+export function MovingClip({ details, placement, draft }: DraggableClip): ReactElement {
   const { project, track, clip, sample } = details
   const { layout, timeAxis } = useViewport()
   const samples = useStoreState('library', (state) => state.samples)

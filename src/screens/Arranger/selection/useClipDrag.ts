@@ -1,4 +1,4 @@
-import type { PanGesture } from 'react-native-gesture-handler'
+import type { LongPressGesture, PanGesture } from 'react-native-gesture-handler'
 import type { SharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
@@ -14,13 +14,20 @@ import { useViewport } from '../viewport/viewport'
 import type { ClipDetails } from './clipDetails'
 import { type ClipHandle, type ClipPlacement, getDraggedPlacement } from './clipDrag'
 
+export interface DraggableClip {
+  details: ClipDetails
+  placement: ClipPlacement
+  /** The placement that is drawn, which differs from `placement` during a drag. */
+  draft: SharedValue<ClipPlacement>
+  /** The lanes' gestures, which must take neither a fast drag on a handle nor one that starts after a pause. */
+  scrollPan: PanGesture
+  longPress: LongPressGesture
+}
+
 /** Returns the gesture of `handle`. It updates `draft` on the UI thread and commits one edit on release. */
-export function useClipDrag(
-  handle: ClipHandle,
-  { project, clip, address, sample }: ClipDetails,
-  placement: ClipPlacement,
-  draft: SharedValue<ClipPlacement>,
-): PanGesture {
+export function useClipDrag(handle: ClipHandle, draggableClip: DraggableClip): PanGesture {
+  const { details, placement, draft, scrollPan, longPress } = draggableClip
+  const { project, clip, address, sample } = details
   const app = useApp()
   const { playHaptic } = useScreenHost()
   const { layout, timeAxis, readoutText } = useViewport()
@@ -46,6 +53,7 @@ export function useClipDrag(
     return handle === 'loop' ? formatLoopCount(loopCount) : formatLength(repeatBeats, bpm, beatsPerBar)
   }
 
+  const blockedGestures = handle === 'body' ? [scrollPan] : [scrollPan, longPress]
   return useTimelineDrag({
     scrollsVertically: handle === 'body',
     onMove: (distance) => {
@@ -63,5 +71,5 @@ export function useClipDrag(
       if (isCompleted) scheduleOnRN(commitPlacement, draft.get())
       else draft.set(placement)
     },
-  })
+  }).blocksExternalGesture(...blockedGestures)
 }

@@ -52,7 +52,7 @@ export function Timeline({ project, lengthBars, selectedClip }: TimelineProps): 
   const scrollGestures = useScrollGestures(convertBeatsToMs(contentBars * beatsPerBar, bpm) / 1000, maxScrollY)
   useEdgeScroll(maxScrollY)
   useFollowPlayhead()
-  useRevealChanges(tracks, selectedClip)
+  useRevealChanges(project, lengthBars, selectedClip)
 
   function openSampleBrowser(): void {
     setOverlay({ kind: 'sampleBrowser', trackId: null })

@@ -38,7 +38,7 @@ export function TrackRows(props: TrackRowsProps): ReactElement {
   const styles = useStyles()
   const { layout, scrollY } = useViewport()
   const selection = useStoreState('editor', (state) => state.selection)
-  const { gesture, tappedBeat } = useLaneGestures(project, scrollGestures.lanePan)
+  const { gesture, longPress, tappedBeat } = useLaneGestures(project, scrollGestures.lanePan)
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollY.get() }] }))
 
   const rows = project.tracks
@@ -70,7 +70,14 @@ export function TrackRows(props: TrackRowsProps): ReactElement {
             </TimeLayer>
             <Playhead part="line" />
           </View>
-          {selectedClip && <ClipSelection key={selectedClip.clip.id} details={selectedClip} />}
+          {selectedClip && (
+            <ClipSelection
+              key={selectedClip.clip.id}
+              details={selectedClip}
+              scrollPan={scrollGestures.lanePan}
+              longPress={longPress}
+            />
+          )}
         </View>
       </GestureDetector>
       <GestureDetector gesture={scrollGestures.stripPan}>

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { type ComposedGesture, Gesture, type PanGesture } from 'react-native-gesture-handler'
+import { type ComposedGesture, Gesture, type LongPressGesture, type PanGesture } from 'react-native-gesture-handler'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { useScreenHost } from '@/components/screenHost'
@@ -17,6 +17,7 @@ const LONG_PRESS_DURATION_MS = 450
 
 interface LaneGestures {
   gesture: ComposedGesture
+  longPress: LongPressGesture
   /** The position of the tap that selected an empty part of a lane. */
   tappedBeat: number
 }
@@ -57,5 +58,5 @@ export function useLaneGestures(project: Project, scrollPan: PanGesture): LaneGe
   const longPress = Gesture.LongPress()
     .minDuration(LONG_PRESS_DURATION_MS)
     .onStart((event) => scheduleOnRN(handleLongPress, event.x, event.y))
-  return { gesture: Gesture.Race(scrollPan, longPress, tap), tappedBeat }
+  return { gesture: Gesture.Race(scrollPan, longPress, tap), longPress, tappedBeat }
 }

@@ -1,29 +1,34 @@
 import { useEffect, useEffectEvent, useRef } from 'react'
 
+import type { Project } from '@/domain/project'
 import { getClipEndBeat } from '@/domain/timeline'
-import type { Track } from '@/domain/track'
 
 import type { ClipDetails } from '../selection/clipDetails'
 import { useViewport } from '../viewport/viewport'
-import { revealBeats, revealRow } from '../viewport/viewportCommands'
+import { revealBeats, revealRow, zoomToBeats } from '../viewport/viewportCommands'
 
-/** Scrolls to a track that was just added, and to a clip that was just selected or moved. */
-export function useRevealChanges(tracks: readonly Track[], selectedClip: ClipDetails | null): void {
+/** Brings into view a new track, a clip that was just selected or moved, and an arrangement that was made or undone. */
+export function useRevealChanges(project: Project, lengthBars: number, selectedClip: ClipDetails | null): void {
   const viewport = useViewport()
 
-  const previousTracksRef = useRef(tracks)
+  const previousProjectRef = useRef(project)
   useEffect(() => {
-    const previousTracks = previousTracksRef.current
-    previousTracksRef.current = tracks
-    if (tracks.length !== previousTracks.length + 1) return
-    const addedIndex = tracks.findIndex((track, index) => track !== previousTracks[index])
-    revealRow(viewport, addedIndex)
-  }, [viewport, tracks])
+    const { tracks, sections, beatsPerBar, bpm } = project
+    const previous = previousProjectRef.current
+    previousProjectRef.current = project
+    // Only arranging a song adds or removes several sections in one edit.
+    if (Math.abs(sections.length - previous.sections.length) > 1) {
+      zoomToBeats(viewport, 0, lengthBars * beatsPerBar, bpm)
+    } else if (tracks.length === previous.tracks.length + 1) {
+      const addedIndex = tracks.findIndex((track, index) => track !== previous.tracks[index])
+      revealRow(viewport, addedIndex)
+    }
+  }, [viewport, project, lengthBars])
 
   const revealSelectedClip = useEffectEvent(() => {
     if (selectedClip === null) return
-    const { project, track, clip, sample } = selectedClip
-    revealRow(viewport, tracks.indexOf(track))
+    const { track, clip, sample } = selectedClip
+    revealRow(viewport, project.tracks.indexOf(track))
     revealBeats(viewport, clip.startBeat, getClipEndBeat(clip, sample, project.bpm))
   })
   useEffect(() => revealSelectedClip(), [selectedClip?.clip.id, selectedClip?.clip.startBeat, selectedClip?.track.id])

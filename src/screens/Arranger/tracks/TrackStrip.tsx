@@ -78,7 +78,7 @@ export const TrackStrip = memo(function TrackStrip({ track, rowIndex }: TrackStr
         text={trackText.getEffectsBadge(track.effects.length)}
         tone={track.effects.length === 0 ? 'off' : 'tonal'}
         onPress={() => setOverlay({ kind: 'effects', trackId: track.id })}
-        style={isLandscape && styles.shortControl}
+        style={isLandscape ? styles.shortControl : styles.effectsButton}
       />
     </>
   )
@@ -113,11 +113,12 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surfaceInset,
   },
   line: { flexDirection: 'row', alignItems: 'center' },
-  nameButton: { flex: 5, flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: 6, paddingRight: 2 },
+  nameButton: { flex: 3, flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: 6, paddingRight: 2 },
   colorMark: { width: 4, height: 16, borderRadius: 2 },
   name: { flexShrink: 1 },
-  slider: { flex: 4, height: 44, marginHorizontal: 4 },
+  slider: { flex: 2, height: 44, marginHorizontal: 3 },
   narrowButton: { width: 36 },
   shortControl: { height: 34 },
-  pitchButton: { width: 52 },
+  pitchButton: { width: 50 },
+  effectsButton: { width: 39 },
 }))

@@ -4,7 +4,6 @@ import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated'
 import { useViewport } from './viewport'
 import type { Point } from './viewportGeometry'
 
-/** Below the scroll gestures' distance, so that a drag on a handle takes precedence. */
 const DRAG_ACTIVATION_DISTANCE = 4
 
 /** Both callbacks are worklets. */

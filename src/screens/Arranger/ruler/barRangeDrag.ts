@@ -1,11 +1,11 @@
 import type { BarRange } from '@/domain/project'
 
-export type LoopRegionHandle = 'start' | 'body' | 'end'
+export type BarRangeHandle = 'start' | 'body' | 'end'
 
 /** The result is at least one bar long and starts at or after bar 0. */
-export function getDraggedRegion(region: BarRange, handle: LoopRegionHandle, distanceBars: number): BarRange {
+export function getDraggedRange(range: BarRange, handle: BarRangeHandle, distanceBars: number): BarRange {
   'worklet'
-  const { startBar, endBar } = region
+  const { startBar, endBar } = range
   const deltaBars = Math.round(distanceBars)
   const movedStartBar = Math.max(0, startBar + deltaBars)
   switch (handle) {
