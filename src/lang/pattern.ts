@@ -20,7 +20,7 @@ export const patternText = {
   goneTitle: 'This pattern was undone',
   goneMessage: 'Redo brings it back, or go back to your song.',
   missingSound: 'This sound is missing, so the pattern is silent. Download its pack or swap the track’s sound.',
-  trimmed: 'The dimmed part is trimmed off in the song.',
+  trimmed: 'The grayed-out part is trimmed off in the song.',
   getClearBarLabel: (barNumber: number): string => `Clear bar ${barNumber}`,
   getDeleteBarLabel: (barNumber: number): string => `Delete bar ${barNumber}`,
 }

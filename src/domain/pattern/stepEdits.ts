@@ -1,5 +1,5 @@
 import { snapBeatUp } from '../edits/snap'
-import { clearRange } from './barEdits'
+import { clearRange, containsBeat } from './barEdits'
 import { addNote, replaceNote, setNotes } from './noteEdits'
 import { BEAT_TOLERANCE, createNote, type Note, type Pattern, type Roll } from './pattern'
 import type { Voicing } from './voicing'
@@ -14,6 +14,13 @@ export function getStepIndex(beat: number, stepsPerBeat: number): number {
 
 export function findStepNote(pattern: Pattern, stepIndex: number): Note | undefined {
   return pattern.notes.find((note) => getStepIndex(note.startBeat, pattern.stepsPerBeat) === stepIndex)
+}
+
+export function isStepInsideRoll({ notes, stepsPerBeat }: Pattern, stepIndex: number): boolean {
+  return notes.some(
+    ({ roll, startBeat, lengthBeats }) =>
+      roll !== null && containsBeat({ startBeat, endBeat: startBeat + lengthBeats }, stepIndex / stepsPerBeat),
+  )
 }
 
 export function getStepLengthBeats({ stepsPerBeat }: Pattern, { holdBeats }: Voicing): number {

@@ -1,8 +1,8 @@
+import Columns2 from 'lucide-react-native/icons/columns-2'
+import Columns4 from 'lucide-react-native/icons/columns-4'
 import Eraser from 'lucide-react-native/icons/eraser'
+import Square from 'lucide-react-native/icons/square'
 import SquareDashed from 'lucide-react-native/icons/square-dashed'
-import Tally1 from 'lucide-react-native/icons/tally-1'
-import Tally2 from 'lucide-react-native/icons/tally-2'
-import Tally4 from 'lucide-react-native/icons/tally-4'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
 
@@ -19,8 +19,8 @@ import { type EditorProps, getShownBarIndex } from './editorView'
 import { SnapSheet } from './notes/SnapSheet'
 import { RollShapeSheet } from './steps/RollShapeSheet'
 
-/** As many strokes as a beat gets hits. */
-const FILL_ICONS = { 1: Tally4, 2: Tally2, 4: Tally1 }
+/** One column for each hit in a beat. */
+const FILL_ICONS = { 1: Columns4, 2: Columns2, 4: Square }
 
 function listFillActions(app: App, { openPattern }: EditorProps): SheetAction[] {
   return FILL_INTERVALS.map((interval) => ({

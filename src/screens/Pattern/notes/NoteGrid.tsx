@@ -105,7 +105,7 @@ const useStyles = createThemedStyles(({ colors }) => {
     linesViewport: { ...layer, left: PITCH_LABEL_WIDTH, pointerEvents: 'none' },
     notesViewport: { ...layer, top: RULER_HEIGHT, left: PITCH_LABEL_WIDTH },
     lines: { flex: 1 },
-    trimmedOff: { ...layer, backgroundColor: colors.surfaceInset, opacity: 0.6, pointerEvents: 'none' },
+    trimmedOff: { ...layer, backgroundColor: colors.overlayBorder, pointerEvents: 'none' },
     playhead: {
       position: 'absolute',
       top: 0,

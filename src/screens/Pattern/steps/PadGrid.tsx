@@ -7,7 +7,7 @@ import { useApp, useStoreState } from '@/core/appContext'
 import { editPattern } from '@/core/pattern/editPattern'
 import { containsBeat, getBarRange } from '@/domain/pattern/barEdits'
 import { getPatternOriginBeat, getTrimRange } from '@/domain/pattern/patternClips'
-import { clearStep, createStepNote, findStepNote, getStepIndex } from '@/domain/pattern/stepEdits'
+import { clearStep, createStepNote, findStepNote, getStepIndex, isStepInsideRoll } from '@/domain/pattern/stepEdits'
 
 import { usePlayheadBeat } from '../../shared/usePlayheadBeat'
 import { type EditorProps, getSelectedNote, getShownBarIndex } from '../editorView'
@@ -54,6 +54,7 @@ export function PadGrid(props: EditorProps): ReactElement {
         note={note}
         category={track.category}
         isSelected={selectedNote !== undefined && getStepIndex(selectedNote.startBeat, stepsPerBeat) === stepIndex}
+        isInsideRoll={isStepInsideRoll(clip.pattern, stepIndex)}
         isTrimmedOff={!containsBeat(getTrimRange(clip), stepIndex / stepsPerBeat)}
         onToggle={toggleStep}
         onSelect={selectStep}

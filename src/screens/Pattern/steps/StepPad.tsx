@@ -8,12 +8,14 @@ import type { Note } from '@/domain/pattern/pattern'
 import type { SampleCategory } from '@/domain/sample'
 import { stepsText } from '@/lang/pattern'
 import { DISABLED_OPACITY, RADII } from '@/theme/metrics'
+import { applyOpacity } from '@/theme/palette'
 import { createThemedStyles, useTheme } from '@/theme/theme'
 
 import { HitBars } from './HitBars'
 
 /** The space around a pad, which is part of its touch target and holds the selection ring. */
 export const PAD_MARGIN = 4
+const ROLL_TAIL_OPACITY = 0.22
 const ACCESSIBILITY_ACTIONS = [{ name: 'select', label: stepsText.selectStep }]
 
 interface StepPadProps {
@@ -24,6 +26,7 @@ interface StepPadProps {
   note: Note | undefined
   category: SampleCategory
   isSelected: boolean
+  isInsideRoll: boolean
   isTrimmedOff: boolean
   onToggle: () => void
   onSelect: () => void
@@ -34,6 +37,7 @@ export function StepPad(props: StepPadProps): ReactElement {
   const styles = useStyles()
   const { colors } = useTheme()
   const isOn = note !== undefined
+  const backgroundColor = applyOpacity(colors[category], isOn ? 1 : ROLL_TAIL_OPACITY)
   const playheadStyle = useAnimatedStyle(() => ({ opacity: playingStep.get() === stepIndex ? 1 : 0 }))
   return (
     <Touchable
@@ -47,7 +51,7 @@ export function StepPad(props: StepPadProps): ReactElement {
       style={styles.target}
     >
       {isSelected && <View style={styles.selectionRing} />}
-      <View style={[styles.pad, isOn && { backgroundColor: colors[category] }, isTrimmedOff && styles.trimmedOff]}>
+      <View style={[styles.pad, (isOn || props.isInsideRoll) && { backgroundColor }, isTrimmedOff && styles.trimmedOff]}>
         <Animated.View style={[styles.playhead, playheadStyle]} />
         <Text variant="caption" color={isOn ? 'background' : 'textSecondary'} maxFontScale={1.2} style={styles.number}>
           {stepNumber}
