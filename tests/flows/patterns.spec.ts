@@ -1,8 +1,9 @@
 import { buildNote, buildProject } from '../support/factories'
 import { getButton, tapButton } from '../support/preview/actions'
-import { addSampleTrack, dragLoopHandle, getClip, openSeededProject, readClips } from '../support/preview/arranger'
+import { dragLoopHandle, getClip, openSeededProject, readClips } from '../support/preview/arranger'
 import { readAudioCapture, startAudioCapture } from '../support/preview/audio'
 import { expect, readOpenProject, test } from '../support/preview/fixtures'
+import { searchSounds } from '../support/preview/library'
 import { getStepPad, openPatternEditor } from '../support/preview/patterns'
 import { getPoint } from '../support/preview/touch'
 import { measurePeak } from '../support/signal/measure'
@@ -28,9 +29,24 @@ function startCountingGestures(page) {
   })
 }
 
-test('builds four bars of kick, clap, rolling hats and a gliding 808 in at most 40 gestures', async ({ page, topScreen, touch }) => {
-  async function addPatternTrack(sampleName, writePattern) {
-    await addSampleTrack(topScreen, sampleName)
+test('builds four bars of kick, clap, rolling hats and a gliding 808 in at most 40 gestures', async ({
+  page,
+  topScreen,
+  touch,
+}) => {
+  async function findSound({ name, category }) {
+    if (category) return topScreen.getByRole('radio', { name: category }).tap()
+    await topScreen.getByRole('textbox').tap()
+    await searchSounds(topScreen, name)
+  }
+  async function addPatternTrack(sound, writePattern) {
+    await topScreen
+      .getByRole('button', { name: /^Add (another )?track$/ })
+      .last()
+      .tap()
+    await findSound(sound)
+    await tapButton(topScreen, `Add ${sound.name}`)
+    await getClip(topScreen, sound.name).tap()
     await tapButton(topScreen, 'Edit')
     await writePattern()
     await tapButton(topScreen, 'Back')
@@ -39,18 +55,18 @@ test('builds four bars of kick, clap, rolling hats and a gliding 808 in at most 
   await openSeededProject(page, topScreen, buildProject())
   await startCountingGestures(page)
 
-  await addPatternTrack('Kick Punch', () => getStepPad(topScreen, 11).tap())
-  await addPatternTrack('Clap Dry', async () => {
+  await addPatternTrack({ name: 'Kick Punch', category: 'Drums' }, () => getStepPad(topScreen, 11).tap())
+  await addPatternTrack({ name: 'Clap Dry' }, async () => {
     await getStepPad(topScreen, 1).tap()
     await getStepPad(topScreen, 9).tap()
   })
-  await addPatternTrack('Hat Crisp', async () => {
+  await addPatternTrack({ name: 'Hat Crisp' }, async () => {
     await tapButton(topScreen, 'Fill')
     await tapButton(topScreen, 'Every 2 steps')
     await getStepPad(topScreen, 16).tap()
     await topScreen.getByRole('radio', { name: '×3' }).tap()
   })
-  await addPatternTrack('808 Trunk', async () => {
+  await addPatternTrack({ name: '808 Trunk', category: 'Bass' }, async () => {
     const { y } = await getPoint(getButton(topScreen, 'Hear F2'))
     await page.touchscreen.tap(260, y)
     await topScreen.getByRole('switch', { name: 'Glide' }).tap()
@@ -63,7 +79,6 @@ test('builds four bars of kick, clap, rolling hats and a gliding 808 in at most 
   expect(clap).toMatchObject([{ startBeat: 2 }])
   expect(hats.map((note) => note.roll?.hitCount ?? 1)).toEqual([1, 1, 1, 1, 1, 1, 1, 1, 3])
   expect(bass).toMatchObject([{ pitch: F1 }, { pitch: F1 + 12, startBeat: 2.5, glide: true }])
-  console.log(await page.evaluate(() => window.gestureCount))
   expect(await page.evaluate(() => window.gestureCount)).toBeLessThanOrEqual(40)
 })
 

@@ -20,10 +20,13 @@ async function openLoopingSong(page, topScreen) {
 async function waitForOnsets(page, onsetCount) {
   let onsetFrames = []
   await expect
-    .poll(async () => {
-      onsetFrames = findOnsetFrames((await readAudioCapture(page))[0], { minGapFrames: 2000 })
-      return onsetFrames.length
-    }, { intervals: [200] })
+    .poll(
+      async () => {
+        onsetFrames = findOnsetFrames((await readAudioCapture(page))[0], { minGapFrames: 2000 })
+        return onsetFrames.length
+      },
+      { intervals: [200] },
+    )
     .toBeGreaterThanOrEqual(onsetCount)
   return onsetFrames.slice(0, onsetCount).map((frame) => frame - onsetFrames[0])
 }

@@ -29,7 +29,10 @@ async function renderLoudStems(app) {
   const stems = project.tracks.map((track) => ({ trackId: track.id, file: createTemporaryLocation('.wav') }))
   const mixFile = createTemporaryLocation('.wav')
   await renderStems(app, project, { mixFile, stems }, createRenderOptions())
-  return { mix: await readWavFile(app, mixFile), stems: await Promise.all(stems.map(({ file }) => readWavFile(app, file))) }
+  return {
+    mix: await readWavFile(app, mixFile),
+    stems: await Promise.all(stems.map(({ file }) => readWavFile(app, file))),
+  }
 }
 
 test('holds no more memory for sixteen stems than for two', async () => {

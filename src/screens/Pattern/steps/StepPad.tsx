@@ -51,7 +51,9 @@ export function StepPad(props: StepPadProps): ReactElement {
       style={styles.target}
     >
       {isSelected && <View style={styles.selectionRing} />}
-      <View style={[styles.pad, (isOn || props.isInsideRoll) && { backgroundColor }, isTrimmedOff && styles.trimmedOff]}>
+      <View
+        style={[styles.pad, (isOn || props.isInsideRoll) && { backgroundColor }, isTrimmedOff && styles.trimmedOff]}
+      >
         <Animated.View style={[styles.playhead, playheadStyle]} />
         <Text variant="caption" color={isOn ? 'background' : 'textSecondary'} maxFontScale={1.2} style={styles.number}>
           {stepNumber}
