@@ -2,7 +2,7 @@ import { SAMPLE_RATE } from '@/config/limits'
 
 import { convertDbToGain, mixSignals, type Signal } from './signal'
 
-export type FilterType = 'lowPass' | 'bandPass' | 'highPass'
+type FilterType = 'lowPass' | 'bandPass' | 'highPass'
 
 const SWEPT_CUTOFF_STEP_FRAMES = 32
 const FIXED_CUTOFF_STEP_FRAMES = 256

@@ -6,7 +6,7 @@ import { getFrameCount, type Signal, type Sound } from './signal'
 const HIGH_SHELF = { b0: 1.5308412301, b1: -2.6509799952, b2: 1.1690790799, a1: -1.6636551133, a2: 0.7125954281 }
 const HIGH_PASS = { b0: 1, b1: -2, b2: 1, a1: -1.9891696736, a2: 0.9891990358 }
 
-const BLOCK_FRAMES = convertMsToFrames(10)
+export const BLOCK_FRAMES = convertMsToFrames(10)
 /** 200 ms is about the integration time of the ear, so a short hit and a sustained note are comparable. */
 const BLOCKS_PER_WINDOW = 20
 
@@ -35,10 +35,16 @@ function addWeightedEnergies(blockEnergies: Float64Array, signal: Signal): void 
   }
 }
 
-/** Returns the K-weighted power of the loudest window, averaged over the channels, in dBFS. */
-export function measureLoudnessDb(sound: Sound): number {
+/** Returns the K-weighted energy of each run of `BLOCK_FRAMES`, summed over the channels. */
+export function measureBlockEnergies(sound: Sound): Float64Array {
   const blockEnergies = new Float64Array(Math.ceil(getFrameCount(sound) / BLOCK_FRAMES))
   for (const channel of sound) addWeightedEnergies(blockEnergies, channel)
+  return blockEnergies
+}
+
+/** Returns the K-weighted power of the loudest window, averaged over the channels, in dBFS. */
+export function measureLoudnessDb(sound: Sound): number {
+  const blockEnergies = measureBlockEnergies(sound)
   let energy = 0
   let maxEnergy = 0
   for (const [blockIndex, blockEnergy] of blockEnergies.entries()) {

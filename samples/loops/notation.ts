@@ -10,7 +10,7 @@ const HIT_SYMBOLS: Readonly<Record<string, Omit<Hit, 'startBeat'>>> = {
   v: { gain: 0.7, semitones: -5 },
 }
 
-export interface Hit {
+interface Hit {
   startBeat: number
   gain: number
   semitones: number

@@ -19,7 +19,7 @@ import { readPackIndex } from '../builder/packOutput'
 import type { Sound } from '../dsp/signal'
 import { SERVER_PACKS } from '../packs/packs'
 
-export interface BuiltSample extends PackSample {
+interface BuiltSample extends PackSample {
   packId: string
   sound: Sound
   peaks: Uint8Array

@@ -2,7 +2,7 @@ import { getDecayGain } from '../dsp/envelope'
 import { convertSemitonesToRatio, createCurve, type Random, type Signal, type Sound } from '../dsp/signal'
 import type { Recordings } from './recordings'
 
-export interface Glide {
+interface Glide {
   /** Relative to the start of the note. */
   startMs: number
   semitones: number
@@ -14,7 +14,7 @@ export interface Note {
   glides: readonly Glide[]
 }
 
-export interface VoiceContext {
+interface VoiceContext {
   /** Unpitched voices ignore it. */
   note: Note
   bpm: number

@@ -5,7 +5,7 @@ import type { SampleCategory, SampleRole, SamplesById } from '../sample'
 import type { Track } from '../track'
 
 /** From the layer that can best carry a section alone to the one that can least. */
-export const LAYERS = ['lead', 'backing', 'hats', 'backbeat', 'bass', 'kick', 'accents'] as const
+const LAYERS = ['lead', 'backing', 'hats', 'backbeat', 'bass', 'kick', 'accents'] as const
 export type Layer = (typeof LAYERS)[number]
 
 export type SectionLayers = readonly [firstHalf: readonly Layer[], secondHalf: readonly Layer[]]

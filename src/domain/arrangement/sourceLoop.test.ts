@@ -45,6 +45,13 @@ test('skips the empty bars before the first clip', () => {
   })
 })
 
+test('uses the first 16 bars of a longer timeline', () => {
+  expect(findSourceLoop(buildClipProject([buildPatternClip({ loopCount: 64 })]), SAMPLES)).toEqual({
+    startBar: 0,
+    endBar: 16,
+  })
+})
+
 test("does not count a one-shot's decay as another bar", () => {
   const project = buildClipProject([FOUR_BAR_CLIP, buildAudioClip({ startBeat: 15.5 })])
 

@@ -7,6 +7,8 @@ import type { BeatRange } from '../transport'
 
 /** A longer sample without a tempo is a recording, whose whole length counts. */
 const MAX_HIT_BEATS = 8
+/** A longer timeline is not a loop, so only its beginning is used. */
+const MAX_CONTENT_BAR_COUNT = 16
 
 export function convertBarsToBeats({ startBar, endBar }: BarRange, beatsPerBar: number): BeatRange {
   return { startBeat: startBar * beatsPerBar, endBeat: endBar * beatsPerBar }
@@ -34,11 +36,11 @@ function findContentBars(project: Project, clips: readonly Clip[], samples: Samp
       lastHitBar = Math.max(lastHitBar, Math.floor((clip.startBeat + (clip.loopCount - 1) * repeatBeats) / beatsPerBar))
     else endBar = Math.max(endBar, roundUpToBars(endBeat, project))
   }
-  if (lastHitBar < endBar) return { startBar, endBar }
-  return { startBar, endBar: startBar + 2 ** Math.ceil(Math.log2(lastHitBar + 1 - startBar)) }
+  const barCount = lastHitBar < endBar ? endBar - startBar : 2 ** Math.ceil(Math.log2(lastHitBar + 1 - startBar))
+  return { startBar, endBar: startBar + Math.min(barCount, MAX_CONTENT_BAR_COUNT) }
 }
 
-/** Returns the first of these that has clips: the active loop region, the first hook, the whole project. */
+/** Returns the first of these that has clips: the active loop region, the first hook, the start of the timeline. */
 export function findSourceLoop(project: Project, samples: SamplesById): BarRange | null {
   const clips = project.tracks.flatMap((track) => track.clips)
   if (clips.length === 0) return null

@@ -7,7 +7,7 @@ import type { Ducking } from '../track'
 export const PART_IDS = ['melody', 'bass', 'hats', 'kick', 'snare', 'openHat', 'accents', 'chords'] as const
 export type PartId = (typeof PART_IDS)[number]
 
-export interface Part {
+interface Part {
   /** A role selects all of the pack's samples with that role. */
   sounds: { roles: readonly SampleRole[] } | { sampleIds: readonly string[] }
   volume: number
@@ -17,7 +17,7 @@ export interface Part {
   createEffects?: () => EffectSlot[]
 }
 
-export interface Progression {
+interface Progression {
   scale: Scale
   /** The root of each bar's triad, as a zero-based scale degree. */
   chordDegrees: readonly number[]

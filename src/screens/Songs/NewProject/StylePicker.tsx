@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check'
-import Pause from 'lucide-react-native/icons/pause'
 import Play from 'lucide-react-native/icons/play'
 import Plus from 'lucide-react-native/icons/plus'
+import Square from 'lucide-react-native/icons/square'
 import { type ReactElement, useState } from 'react'
 import { Keyboard, View } from 'react-native'
 
@@ -69,7 +69,7 @@ export function StylePicker({ choice }: { choice: StyleChoice }): ReactElement {
         />
         {isSelected && (
           <View style={styles.badge}>
-            <Icon source={isPlaying ? Pause : Play} color="onAccent" size={14} isFilled />
+            <Icon source={isPlaying ? Square : Play} color="onAccent" size={12} isFilled />
           </View>
         )}
       </StyleTile>
