@@ -76,6 +76,7 @@ test('download states', async ({ page, topScreen }) => {
   await setFaults(page, { packDownload: 'dropped' })
   await tapButton(topScreen, 'Download 808 Vault')
   await expect(getButton(topScreen, 'Retry 808 Vault')).toBeVisible()
+  await expect(topScreen.getByRole('status')).toBeHidden()
   await setFaults(page, { packDownload: 'slow' })
   await scrollSoundsToEnd(topScreen)
   await tapButton(topScreen, 'Download Cloud Nine')

@@ -7,7 +7,7 @@ import type { Sample, SamplesById } from '../sample'
 export const PACKS_DIRECTORY_PATH = 'packs'
 
 /** `included` packs ship in the app; the others came from the server. */
-export type PackInstallation = 'included' | 'installed' | 'removed'
+type PackInstallation = 'included' | 'installed' | 'removed'
 
 /** A pack whose manifest is on the device. */
 export interface LocalPack {

@@ -10,7 +10,7 @@ export type PackDownload =
   | { state: 'installing' }
   | { state: 'failed'; progress: number; reason: PackFailureReason }
 
-export type PackStatus = { state: 'included' } | { state: 'ready' } | { state: 'remote' } | PackDownload
+type PackStatus = { state: 'included' } | { state: 'ready' } | { state: 'remote' } | PackDownload
 
 export interface SamplePack extends PackSummary {
   sampleCount: number

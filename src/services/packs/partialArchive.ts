@@ -17,7 +17,7 @@ const archiveVersionSchema = z.object({
   etag: z.string().nullable(),
   totalBytes: z.number().int().positive(),
 })
-export type ArchiveVersion = Omit<z.infer<typeof archiveVersionSchema>, 'formatVersion'>
+type ArchiveVersion = Omit<z.infer<typeof archiveVersionSchema>, 'formatVersion'>
 
 export interface PartialArchive extends ArchiveVersion {
   receivedBytes: number

@@ -25,7 +25,7 @@ export interface ZipSource {
   computeCrc32: (bytes: Uint8Array) => Promise<number>
 }
 
-export interface ZipEntry {
+interface ZipEntry {
   /** Decoded as Latin-1. */
   name: string
   sizeBytes: number

@@ -1,7 +1,7 @@
 // The drawing on each pack's cover, in a 100 × 100 view box.
 import type { PackMotif } from '@/domain/packManifest'
 
-export interface MotifShape {
+interface MotifShape {
   path: string
   opacity: number
   /** Absent for a filled shape. */
