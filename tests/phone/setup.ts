@@ -1,4 +1,5 @@
 import '@shopify/flash-list/jestSetup'
+import '../support/clearPendingTimers'
 
 import { configure } from '@testing-library/react-native'
 import { mockNativeComponents } from 'react-native-navigation/Mock'
