@@ -69,13 +69,19 @@ export function ExportCard({ project, onOpenOverlay }: ExportCardProps): ReactEl
         disabled={runningOptions !== null || plan.blocker !== null}
         onChange={changeOptions}
       />
-      <ProgressWaveform project={project} />
-      <ExportStatus
-        projectId={project.id}
-        kind={options.kind}
-        blocker={plan.blocker}
-        onStart={() => void confirmAndStartJob()}
-      />
+      <View style={styles.footer}>
+        <View style={styles.footerPart}>
+          <ProgressWaveform project={project} />
+        </View>
+        <View style={styles.footerPart}>
+          <ExportStatus
+            projectId={project.id}
+            kind={options.kind}
+            blocker={plan.blocker}
+            onStart={() => void confirmAndStartJob()}
+          />
+        </View>
+      </View>
     </Card>
   )
 }
@@ -83,5 +89,7 @@ export function ExportCard({ project, onOpenOverlay }: ExportCardProps): ReactEl
 const styles = StyleSheet.create({
   card: { gap: 12 },
   header: { flexDirection: 'row', alignItems: 'center', gap: 12, marginBottom: 4 },
+  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 12 },
+  footerPart: { flexGrow: 1, flexBasis: 240, minWidth: 0, gap: 12 },
   texts: { flex: 1, gap: 2 },
 })

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react'
 
 import { Button } from '@/components/Button'
 import { NameField, useNameInput } from '@/components/NameField'
+import { SectionLabel } from '@/components/SectionLabel'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { Sheet } from '@/components/Sheet'
 import { Text } from '@/components/Text'
@@ -52,6 +53,7 @@ export function UploadSheet({ record, serviceName, onClose }: UploadSheetProps):
       hasUnsavedInput={titleInput.text !== initialTitle}
       onClose={onClose}
     >
+      <SectionLabel>{sharingText.trackTitle}</SectionLabel>
       <NameField label={sharingText.trackTitle} input={titleInput} onSubmit={() => void submitUpload()} />
       <SegmentedControl
         label={sharingText.visibility}
