@@ -48,6 +48,14 @@ inline jsi::Value takeReading(const JsiCall &call) {
   return reading;
 }
 
+inline jsi::Value setMemoryPressure(const JsiCall &call) {
+  ValueReader reader = call.getReader(1);
+  const auto byteCount = static_cast<size_t>(reader.readInteger("byteCount", 0, INT32_MAX));
+  call.throwOnFailure(reader);
+  call.getObject(0).setExternalMemoryPressure(call.runtime, byteCount);
+  return jsi::Value::undefined();
+}
+
 // Returns the number of frames written.
 inline size_t writeRecording(Recorder &recorder, WavFileWriter &writer) {
   constexpr std::chrono::milliseconds POLL_INTERVAL{10};

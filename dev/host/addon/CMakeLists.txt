@@ -55,3 +55,11 @@ endfunction()
 
 # The phone builds use -O3 too.
 add_engine(engine -O3)
+
+# tests/native/sanitizers.test.ts builds and runs these two.
+set(SANITIZER_OPTIONS -O1 -g1 -D_GLIBCXX_ASSERTIONS -fsanitize=address,undefined,float-cast-overflow
+  -fno-sanitize-recover=all)
+add_engine(sanitized_engine ${SANITIZER_OPTIONS})
+add_executable(processor_stress ${ROOT_DIRECTORY}/tests/native/sanitizers/ProcessorStress.cpp)
+target_compile_options(processor_stress PRIVATE ${SANITIZER_OPTIONS})
+target_link_options(processor_stress PRIVATE -pthread ${SANITIZER_OPTIONS})

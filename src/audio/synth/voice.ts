@@ -1,9 +1,9 @@
 import type { SynthSound } from '@/domain/synth/patch'
-import { getBaseCutoffHz, getFilterEnvelopeCents, getFilterNodeQ } from '@/domain/synth/voiceParameters'
 import { convertMsToFrames } from '@/domain/time'
 
-import { createParamSetter, DECLICK_SECONDS, getSilenceFrame, moveParam, startEnvelope } from './automation'
+import { DECLICK_SECONDS, getSilenceFrame, moveParam, startEnvelope } from './automation'
 import type { VoiceBus } from './voiceBus'
+import { startVoiceFilter, type VoiceFilter } from './voiceFilter'
 import { startVoiceOscillator, type VoiceOscillator } from './voiceOscillator'
 
 /** A tap can begin and end between two readings of the audio clock. */
@@ -32,41 +32,39 @@ export function startVoice(bus: VoiceBus, initialSound: SynthSound, initialPitch
   let endFrame = Infinity
   let isCut = false
 
-  const filter = bus.nodes.createFilter(sound.filter.type, getBaseCutoffHz(sound), getFilterNodeQ(sound))
   const amplifier = bus.nodes.createGain(0)
-  const setCutoff = createParamSetter(filter.frequency, getBaseCutoffHz(sound))
-  const setQ = createParamSetter(filter.Q, getFilterNodeQ(sound))
   const setAmpEnvelope = startEnvelope(amplifier.gain, sound.ampEnv, 1, startFrame)
-  const setFilterEnvelope = startEnvelope(filter.detune, sound.filterEnv, getFilterEnvelopeCents(sound), startFrame)
-  const replacedOscillators: VoiceOscillator[] = []
+  const replacedParts: (VoiceOscillator | VoiceFilter)[] = []
+  let filter = startVoiceFilter(bus, amplifier, sound, startFrame)
   let oscillators = (['osc1', 'osc2'] as const).map((name) =>
-    startVoiceOscillator(bus, filter, { name, sound, pitch, startFrame, fadesIn: false }),
+    startVoiceOscillator(bus, filter.input, { name, sound, pitch, startFrame, fadesIn: false }),
   )
-  bus.cutoffModulation.connect(filter.detune)
-  filter.connect(amplifier)
   amplifier.connect(bus.input)
 
-  function crossfadeOscillator(oscillator: VoiceOscillator, frame: number): VoiceOscillator {
-    oscillator.fadeOut(frame)
-    replacedOscillators.push(oscillator)
-    return startVoiceOscillator(bus, filter, { name: oscillator.name, sound, pitch, startFrame: frame, fadesIn: true })
+  /** Switching the type of a sounding node clicks, so new oscillators fade in, through a new filter if need be. */
+  function replaceChangedParts(previousSound: SynthSound, frame: number): void {
+    const isNewFilter = sound.filter.type !== previousSound.filter.type
+    if (isNewFilter) {
+      replacedParts.push(filter)
+      filter = startVoiceFilter(bus, amplifier, sound, frame)
+    }
+    oscillators = oscillators.map((oscillator) => {
+      const { name } = oscillator
+      if (!isNewFilter && sound[name].wave === previousSound[name].wave) return oscillator
+      oscillator.fadeOut(frame)
+      replacedParts.push(oscillator)
+      return startVoiceOscillator(bus, filter.input, { name, sound, pitch, startFrame: frame, fadesIn: true })
+    })
   }
 
   function setSound(nextSound: SynthSound, frame: number): void {
     const previousSound = sound
     sound = nextSound
-    if (sound.filter.type !== previousSound.filter.type) filter.type = sound.filter.type
-    setCutoff(getBaseCutoffHz(sound), frame)
-    setQ(getFilterNodeQ(sound), frame)
-    for (const oscillator of oscillators) oscillator.setSound(sound, frame)
-    if (releaseFrame !== Infinity) return
-
-    setAmpEnvelope(sound.ampEnv, 1, frame)
-    setFilterEnvelope(sound.filterEnv, getFilterEnvelopeCents(sound), frame)
-    oscillators = oscillators.map((oscillator) => {
-      const { name } = oscillator
-      return sound[name].wave === previousSound[name].wave ? oscillator : crossfadeOscillator(oscillator, frame)
-    })
+    if (releaseFrame === Infinity) {
+      replaceChangedParts(previousSound, Math.max(frame, startFrame))
+      setAmpEnvelope(sound.ampEnv, 1, frame)
+    }
+    for (const part of [filter, ...oscillators]) part.setSound(sound, frame)
   }
 
   function fadeOut(frame: number, durationSeconds: number): void {
@@ -87,7 +85,7 @@ export function startVoice(bus: VoiceBus, initialSound: SynthSound, initialPitch
     if (frame < startFrame) cutAt(frame)
     if (releaseFrame !== Infinity) return
     fadeOut(Math.max(frame, startFrame + MIN_NOTE_FRAMES), sound.ampEnv.r)
-    moveParam(filter.detune, 0, releaseFrame, sound.filterEnv.r)
+    filter.releaseAt(releaseFrame, sound.filterEnv.r)
   }
 
   return {
@@ -103,8 +101,7 @@ export function startVoice(bus: VoiceBus, initialSound: SynthSound, initialPitch
       for (const oscillator of oscillators) oscillator.glideTo(pitch, frame, sound.glideSeconds)
     },
     dispose: () => {
-      for (const oscillator of [...oscillators, ...replacedOscillators]) oscillator.dispose()
-      bus.cutoffModulation.disconnect(filter.detune)
+      for (const part of [filter, ...oscillators, ...replacedParts]) part.dispose()
       amplifier.disconnect()
     },
   }

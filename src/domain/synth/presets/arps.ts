@@ -10,8 +10,8 @@ export const ARP_PRESETS = [
     arp: { mode: 'up', octaves: 2, rate: '1/16' },
   }),
   createPreset('Night Chase', {
-    osc1: { wave: 'saw', octave: -1, detuneCents: -6, level: 1 },
-    osc2: { wave: 'square', octave: -1, detuneCents: 6, level: 1 },
+    osc1: { wave: 'saw', octave: -1, detuneCents: -6, level: 0.65 },
+    osc2: { wave: 'square', octave: -1, detuneCents: 6, level: 0.65 },
     oscMix: 0.4,
     filter: { type: 'lowpass', cutoffHz: 600, resonance: 0.45 },
     ampEnv: { a: 0.002, d: 0.5, s: 0.3, r: 0.15 },

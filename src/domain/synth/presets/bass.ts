@@ -55,8 +55,8 @@ export const BASS_PRESETS = [
     glideSeconds: 0.06,
   }),
   createPreset('Wobble Bass', {
-    osc1: { wave: 'saw', octave: -2, detuneCents: -7, level: 1 },
-    osc2: { wave: 'square', octave: -2, detuneCents: 7, level: 0.8 },
+    osc1: { wave: 'saw', octave: -2, detuneCents: -7, level: 0.65 },
+    osc2: { wave: 'square', octave: -2, detuneCents: 7, level: 0.52 },
     oscMix: 0.5,
     filter: { type: 'lowpass', cutoffHz: 420, resonance: 0.45 },
     ampEnv: { a: 0.005, d: 0.5, s: 0.9, r: 0.12 },

@@ -1,0 +1,56 @@
+import { type ReactElement, useState } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useStoreState } from '@/core/appContext'
+import { createThemedStyles } from '@/theme/theme'
+
+import { Keyboard } from './keyboard/Keyboard'
+import { getKeyRange, MIDDLE_C_WHITE_INDEX } from './keyboard/keyboardGeometry'
+import { KeyboardOverview } from './keyboard/KeyboardOverview'
+import { MetronomeControls } from './MetronomeControls'
+import { RecordControls } from './take/RecordControls'
+import { TakeProgress } from './take/TakeProgress'
+import { useSynthLayout } from './useSynthLayout'
+
+const SIDE_MARGIN = 12
+
+interface PlayAreaProps {
+  onOpenTakeOptions: () => void
+  onOpenMetronome: () => void
+}
+
+/** The record bar and the keyboard. */
+export function PlayArea({ onOpenTakeOptions, onOpenMetronome }: PlayAreaProps): ReactElement {
+  const styles = useStyles()
+  const { left, right, bottom } = useSafeAreaInsets()
+  const { isShort, keyboardHeight } = useSynthLayout()
+  const width = useWindowDimensions().width - left - right - 2 * SIDE_MARGIN
+  const isRecording = useStoreState('synth', (state) => state.take.status === 'recording')
+  const [firstWhiteIndex, setFirstWhiteIndex] = useState(MIDDLE_C_WHITE_INDEX)
+  const range = getKeyRange(firstWhiteIndex, width)
+  const overview = <KeyboardOverview range={range} onScroll={setFirstWhiteIndex} />
+
+  return (
+    <View style={[styles.area, { paddingBottom: Math.max(bottom, 8) }]}>
+      <View style={styles.bar}>
+        {isRecording ? <TakeProgress /> : <RecordControls onOpenOptions={onOpenTakeOptions} />}
+        {isShort && <View style={styles.inlineOverview}>{overview}</View>}
+        {!isRecording && <MetronomeControls onOpenSettings={onOpenMetronome} />}
+      </View>
+      {!isShort && overview}
+      <Keyboard range={range} width={width} height={keyboardHeight} />
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  area: {
+    paddingHorizontal: SIDE_MARGIN,
+    paddingTop: 4,
+    borderTopWidth: StyleSheet.hairlineWidth,
+    borderColor: colors.border,
+  },
+  bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  inlineOverview: { flex: 1, marginLeft: SIDE_MARGIN },
+}))

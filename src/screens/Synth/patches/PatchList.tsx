@@ -1,0 +1,89 @@
+import Check from 'lucide-react-native/icons/check'
+import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
+import Trash from 'lucide-react-native/icons/trash'
+import type { ReactElement } from 'react'
+
+import { Icon } from '@/components/Icon'
+import { IconButton } from '@/components/IconButton'
+import { ListRow } from '@/components/ListRow'
+import { ListState } from '@/components/ListState'
+import { RowGroup } from '@/components/RowGroup'
+import { useStoreState } from '@/core/appContext'
+import type { SynthPatch } from '@/domain/synth/patch'
+import { commonText } from '@/lang/common'
+import { patchText } from '@/lang/synth'
+import type { UnreadableDocument } from '@/services/documents'
+
+interface PatchRowProps {
+  patch: SynthPatch
+  onSelect: (patch: SynthPatch) => void
+  onOpenMenu?: (patch: SynthPatch) => void
+}
+
+export function PatchRow({ patch, onSelect, onOpenMenu }: PatchRowProps): ReactElement {
+  const isLoaded = useStoreState('synth', (state) => state.workingPatch.id === patch.id)
+  return (
+    <ListRow
+      title={patch.name}
+      titleColor={isLoaded ? 'accent' : undefined}
+      subtitle={patchText.describeSound(patch.sound)}
+      accessory={isLoaded && <Icon source={Check} color="accent" />}
+      trailing={
+        onOpenMenu && (
+          <IconButton
+            label={commonText.getMoreLabel(patch.name)}
+            icon={Ellipsis}
+            tone="plain"
+            onPress={() => onOpenMenu(patch)}
+          />
+        )
+      }
+      onPress={() => onSelect(patch)}
+    />
+  )
+}
+
+interface UserPatchListProps extends Omit<PatchRowProps, 'patch'> {
+  onDeleteUnreadable: (document: UnreadableDocument) => void
+}
+
+export function UserPatchList({ onDeleteUnreadable, ...rowProps }: UserPatchListProps): ReactElement {
+  const patches = useStoreState('synth', (state) => state.userPatches)
+  const unreadablePatches = useStoreState('synth', (state) => state.unreadablePatches)
+  if (patches.length + unreadablePatches.length === 0) {
+    return (
+      <ListState
+        status="empty"
+        icon={SlidersHorizontal}
+        title={patchText.emptyTitle}
+        message={patchText.emptyMessage}
+      />
+    )
+  }
+  return (
+    <RowGroup tone="inset">
+      {[...patches]
+        .sort((left, right) => left.name.localeCompare(right.name))
+        .map((patch) => (
+          <PatchRow key={patch.id} patch={patch} {...rowProps} />
+        ))}
+      {unreadablePatches.map((document) => (
+        <ListRow
+          key={document.key}
+          title={document.name ?? patchText.unreadableName}
+          subtitle={patchText.unreadableReasons[document.reason]}
+          subtitleColor="error"
+          trailing={
+            <IconButton
+              label={commonText.delete}
+              icon={Trash}
+              tone="plain"
+              onPress={() => onDeleteUnreadable(document)}
+            />
+          }
+        />
+      ))}
+    </RowGroup>
+  )
+}

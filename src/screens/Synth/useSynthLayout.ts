@@ -1,0 +1,28 @@
+import { useWindowDimensions } from 'react-native'
+
+import { clampToRange } from '@/domain/range'
+
+const MAX_SHORT_HEIGHT = 480
+const MAX_NARROW_WIDTH = 370
+const MIN_WIDE_WIDTH = 640
+const KEYBOARD_HEIGHT_FRACTION = 0.175
+const KEYBOARD_HEIGHT_RANGE = { min: 100, max: 260 }
+
+interface SynthLayout {
+  /** A phone in landscape: the tabs share the header, and the keyboard's overview shares the record bar. */
+  isShort: boolean
+  isNarrow: boolean
+  /** The cards of a tab stand side by side. */
+  hasCardColumns: boolean
+  keyboardHeight: number
+}
+
+export function useSynthLayout(): SynthLayout {
+  const { width, height } = useWindowDimensions()
+  return {
+    isShort: height <= MAX_SHORT_HEIGHT,
+    isNarrow: width <= MAX_NARROW_WIDTH,
+    hasCardColumns: width >= MIN_WIDE_WIDTH && width > height,
+    keyboardHeight: clampToRange(Math.round(height * KEYBOARD_HEIGHT_FRACTION), KEYBOARD_HEIGHT_RANGE),
+  }
+}

@@ -1,0 +1,176 @@
+import { setImmediate } from 'node:timers/promises'
+
+import { SAMPLE_RATE } from '@/config/limits'
+import { getOpenProject } from '@/core/editor/editor'
+import { getContextFrame } from '@/core/playback/transport'
+import { cancelTake, recordTake, setTakeOptions } from '@/core/synth/recordTake'
+import { saveTake } from '@/core/synth/reviewTake'
+import { addSampleClip } from '@/domain/edits/addSampleClip'
+
+import { getBundledSample } from '../support/bundledSamples'
+import { buildProject } from '../support/factories'
+import { findOnsetFrames, measureMaxStep, measurePeak } from '../support/signal/measure'
+import { parseWav } from '../support/signal/wav'
+import { startSynthApp } from '../support/synth'
+
+const BPM = 143
+const BEAT_FRAMES = (SAMPLE_RATE * 60) / BPM
+const SHORT_SOUND = { ampEnv: { a: 0.001, d: 0.02, s: 0, r: 0.02 } }
+const TEMPORARY_DIRECTORY = { root: 'documents', path: 'temporary' }
+
+/** Starts a one-bar take and returns during its count-in. */
+async function startTake({ sound, options, project = buildProject({ bpm: BPM }) } = {}) {
+  const { app, playKeys, renderSeconds } = await startSynthApp(sound, project)
+  const { fileSystem } = app.services
+  const startRecorder = jest.spyOn(app.audio.synth, 'recordTake')
+  setTakeOptions(app, { barCount: 1, ...options })
+  const completion = recordTake(app)
+  while ((await fileSystem.listDirectory(TEMPORARY_DIRECTORY)).length === 0) await setImmediate()
+
+  const downbeatFrame = startRecorder.mock.calls[0][0].grid.originFrame
+  const getSecondsUntil = (beat) => (downbeatFrame + beat * BEAT_FRAMES - getContextFrame(app)) / SAMPLE_RATE
+  const holdKeysUntilBeat = (pitches, beat) => playKeys(pitches, getSecondsUntil(beat))
+
+  async function finishTake() {
+    renderSeconds(getSecondsUntil(5))
+    await completion
+    return parseWav(await fileSystem.readBytes(app.stores.synth.getState().take.recording.file)).channels[0]
+  }
+  return { app, completion, holdKeysUntilBeat, finishTake }
+}
+
+const listOnsetBeats = (take) => findOnsetFrames(take, { threshold: 0.002 }).map((frame) => frame / BEAT_FRAMES)
+const expectBeats = (...beats) => beats.map((beat) => expect.closeTo(beat, 3))
+
+test('a take has its exact length in frames', async () => {
+  const { finishTake } = await startTake()
+
+  expect(await finishTake()).toHaveLength(74_014)
+})
+
+test('a key that is held through the count-in starts on the downbeat', async () => {
+  const { holdKeysUntilBeat, finishTake } = await startTake({ sound: SHORT_SOUND })
+
+  holdKeysUntilBeat([84], 1)
+
+  expect(listOnsetBeats(await finishTake())).toEqual(expectBeats(0))
+})
+
+test('a key that is released during the count-in is not recorded', async () => {
+  const { holdKeysUntilBeat, finishTake } = await startTake()
+
+  holdKeysUntilBeat([60], -1)
+  holdKeysUntilBeat([], 0)
+
+  expect(measurePeak(await finishTake())).toBe(0)
+})
+
+test('a take holds neither the click nor the song that it is played over', async () => {
+  const project = addSampleClip(buildProject({ bpm: BPM }), getBundledSample('Kick Punch'), {
+    trackId: null,
+    startBeat: 0.5,
+  })
+  const { holdKeysUntilBeat, finishTake } = await startTake({ project })
+  const countIn = holdKeysUntilBeat([], 0.4)
+  const kick = holdKeysUntilBeat([], 0.9)
+
+  const take = await finishTake()
+
+  expect([countIn, kick, take].map((signal) => measurePeak(signal) > 0)).toEqual([true, true, false])
+})
+
+test('early and late notes snap to the nearest sixteenth', async () => {
+  const { holdKeysUntilBeat, finishTake } = await startTake({ sound: SHORT_SOUND })
+
+  holdKeysUntilBeat([], 0.1)
+  holdKeysUntilBeat([84], 1.15)
+  holdKeysUntilBeat([83], 2)
+
+  expect(listOnsetBeats(await finishTake())).toEqual(expectBeats(0, 1.25))
+})
+
+test('without snapping, a note stays where it was played', async () => {
+  const { holdKeysUntilBeat, finishTake } = await startTake({ sound: SHORT_SOUND, options: { snapsToGrid: false } })
+
+  holdKeysUntilBeat([], 1.1)
+  holdKeysUntilBeat([84], 2)
+
+  expect(listOnsetBeats(await finishTake())).toEqual([expect.closeTo(1.1, 1)])
+})
+
+test("an arpeggio is recorded at the project's tempo, not the metronome's", async () => {
+  const project = buildProject({ bpm: BPM })
+  const { holdKeysUntilBeat, finishTake } = await startTake({
+    sound: { ...SHORT_SOUND, arp: { mode: 'up', octaves: 2, rate: '1/4' } },
+    project: { ...project, metronome: { ...project.metronome, bpmOverride: 90 } },
+  })
+
+  holdKeysUntilBeat([84], 4)
+
+  expect(listOnsetBeats(await finishTake())).toEqual(expectBeats(0, 1, 2, 3))
+})
+
+test('a note that is held past the end does not click when the take loops', async () => {
+  const { holdKeysUntilBeat, finishTake } = await startTake()
+  holdKeysUntilBeat([33], 4)
+
+  const take = await finishTake()
+
+  expect(measureMaxStep(Float32Array.of(...take.subarray(-2000), ...take.subarray(0, 2000)))).toBeLessThan(0.01)
+})
+
+test('a cancelled take leaves no file', async () => {
+  const { app, completion, holdKeysUntilBeat } = await startTake()
+  holdKeysUntilBeat([60], 2)
+
+  cancelTake(app)
+  await completion
+
+  expect(await app.services.fileSystem.listDirectory(TEMPORARY_DIRECTORY)).toEqual([])
+})
+
+test('a phone call keeps the take so far', async () => {
+  const { app, completion, holdKeysUntilBeat } = await startTake()
+  holdKeysUntilBeat([60], 2)
+
+  app.services.controls.interruptions.emit()
+  await completion
+
+  expect(app.stores.synth.getState().take.status).toBe('review')
+})
+
+describe('saving a take', () => {
+  async function recordForReview() {
+    const { app, finishTake } = await startTake()
+    await finishTake()
+    return app
+  }
+
+  test('adds a sample with the tempo of the project', async () => {
+    const app = await recordForReview()
+
+    await saveTake(app, 'Cold lead', false)
+
+    const samples = Object.values(app.stores.library.getState().samples)
+    expect(samples).toContainEqual(expect.objectContaining({ name: 'Cold lead', source: 'synth', originalBpm: BPM }))
+  })
+
+  test('can place it on a new synth track', async () => {
+    const app = await recordForReview()
+
+    await saveTake(app, 'Cold lead', true)
+
+    expect(getOpenProject(app).tracks).toMatchObject([{ kind: 'synth', name: 'Cold lead', clips: [{ startBeat: 0 }] }])
+  })
+
+  test('succeeds on a retry after storage was full', async () => {
+    const app = await recordForReview()
+    app.services.controls.faults.setState({ isStorageFull: true })
+    await saveTake(app, 'Cold lead', true)
+
+    app.services.controls.faults.setState({ isStorageFull: false })
+    await saveTake(app, 'Cold lead', true)
+
+    expect(getOpenProject(app).tracks).toHaveLength(1)
+  })
+})
