@@ -7,13 +7,15 @@ import type { FileLocation } from '@/services/fileSystem'
 import type { Unsubscribe } from '@/services/subscription'
 
 import { type ClickPlayer, createClickPlayer } from './clickPlayer'
-import { CLOCK_POLL_INTERVAL_MS, type LiveOutput, type OutputLease, SCHEDULING_LEAD_FRAMES } from './liveOutput'
+import { CLOCK_POLL_INTERVAL_MS, type LiveOutput, type OutputLease } from './liveOutput'
 import type { ProjectPlayer } from './projectPlayer'
 
 /** A take that reaches the end of the song continues this long, for the last sounds to ring out. */
 const TAIL_FRAMES = convertMsToFrames(2000)
 /** Covers the fade that follows a pause, so that the file does not end with a click. */
 const STOP_FADE_FRAMES = convertMsToFrames(50)
+/** Time to compile the click before the first beat of the count-in. */
+const CLICK_SETUP_FRAMES = convertMsToFrames(200)
 
 export interface TakeRequest {
   file: FileLocation
@@ -35,25 +37,23 @@ export interface MixRecorder {
 interface Take {
   output: OutputLease
   click: ClickPlayer
+  /** Infinity until the song is scheduled. */
   startFrame: number
   recording?: Recording
 }
 
 export function createMixRecorder(player: ProjectPlayer, liveOutput: LiveOutput, backend: AudioBackend): MixRecorder {
   let currentTake: Take | null = null
+  let controller: AbortController | null = null
   let clickGain = 0
 
-  /** Keeps the click on the song's beats through seeks, loop changes and tempo changes. */
-  function followTransport({ output, click, startFrame }: Take, { bpm, beatsPerBar }: Meter): Unsubscribe {
-    function syncClick(): void {
-      const { transport } = player.store.getState()
-      const countInFrames = output.graph.getCurrentFrame() < startFrame ? convertBeatToFrame(beatsPerBar, bpm) : 0
-      if (transport === null) click.setGain(0)
-      else click.followSong(transport, beatsPerBar, countInFrames)
-    }
-    syncClick()
-    return player.store.subscribe((state, previous) => {
-      if (state.transport !== previous.transport) syncClick()
+  /** Starts the click with the song, and keeps it on the beat through seeks, loop changes and tempo changes. */
+  function followTransport(take: Take, beatsPerBar: number, countInFrames: number): Unsubscribe {
+    return player.store.subscribe(({ transport }, previous) => {
+      if (transport === previous.transport) return
+      const isCountingIn = take.output.graph.getCurrentFrame() < take.startFrame
+      if (transport === null) take.click.setGain(0)
+      else take.click.followSong(transport, beatsPerBar, isCountingIn ? countInFrames : 0)
     })
   }
 
@@ -81,12 +81,15 @@ export function createMixRecorder(player: ProjectPlayer, liveOutput: LiveOutput,
   }
 
   async function captureTake(take: Take, request: TakeRequest): Promise<number> {
-    const subscriptions = [followTransport(take, request.meter)]
+    const { bpm, beatsPerBar } = request.meter
+    const countInFrames = convertBeatToFrame(beatsPerBar, bpm)
+    const subscriptions = [followTransport(take, beatsPerBar, countInFrames)]
     try {
-      const range = {
-        startFrame: take.startFrame,
-        endFrame: take.startFrame + convertMsToFrames(MAX_RENDER_DURATION_MS),
-      }
+      await player.startPlayback({ delayFrames: CLICK_SETUP_FRAMES + countInFrames })
+      const startFrame = player.store.getState().transport?.contextFrame
+      if (startFrame === undefined) return 0
+      take.startFrame = startFrame
+      const range = { startFrame, endFrame: startFrame + convertMsToFrames(MAX_RENDER_DURATION_MS) }
       take.recording = await take.output.master.startRecording(request.file, range)
       subscriptions.push(watchTake(take, request))
       return await take.recording.completion
@@ -96,22 +99,24 @@ export function createMixRecorder(player: ProjectPlayer, liveOutput: LiveOutput,
   }
 
   async function recordTake(request: TakeRequest): Promise<number> {
-    const countInFrames = convertBeatToFrame(request.meter.beatsPerBar, request.meter.bpm)
+    controller = new AbortController()
+    const { signal } = controller
     player.pausePlayback()
-    // The extra lead covers the setup of the click.
-    await player.startPlayback({ delayFrames: countInFrames + 2 * SCHEDULING_LEAD_FRAMES })
     const output = await liveOutput.acquireOutput()
+    const click = createClickPlayer(output.graph, backend, clickGain)
+    currentTake = { output, click, startFrame: Infinity }
     try {
-      const { transport } = player.store.getState()
-      if (transport === null) return 0
-      const click = createClickPlayer(output.graph, backend, clickGain)
-      currentTake = { output, click, startFrame: transport.contextFrame }
-      return await captureTake(currentTake, request)
+      return signal.aborted ? 0 : await captureTake(currentTake, request)
     } finally {
-      currentTake?.click.dispose()
       currentTake = null
+      click.dispose()
       output.release()
     }
+  }
+
+  function stopTake(): void {
+    controller?.abort()
+    currentTake?.recording?.stop()
   }
 
   function setClickGain(gain: number): void {
@@ -123,5 +128,5 @@ export function createMixRecorder(player: ProjectPlayer, liveOutput: LiveOutput,
     return currentTake === null ? null : currentTake.output.graph.getCurrentFrame() - currentTake.startFrame
   }
 
-  return { recordTake, setClickGain, getElapsedFrames, stopTake: () => currentTake?.recording?.stop() }
+  return { recordTake, setClickGain, getElapsedFrames, stopTake }
 }

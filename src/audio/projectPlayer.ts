@@ -18,6 +18,8 @@ import type { TrackTransport } from './trackPlayer'
 
 /** After this long, playback starts with resampled substitutes for the stretches that are not ready. */
 const STRETCH_TIMEOUT_MS = 150
+/** A tempo switch is delayed by the time that sending every event again can take: about 6 microseconds each. */
+const LEAD_FRAMES_PER_EVENT = 0.25
 
 export interface Song extends MixInput {
   loop: BeatRange | null
@@ -68,6 +70,11 @@ async function waitUntilPlayable(leases: readonly BufferLease[]): Promise<void> 
   await Promise.race([Promise.all(leases.map((lease) => lease.loading)), timeout])
 }
 
+function getTempoSwitchDelayFrames({ tracks }: Mix): number {
+  const eventCount = tracks.reduce((count, track) => count + track.trackEvents.events.length, 0)
+  return Math.floor(eventCount * LEAD_FRAMES_PER_EVENT)
+}
+
 export function createProjectPlayer(liveOutput: LiveOutput, cache: BufferCache): ProjectPlayer {
   const mixPlayer = createMixPlayer(cache, () => applyChanges(store.getState().transport))
   const store = createStore<PlayerState>(() => ({
@@ -114,11 +121,13 @@ export function createProjectPlayer(liveOutput: LiveOutput, cache: BufferCache):
   }
 
   function loadSong(nextSong: Song): void {
-    const isTimingChanged = nextSong.project.bpm !== song?.project.bpm || !areBeatRangesEqual(nextSong.loop, song.loop)
+    const isLoopChanged = !areBeatRangesEqual(nextSong.loop, song?.loop ?? null)
     song = { ...nextSong, ...compileMix(nextSong, song) }
     mixPlayer.setTracks(song.tracks)
     const { transport } = store.getState()
-    if (transport !== null && isTimingChanged) scheduleTransport({})
+    if (transport === null) applyChanges(null)
+    else if (transport.bpm !== song.project.bpm) scheduleTransport({ delayFrames: getTempoSwitchDelayFrames(song) })
+    else if (isLoopChanged) scheduleTransport({})
     else applyChanges(transport)
   }
 

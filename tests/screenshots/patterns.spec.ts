@@ -9,6 +9,7 @@ import { buildPatternTrack, buildTrapBeat } from '../support/trapBeat'
 test('step editor and its sheets @main', async ({ page, topScreen, touch }) => {
   await openPatternEditor(page, topScreen, buildTrapBeat())
   await topScreen.getByRole('radio', { name: 'Hat Crisp' }).tap()
+  await getStepPad(topScreen, 7).scrollIntoViewIfNeeded()
   await touch.longPressOn(getStepPad(topScreen, 7))
   await saveScreenshot(page, 'pattern-steps')
   for (const [buttonName, sceneName] of [

@@ -15,6 +15,7 @@ import { stopAudition } from '@/core/playback/audition'
 import { useFocusedLoop } from '@/core/playback/useFocusedLoop'
 import { getBarCount } from '@/domain/pattern/barEdits'
 import { getFirstRepeatRange } from '@/domain/pattern/patternClips'
+import { isTrackAudible } from '@/domain/track'
 import { formatCount, joinDetails } from '@/lang/format'
 import { keyText, patternText } from '@/lang/pattern'
 
@@ -31,8 +32,10 @@ const TABS = [
 /** Below this height the tabs and the dock's actions move into the header. */
 const MIN_DOCK_WINDOW_HEIGHT = 500
 
-function getNotice({ clip, sample }: OpenPattern): string | null {
+function getNotice({ project, track, clip, sample }: OpenPattern): string | null {
   if (sample?.downloaded !== true) return patternText.missingSound
+  const isAnyTrackSoloed = project.tracks.some(({ solo }) => solo)
+  if (!isTrackAudible(track, isAnyTrackSoloed)) return patternText.silentTrack
   return clip.trimStartBeat > 0 || clip.trimEndBeat < clip.pattern.lengthBeats ? patternText.trimmed : null
 }
 

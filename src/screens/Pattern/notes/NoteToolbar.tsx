@@ -3,7 +3,7 @@ import LockOpen from 'lucide-react-native/icons/lock-open'
 import Magnet from 'lucide-react-native/icons/magnet'
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles'
 import type { ReactElement } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 
 import { Chip } from '@/components/Chip'
 import { useApp } from '@/core/appContext'
@@ -11,11 +11,15 @@ import { followKick } from '@/core/pattern/editPattern'
 import { createRandom } from '@/domain/random'
 import { formatKey } from '@/lang/music'
 import { notesText } from '@/lang/pattern'
+import { useTheme } from '@/theme/theme'
 
 import type { EditorProps } from '../editorView'
 
+const MIN_WIDTH_FOR_ICONS = 360
+
 export function NoteToolbar({ openPattern, view, updateView }: EditorProps): ReactElement {
   const app = useApp()
+  const isNarrow = useWindowDimensions().width / useTheme().fontScale < MIN_WIDTH_FOR_ICONS
   const keyName = formatKey(openPattern.project.key)
   const gridName = notesText.gridNames[view.noteGrid]
   return (
@@ -37,13 +41,13 @@ export function NoteToolbar({ openPattern, view, updateView }: EditorProps): Rea
       <Chip
         label={gridName}
         aria-label={notesText.getSnapLabel(gridName)}
-        icon={Magnet}
+        icon={isNarrow ? undefined : Magnet}
         onPress={() => updateView({ overlay: 'snap' })}
       />
       {openPattern.voicing.isMonophonic && (
         <Chip
           label={notesText.followKick}
-          icon={WandSparkles}
+          icon={isNarrow ? undefined : WandSparkles}
           onPress={() => followKick(app, openPattern, createRandom())}
           style={styles.trailingChip}
         />

@@ -9,6 +9,8 @@ import { findNoteDrag, getDraggedNote, type GridModel, type GridPoint, type Note
 import type { GridViewport } from './useGridViewport'
 
 const PAN_ACTIVATION_DISTANCE = 8
+/** Stops sooner than a list does, because a tap on a moving grid would add a note to the wrong row. */
+const SCROLL_DECELERATION = 0.99
 
 export interface GridHandlers {
   onTap: (point: GridPoint, beatWidth: number) => void
@@ -56,8 +58,8 @@ export function useGridGesture(model: GridModel, viewport: GridViewport, handler
         const isChanged = isCompleted && !haveSameBounds(drag.note, drag.draggedNote)
         scheduleOnRN(onDrop, drag.note, isChanged ? drag.draggedNote : null)
       } else if (isCompleted) {
-        scrollX.set(withDecay({ velocity: -velocityX, clamp: [0, getMaxScrollX()] }))
-        scrollY.set(withDecay({ velocity: -velocityY, clamp: [0, maxScrollY] }))
+        scrollX.set(withDecay({ deceleration: SCROLL_DECELERATION, velocity: -velocityX, clamp: [0, getMaxScrollX()] }))
+        scrollY.set(withDecay({ deceleration: SCROLL_DECELERATION, velocity: -velocityY, clamp: [0, maxScrollY] }))
       }
     })
 
