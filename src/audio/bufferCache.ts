@@ -24,7 +24,7 @@ export interface BufferLease {
   release: () => void
 }
 
-export interface LoadedBuffer {
+interface LoadedBuffer {
   source: BufferSource
   buffer: PcmBuffer
 }

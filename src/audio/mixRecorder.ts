@@ -17,7 +17,7 @@ const STOP_FADE_FRAMES = convertMsToFrames(50)
 /** Time to compile the click before the first beat of the count-in. */
 const CLICK_SETUP_FRAMES = convertMsToFrames(200)
 
-export interface TakeRequest {
+interface TakeRequest {
   file: FileLocation
   meter: Meter
   onStatusChange: (status: 'recording' | 'saving') => void

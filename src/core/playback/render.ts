@@ -9,12 +9,12 @@ import type { FileLocation } from '@/services/fileSystem'
 
 import type { App } from '../app'
 
-export interface RenderOptions extends Pick<RenderContext, 'signal' | 'onProgress'> {
+interface RenderOptions extends Pick<RenderContext, 'signal' | 'onProgress'> {
   /** Whether the file ends on the last bar line, even if that cuts a tail. */
   exactLength: boolean
 }
 
-export interface RenderResult {
+interface RenderResult {
   durationMs: number
 }
 

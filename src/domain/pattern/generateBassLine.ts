@@ -10,7 +10,7 @@ const LONG_NOTE_DEGREES = [0, 0, 0, 0, 0, 2, -2, 3]
 const PASSING_NOTE_DEGREES = [0, 0, 0, 2, 4, 7, 7, -1]
 const TURNAROUND_DEGREES = [7, 7, 4, 2]
 
-export interface BassLineRequest {
+interface BassLineRequest {
   /** Relative to the start of the pattern. */
   kickBeats: readonly number[]
   lengthBeats: number

@@ -9,7 +9,7 @@ const STEPS_PER_BEAT = 4
 const RHYTHM_BAR_STEPS = 16
 const OPTIONAL_HIT_PROBABILITY = 0.4
 
-export interface PatternRequest {
+interface PatternRequest {
   role: SampleRole
   barCount: number
   beatsPerBar: number

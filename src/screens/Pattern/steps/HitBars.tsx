@@ -6,8 +6,10 @@ import type { Roll } from '@/domain/pattern/pattern'
 import type { ColorRole } from '@/theme/palette'
 import { useTheme } from '@/theme/theme'
 
+const MAX_BAR_WIDTH = 4
+const MAX_TOTAL_WIDTH = 24
 const MIN_BAR_HEIGHT = 4
-const MAX_BAR_HEIGHT = 22
+const MAX_BAR_HEIGHT = 20
 const POINTS_PER_SEMITONE = 1.2
 
 interface HitBarsProps {
@@ -21,7 +23,7 @@ export function HitBars({ roll, velocity, color }: HitBarsProps): ReactElement {
   const backgroundColor = useTheme().colors[color]
   const hitCount = roll?.hitCount ?? 1
   const middleSemitones = getRollRamp(roll, (hitCount - 1) / 2).semitones
-  const width = hitCount > 4 ? 2.5 : 4
+  const width = Math.min(MAX_BAR_WIDTH, MAX_TOTAL_WIDTH / (2 * hitCount - 1))
   return (
     <View style={[styles.row, { gap: width }]}>
       {Array.from({ length: hitCount }, (_, hitIndex) => {

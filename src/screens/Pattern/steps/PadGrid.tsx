@@ -75,5 +75,5 @@ export function PadGrid(props: EditorProps): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexGrow: 1, marginHorizontal: -PAD_MARGIN },
-  row: { flexGrow: 1, flexDirection: 'row', minHeight: 48 },
+  row: { flexGrow: 1, flexDirection: 'row', minHeight: 54 },
 })

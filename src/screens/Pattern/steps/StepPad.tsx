@@ -70,13 +70,14 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
+    paddingTop: 6,
     borderRadius: RADII.input,
     borderWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
   trimmedOff: { opacity: DISABLED_OPACITY },
-  number: { position: 'absolute', top: 6, left: 8 },
+  number: { position: 'absolute', top: 4, left: 7 },
   selectionRing: {
     position: 'absolute',
     inset: 0,
@@ -90,6 +91,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.input,
     borderWidth: 2,
     borderColor: colors.accent,
-    backgroundColor: colors.accentContainer,
+    backgroundColor: applyOpacity(colors.surface, 0.3),
   },
 }))
