@@ -24,6 +24,8 @@ export const clipText = {
   trimStart: 'Trim start',
   trimEnd: 'Trim end',
   loopCount: 'Repeats',
+  playClip: 'Play this clip',
+  stopClip: 'Stop this clip',
   gain: 'Gain',
   fadeIn: 'Fade in',
   fadeOut: 'Fade out',

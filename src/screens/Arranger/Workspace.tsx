@@ -39,7 +39,7 @@ export function Workspace({ project }: { project: Project }): ReactElement {
       <SetOverlayContext value={setOverlay}>
         <Screen overlay={overlay && <ArrangerOverlay overlay={overlay} project={project} lengthBars={lengthBars} />}>
           {isLandscape ? (
-            <LandscapeHeader project={project} />
+            <LandscapeHeader project={project} selectedClip={selectedClip} />
           ) : (
             <PortraitHeader project={project} lengthBars={lengthBars} />
           )}
@@ -48,8 +48,7 @@ export function Workspace({ project }: { project: Project }): ReactElement {
           <View style={[styles.bannerFrame, { bottom: dockClearance }]}>
             <RecordingBanner />
           </View>
-          {selectedClip && <ClipDock details={selectedClip} />}
-          {!selectedClip && !isLandscape && <ProjectDock />}
+          {!isLandscape && (selectedClip ? <ClipDock details={selectedClip} /> : <ProjectDock />)}
         </Screen>
       </SetOverlayContext>
     </ViewportContext>

@@ -13,8 +13,8 @@ import {
   createHitsPath,
   createNotesPath,
   createRepeatDividersPath,
+  getNoteStrokeWidth,
   HIT_STROKE_WIDTH,
-  NOTE_STROKE_WIDTH,
   type TileGeometry,
 } from './clipPaths'
 
@@ -49,7 +49,7 @@ export const ClipTile = memo(function ClipTile({
     }
     return category === 'drums'
       ? { d: createHitsPath(clip, contentTile), strokeWidth: HIT_STROKE_WIDTH }
-      : { d: createNotesPath(clip, contentTile), strokeWidth: NOTE_STROKE_WIDTH }
+      : { d: createNotesPath(clip, contentTile), strokeWidth: getNoteStrokeWidth(tile) }
   }
 
   return (

@@ -19,7 +19,7 @@ import { useClipAccessibilityActions } from './useClipAccessibilityActions'
 
 /** A narrower clip is a solid bar. */
 const MIN_CONTENT_WIDTH = 9
-const MIN_LABEL_WIDTH = 40
+const MIN_LABEL_WIDTH = 52
 const LABEL_HEIGHT = 18
 
 interface ClipViewProps extends VisibleClip {
@@ -81,7 +81,7 @@ export const ClipView = memo(function ClipView(props: ClipViewProps): ReactEleme
               offsetX={offsetX}
               width={Math.min(TILE_WIDTH, Math.ceil(clipWidth - offsetX))}
               height={height}
-              contentTop={hasLabel ? LABEL_HEIGHT : CONTENT_MARGIN}
+              contentTop={hasLabel || clip.kind === 'pattern' ? LABEL_HEIGHT : CONTENT_MARGIN}
               repeatWidth={repeatWidth}
               pointsPerBeat={pointsPerBeat}
             />

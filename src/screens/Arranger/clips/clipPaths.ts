@@ -5,7 +5,7 @@ import { listNoteHits, type NoteHit } from '@/domain/pattern/noteHits'
 import { FRAMES_PER_PEAK } from '@/domain/sample'
 import { convertMsToFrames } from '@/domain/time'
 
-export const NOTE_STROKE_WIDTH = 3
+const NOTE_STROKE_WIDTH = 3
 export const HIT_STROKE_WIDTH = 2
 const MIN_FULL_HEIGHT_PEAK = 0.1
 const MIN_HIT_SPACING = 2.5
@@ -84,6 +84,11 @@ export function createHitsPath(clip: PatternClip, tile: TileGeometry): string {
     previousX = x
   }
   return path
+}
+
+/** Notes are thinner where they are too close together to be told apart. */
+export function getNoteStrokeWidth({ pointsPerBeat }: TileGeometry): number {
+  return pointsPerBeat < NOTE_STROKE_WIDTH ? NOTE_STROKE_WIDTH / 2 : NOTE_STROKE_WIDTH
 }
 
 /** Draws each note as a horizontal line at its pitch. */

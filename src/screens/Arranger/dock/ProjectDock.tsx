@@ -35,8 +35,13 @@ export const ProjectDock = memo(function ProjectDock(): ReactElement {
         isStacked={isStacked}
         onPress={() => setOverlay({ kind: 'mixer' })}
       />
-      <IconButton {...undo} tone="plain" />
-      <IconButton {...redo} tone="plain" />
+      {[undo, redo].map((action) =>
+        isStacked ? (
+          <DockButton key={action.label} {...action} isStacked />
+        ) : (
+          <IconButton key={action.label} {...action} tone="plain" />
+        ),
+      )}
     </Dock>
   )
 })

@@ -5,7 +5,7 @@ import { ScreenHeader } from '@/components/ScreenHeader'
 import type { Project } from '@/domain/project'
 import { getGlassStyle } from '@/theme/glass'
 import { MAX_OVERLAY_WIDTH, RADII } from '@/theme/metrics'
-import { createThemedStyles } from '@/theme/theme'
+import { createThemedStyles, useTheme } from '@/theme/theme'
 
 import { ExportButton } from './ExportButton'
 import { PositionText } from './PositionText'
@@ -13,6 +13,7 @@ import { SongButtons } from './SongButtons'
 import { Transport } from './Transport'
 
 const MIN_REGULAR_WIDTH = 375
+const MIN_KEY_WIDTH = 385
 
 interface PortraitHeaderProps {
   project: Project
@@ -21,12 +22,14 @@ interface PortraitHeaderProps {
 
 export function PortraitHeader({ project, lengthBars }: PortraitHeaderProps): ReactElement {
   const styles = useStyles()
-  const isCompact = useWindowDimensions().width < MIN_REGULAR_WIDTH
+  const { width } = useWindowDimensions()
+  const isCompact = width < MIN_REGULAR_WIDTH
+  const showsKey = width >= MIN_KEY_WIDTH * useTheme().fontScale
   return (
     <>
       <ScreenHeader
         title={project.name}
-        subtitle={<PositionText project={project} lengthBars={isCompact ? undefined : lengthBars} />}
+        subtitle={<PositionText project={project} lengthBars={lengthBars} showsKey={showsKey} />}
         helpTopicId="arranger"
         actions={<ExportButton projectId={project.id} />}
       />

@@ -16,12 +16,13 @@ const BEAT_TOLERANCE = 0.001
 
 interface PositionTextProps {
   project: Project
-  /** Adds the song's duration and key. */
+  /** Adds the song's duration. */
   lengthBars?: number
+  showsKey?: boolean
 }
 
 /** The playhead's position. It renders once per beat. */
-export function PositionText({ project, lengthBars }: PositionTextProps): ReactElement {
+export function PositionText({ project, lengthBars, showsKey = false }: PositionTextProps): ReactElement {
   const { bpm, beatsPerBar, key } = project
   const { playheadBeat } = useViewport()
   const beat = useWorkletState(() => {
@@ -29,13 +30,13 @@ export function PositionText({ project, lengthBars }: PositionTextProps): ReactE
     return Math.max(0, Math.floor(playheadBeat.get() + BEAT_TOLERANCE))
   }, 0)
   const formatBeats = (beats: number): string => formatDuration(convertBeatsToMs(beats, bpm))
-  const details =
+  const timeText =
     lengthBars === undefined
-      ? [formatBeats(beat)]
-      : [arrangerText.getElapsedText(formatBeats(beat), formatBeats(lengthBars * beatsPerBar)), formatKey(key)]
+      ? formatBeats(beat)
+      : arrangerText.getElapsedText(formatBeats(beat), formatBeats(lengthBars * beatsPerBar))
   return (
     <Text variant="secondary" color="textSecondary" numberOfLines={1} maxFontScale={1.2} isTabular>
-      {joinDetails(formatPosition(beat, beatsPerBar), ...details)}
+      {joinDetails(formatPosition(beat, beatsPerBar), timeText, showsKey ? formatKey(key) : null)}
     </Text>
   )
 }

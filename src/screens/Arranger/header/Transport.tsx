@@ -11,7 +11,7 @@ import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
 import { useApp, useStoreState } from '@/core/appContext'
 import { editWithSamples } from '@/core/editor/editWithSamples'
-import { stopPlayback, togglePlayback } from '@/core/playback/transport'
+import { getPlayheadBeat, stopPlayback, togglePlayback } from '@/core/playback/transport'
 import { toggleLoop } from '@/domain/edits/timingEdits'
 import { arrangerText, tempoText } from '@/lang/arranger'
 import { RADII, TOUCH_TARGET_SIZE } from '@/theme/metrics'
@@ -19,6 +19,8 @@ import { createThemedStyles } from '@/theme/theme'
 
 import { RecordButton } from '../../shared/RecordButton'
 import { useSetOverlay } from '../overlays/overlayState'
+import { useViewport } from '../viewport/viewport'
+import { revealBeats } from '../viewport/viewportCommands'
 
 interface TransportProps {
   projectId: string
@@ -34,6 +36,23 @@ export const Transport = memo(function Transport(props: TransportProps): ReactEl
   const styles = useStyles()
   const setOverlay = useSetOverlay()
   const isPlaying = useStoreState('playback', (state) => state.isPlaying)
+  const followsPlayhead = useStoreState('arranger', (state) => state.followsPlayhead)
+  const viewport = useViewport()
+
+  function revealPlayhead(): void {
+    if (followsPlayhead) revealBeats(viewport, getPlayheadBeat(app))
+  }
+
+  function handleStop(): void {
+    stopPlayback(app)
+    revealPlayhead()
+  }
+
+  function handlePlayPause(): void {
+    togglePlayback(app, projectId)
+    if (!isPlaying) revealPlayhead()
+  }
+
   return (
     <View style={styles.row}>
       <Touchable
@@ -50,14 +69,14 @@ export const Transport = memo(function Transport(props: TransportProps): ReactEl
           </Text>
         </View>
       </Touchable>
-      <IconButton label={arrangerText.stop} icon={Square} tone="plain" isIconFilled onPress={() => stopPlayback(app)} />
+      <IconButton label={arrangerText.stop} icon={Square} tone="plain" isIconFilled onPress={handleStop} />
       <IconButton
         label={isPlaying ? arrangerText.pause : arrangerText.play}
         icon={isPlaying ? Pause : Play}
         tone="primary"
         diameter={isCompact ? TOUCH_TARGET_SIZE : 52}
         isIconFilled
-        onPress={() => togglePlayback(app, projectId)}
+        onPress={handlePlayPause}
       />
       <RecordButton />
       <IconButton

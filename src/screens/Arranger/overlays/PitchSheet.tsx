@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 
 import { RowGroup } from '@/components/RowGroup'
 import { Sheet } from '@/components/Sheet'
@@ -9,10 +10,12 @@ import { Text } from '@/components/Text'
 import { useApp } from '@/core/appContext'
 import { editProject } from '@/core/editor/editor'
 import { setTrackMix } from '@/domain/edits/trackEdits'
+import { arrangerText } from '@/lang/arranger'
 import { formatSigned } from '@/lang/format'
 import { formatKey } from '@/lang/music'
 import { trackText } from '@/lang/tracks'
 
+import { PlayPauseButton } from '../../shared/PlayPauseButton'
 import { useDisplayedEdit } from '../../shared/useLiveEdit'
 import { useTrackMixControl } from '../../shared/useTrackMixControl'
 import type { TrackSheetProps } from './sheetProps'
@@ -32,7 +35,10 @@ export function PitchSheet({ project: { key }, track, onClose }: TrackSheetProps
           {formatSigned(draggedSemitones ?? track.pitchSemitones)}
         </Text>
       </Stepper>
-      <Slider {...control} {...edit} label={trackText.pitch} />
+      <View style={styles.row}>
+        <PlayPauseButton playLabel={arrangerText.play} pauseLabel={arrangerText.pause} />
+        <Slider {...control} {...edit} label={trackText.pitch} style={styles.slider} />
+      </View>
       <RowGroup tone="inset">
         <SwitchRow
           label={trackText.followsKey}
@@ -44,3 +50,5 @@ export function PitchSheet({ project: { key }, track, onClose }: TrackSheetProps
     </Sheet>
   )
 }
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', alignItems: 'center', gap: 12 }, slider: { flex: 1 } })

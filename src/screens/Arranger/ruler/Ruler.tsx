@@ -10,6 +10,8 @@ import { formatPosition } from '@/lang/position'
 
 import { DragHandle } from '../viewport/DragHandle'
 import { TimeLayer } from '../viewport/TimeLayer'
+import { useViewport } from '../viewport/viewport'
+import { revealBeats } from '../viewport/viewportCommands'
 import type { RenderWindow } from '../viewport/viewportGeometry'
 import { GridLines } from './GridLines'
 import { LoopRegion } from './LoopRegion'
@@ -29,6 +31,14 @@ export function Ruler({ renderWindow, gridRange, loopRegion }: RulerProps): Reac
   const app = useApp()
   const pausedBeat = useStoreState('playback', (state) => state.pausedBeat)
   const { tap, drag } = useSeekGestures(beatsPerBar)
+  const viewport = useViewport()
+
+  function stepPlayhead(direction: 1 | -1): void {
+    const beat = Math.max(0, Math.round(getPlayheadBeat(app)) + direction)
+    seekToBeat(app, beat)
+    revealBeats(viewport, beat)
+  }
+
   return (
     <GestureDetector gesture={tap}>
       <View collapsable={false} style={styles.ruler}>
@@ -36,7 +46,7 @@ export function Ruler({ renderWindow, gridRange, loopRegion }: RulerProps): Reac
           label={arrangerText.playhead}
           valueText={formatPosition(pausedBeat, beatsPerBar)}
           gesture={drag}
-          onStep={(direction) => seekToBeat(app, Math.round(getPlayheadBeat(app)) + direction)}
+          onStep={stepPlayhead}
           style={StyleSheet.absoluteFill}
         >
           <TimeLayer renderWindow={renderWindow}>

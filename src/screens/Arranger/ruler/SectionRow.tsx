@@ -24,7 +24,7 @@ import type { GridRange } from './rulerTicks'
 import { listSectionBlocks, type SectionBlock } from './sectionBlocks'
 import { SectionEndHandle } from './SectionEndHandle'
 
-const MIN_FULL_NAME_WIDTH = 48
+const MIN_FULL_NAME_WIDTH = 45
 const MIN_RESIZABLE_WIDTH = 64
 const SECTION_COLORS: Record<SectionKind, SampleCategory> = {
   intro: 'other',

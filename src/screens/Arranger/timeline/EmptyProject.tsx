@@ -2,15 +2,15 @@ import AudioWaveform from 'lucide-react-native/icons/audio-waveform'
 import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
-import { useDockClearance } from '@/components/Dock'
 import { ListState } from '@/components/ListState'
 import { arrangerText } from '@/lang/arranger'
 
-import { useViewport } from '../viewport/viewport'
+import { useSetOverlay } from '../overlays/overlayState'
+import { useBottomClearance } from './useRowArea'
 
-export function EmptyProject({ onBrowse }: { onBrowse: () => void }): ReactElement {
-  const dockClearance = useDockClearance()
-  const paddingBottom = useViewport().layout.isLandscape ? 0 : dockClearance
+export function EmptyProject(): ReactElement {
+  const setOverlay = useSetOverlay()
+  const paddingBottom = useBottomClearance()
   return (
     <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, { paddingBottom }]}>
       <ListState
@@ -18,7 +18,10 @@ export function EmptyProject({ onBrowse }: { onBrowse: () => void }): ReactEleme
         icon={AudioWaveform}
         title={arrangerText.emptyTitle}
         message={arrangerText.emptyMessage}
-        action={{ label: arrangerText.browseSounds, onPress: onBrowse }}
+        action={{
+          label: arrangerText.browseSounds,
+          onPress: () => setOverlay({ kind: 'sampleBrowser', trackId: null }),
+        }}
       />
     </ScrollView>
   )

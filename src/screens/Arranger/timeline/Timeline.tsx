@@ -1,16 +1,12 @@
-import Plus from 'lucide-react-native/icons/plus'
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import type { Project } from '@/domain/project'
 import { convertBeatsToMs } from '@/domain/time'
-import { arrangerText } from '@/lang/arranger'
 import { createThemedStyles } from '@/theme/theme'
 
-import { DockButton } from '../dock/DockButton'
-import { SnapButton } from '../dock/SnapButton'
-import { useSetOverlay } from '../overlays/overlayState'
 import { Ruler } from '../ruler/Ruler'
 import { SectionRow } from '../ruler/SectionRow'
 import type { ClipDetails } from '../selection/clipDetails'
@@ -22,6 +18,7 @@ import { useScrollGestures } from '../viewport/useScrollGestures'
 import { useViewport } from '../viewport/viewport'
 import { getPointsPerBeat } from '../viewport/viewportGeometry'
 import { BottomFade } from './BottomFade'
+import { CornerButtons } from './CornerButtons'
 import { DragReadout } from './DragReadout'
 import { DropHighlight } from './DropHighlight'
 import { EmptyProject } from './EmptyProject'
@@ -39,7 +36,7 @@ interface TimelineProps {
 export function Timeline({ project, lengthBars, selectedClip }: TimelineProps): ReactElement {
   const { bpm, beatsPerBar, tracks, sections, loopRegion } = project
   const styles = useStyles()
-  const setOverlay = useSetOverlay()
+  const insets = useSafeAreaInsets()
   const { layout } = useViewport()
   const { height, unobscuredHeight, viewProps } = useRowArea()
   const renderWindow = useRenderWindow(height)
@@ -54,32 +51,18 @@ export function Timeline({ project, lengthBars, selectedClip }: TimelineProps): 
   useFollowPlayhead()
   useRevealChanges(project, lengthBars, selectedClip)
 
-  function openSampleBrowser(): void {
-    setOverlay({ kind: 'sampleBrowser', trackId: null })
-  }
-
   return (
     <GestureDetector gesture={scrollGestures.pinch}>
       <View collapsable={false} style={styles.timeline}>
+        <View style={[styles.backdrop, { left: -insets.left, right: -insets.right }]} />
         {sections.length > 0 && <SectionRow {...rangeProps} project={project} scrollPan={scrollGestures.sectionPan} />}
         <View style={styles.rulerRow}>
-          {layout.isLandscape && (
-            <View style={[styles.corner, { width: layout.laneLeft }]}>
-              <DockButton
-                aria-label={arrangerText.addTrack}
-                label={arrangerText.track}
-                icon={Plus}
-                color="accent"
-                onPress={openSampleBrowser}
-              />
-              <SnapButton />
-            </View>
-          )}
+          {layout.isLandscape && <CornerButtons isClipSelected={selectedClip !== null} />}
           <Ruler {...rangeProps} loopRegion={project.loopEnabled ? loopRegion : null} />
         </View>
         <View {...viewProps} style={styles.rowArea}>
           {tracks.length === 0 ? (
-            <EmptyProject onBrowse={openSampleBrowser} />
+            <EmptyProject />
           ) : (
             <TrackRows
               {...rangeProps}
@@ -102,13 +85,13 @@ export function Timeline({ project, lengthBars, selectedClip }: TimelineProps): 
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  timeline: { flex: 1, backgroundColor: colors.surfaceInset },
+  timeline: { flex: 1 },
+  backdrop: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.surfaceInset, pointerEvents: 'none' },
   rulerRow: {
     flexDirection: 'row',
     height: 44,
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
   },
-  corner: { flexDirection: 'row', alignItems: 'center' },
   rowArea: { flex: 1, overflow: 'hidden' },
 }))

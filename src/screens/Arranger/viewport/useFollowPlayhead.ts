@@ -6,13 +6,13 @@ import { convertBeatToX } from './timeAxis'
 import { useViewport } from './viewport'
 
 /**
- * Scrolls by a page when the playhead leaves the view. After the user has scrolled away during playback, the view
- * stays until the playhead passes through it or the transport starts or stops.
+ * Scrolls by a page when the playhead leaves the view during playback. After the user has scrolled away, the view
+ * stays until the playhead passes through it. The temporary loop of a sheet or the pattern editor is not followed.
  */
 export function useFollowPlayhead(): void {
   const { layout, scrollX, timeAxis, playheadBeat, dragPointer, isPinching } = useViewport()
   const followsPlayhead = useStoreState('arranger', (state) => state.followsPlayhead)
-  const isPlaying = useStoreState('playback', (state) => state.isPlaying)
+  const isSongPlaying = useStoreState('playback', (state) => state.isPlaying && state.focus === null)
 
   function isBeatVisible(beat: number): boolean {
     'worklet'
@@ -21,12 +21,10 @@ export function useFollowPlayhead(): void {
   }
 
   useAnimatedReaction(
-    () => ({ beat: playheadBeat.get(), isPlaying }),
-    (current, previous) => {
-      if (!followsPlayhead || previous === null || dragPointer.get() !== null || isPinching.get()) return
-      const hasMoved = current.beat !== previous.beat && (!current.isPlaying || isBeatVisible(previous.beat))
-      const shouldReveal = hasMoved || current.isPlaying !== previous.isPlaying
-      if (shouldReveal && !isBeatVisible(current.beat)) scrollX.set(current.beat * timeAxis.get().pointsPerBeat)
+    () => playheadBeat.get(),
+    (beat, previousBeat) => {
+      if (!followsPlayhead || !isSongPlaying || dragPointer.get() !== null || isPinching.get()) return
+      if (isBeatVisible(previousBeat ?? beat) && !isBeatVisible(beat)) scrollX.set(beat * timeAxis.get().pointsPerBeat)
     },
   )
 }

@@ -34,7 +34,7 @@ export function revealRow({ layout, scrollY, rowArea }: Viewport, rowIndex: numb
 }
 
 /** Scrolls `startBeat` to the first quarter of the lane, unless part of the range is already in view. */
-export function revealBeats({ layout, scrollX, timeAxis }: Viewport, startBeat: number, endBeat: number): void {
+export function revealBeats({ layout, scrollX, timeAxis }: Viewport, startBeat: number, endBeat = startBeat): void {
   const axis = timeAxis.get()
   if (convertBeatToX(endBeat, axis) > 0 && convertBeatToX(startBeat, axis) < layout.laneWidth - layout.originX - 1)
     return
