@@ -21,8 +21,6 @@ export const arrangerText = {
   mixer: 'Mixer',
   more: 'More',
   redo: 'Redo',
-  play: 'Play',
-  pause: 'Pause',
   stop: 'Stop',
   loop: 'Loop',
   loopRegion: 'Loop region',

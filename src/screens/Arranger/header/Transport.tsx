@@ -14,6 +14,7 @@ import { editWithSamples } from '@/core/editor/editWithSamples'
 import { getPlayheadBeat, stopPlayback, togglePlayback } from '@/core/playback/transport'
 import { toggleLoop } from '@/domain/edits/timingEdits'
 import { arrangerText, tempoText } from '@/lang/arranger'
+import { playbackText } from '@/lang/playback'
 import { RADII, TOUCH_TARGET_SIZE } from '@/theme/metrics'
 import { createThemedStyles } from '@/theme/theme'
 
@@ -71,7 +72,7 @@ export const Transport = memo(function Transport(props: TransportProps): ReactEl
       </Touchable>
       <IconButton label={arrangerText.stop} icon={Square} tone="plain" isIconFilled onPress={handleStop} />
       <IconButton
-        label={isPlaying ? arrangerText.pause : arrangerText.play}
+        label={isPlaying ? playbackText.pause : playbackText.play}
         icon={isPlaying ? Pause : Play}
         tone="primary"
         diameter={isCompact ? TOUCH_TARGET_SIZE : 52}

@@ -10,9 +10,9 @@ import { Text } from '@/components/Text'
 import { useApp } from '@/core/appContext'
 import { editProject } from '@/core/editor/editor'
 import { setTrackMix } from '@/domain/edits/trackEdits'
-import { arrangerText } from '@/lang/arranger'
 import { formatSigned } from '@/lang/format'
 import { formatKey } from '@/lang/music'
+import { playbackText } from '@/lang/playback'
 import { trackText } from '@/lang/tracks'
 
 import { PlayPauseButton } from '../../shared/PlayPauseButton'
@@ -36,7 +36,7 @@ export function PitchSheet({ project: { key }, track, onClose }: TrackSheetProps
         </Text>
       </Stepper>
       <View style={styles.row}>
-        <PlayPauseButton playLabel={arrangerText.play} pauseLabel={arrangerText.pause} />
+        <PlayPauseButton playLabel={playbackText.play} pauseLabel={playbackText.pause} />
         <Slider {...control} {...edit} label={trackText.pitch} style={styles.slider} />
       </View>
       <RowGroup tone="inset">

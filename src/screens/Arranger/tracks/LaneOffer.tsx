@@ -8,6 +8,7 @@ import { useApp, useStoreState } from '@/core/appContext'
 import { setSelection } from '@/core/editor/editor'
 import { addSampleToProject } from '@/core/editor/sampleEditing'
 import { createPatternOnLane } from '@/core/pattern/openPattern'
+import { getMainSampleId } from '@/domain/edits/replaceTrackSample'
 import { clampToRange } from '@/domain/range'
 import type { Sample } from '@/domain/sample'
 import type { Track } from '@/domain/track'
@@ -28,7 +29,7 @@ interface LaneOfferProps {
 export function LaneOffer({ track, rowIndex, beat }: LaneOfferProps): ReactElement | null {
   const app = useApp()
   const { layout, timeAxis } = useViewport()
-  const sample = useStoreState('library', (state) => state.samples[track.sampleId])
+  const sample = useStoreState('library', (state) => state.samples[getMainSampleId(track)])
   const positionStyle = useAnimatedStyle(() => {
     const left = convertBeatToX(beat, timeAxis.get()) - OFFER_WIDTH / 2
     return { transform: [{ translateX: clampToRange(left, { min: 0, max: layout.laneWidth - OFFER_WIDTH }) }] }

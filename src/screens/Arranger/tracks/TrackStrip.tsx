@@ -116,7 +116,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   nameButton: { flex: 3, flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch', gap: 6, paddingRight: 2 },
   colorMark: { width: 4, height: 16, borderRadius: 2 },
   name: { flexShrink: 1 },
-  slider: { flex: 2, height: 44, marginHorizontal: 3 },
+  slider: { flex: 2, maxWidth: 180, height: 44, marginHorizontal: 3 },
   narrowButton: { width: 36 },
   shortControl: { height: 34 },
   pitchButton: { width: 50 },
