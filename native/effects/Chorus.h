@@ -28,13 +28,13 @@ class Chorus final : public Effect {
   void resumeAt(int64_t songFrame, int64_t /*skippedFrameCount*/) override { lfo_.seekToFrame(songFrame); }
 
   void processBlock(const StereoBlock &block, int64_t /*songFrame*/) override {
+    const auto sines = lfo_.generateSines(block.size(), VOICE_PHASES);
     for (size_t frame = 0; frame < block.size(); ++frame) {
       const StereoFrame input = readFrame(block, frame);
       const StereoFrame highBand = crossover_.processHighPass(input);
-      const Float4 delayFrames = VOICE_DELAYS_MS * convertMsToFrames(1) + sweepFrames_ * lfo_.getSines(VOICE_PHASES);
+      const Float4 delayFrames = VOICE_DELAYS_MS * convertMsToFrames(1) + sweepFrames_ * sines[frame];
       const StereoFrame wet = mixVoices(delayLine_.readInterpolated(delayFrames));
       delayLine_.pushFrame(highBand);
-      lfo_.advancePhase();
       writeFrame(block, frame, input + (mix_.dry - 1) * highBand + mix_.wet * wet);
     }
   }

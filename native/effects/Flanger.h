@@ -32,14 +32,14 @@ class Flanger final : public Effect {
   void resumeAt(int64_t songFrame, int64_t /*skippedFrameCount*/) override { lfo_.seekToFrame(songFrame); }
 
   void processBlock(const StereoBlock &block, int64_t /*songFrame*/) override {
+    const auto sines = lfo_.generateSines(block.size(), CHANNEL_PHASES);
     for (size_t frame = 0; frame < block.size(); ++frame) {
       const StereoFrame input = readFrame(block, frame);
       const StereoFrame highBand = crossover_.processHighPass(input);
       // Squaring makes the sweep nearly exponential, so the notches move evenly in pitch.
-      const Float4 sweep = 1.0f + sweepAmount_ * lfo_.getSines(CHANNEL_PHASES);
+      const Float4 sweep = 1.0f + sweepAmount_ * sines[frame];
       const StereoFrame delayed = delayLine_.readInterpolated(centerDelayFrames_ * sweep * sweep);
       delayLine_.pushFrame(highBand + feedback_ * delayed + SUBNORMAL_GUARD);
-      lfo_.advancePhase();
       writeFrame(block, frame, input + (mix_.dry - 1) * highBand + mix_.wet * delayed);
     }
   }

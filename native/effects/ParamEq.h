@@ -1,7 +1,7 @@
 #pragma once
 
-#include <algorithm>
 #include <array>
+#include <span>
 
 #include "Effect.h"
 #include "parts/StateVariableFilter.h"
@@ -45,24 +45,41 @@ class ParamEq final : public Effect {
     filters_[2].setPeaking(values[LOW_MID_HZ], values[LOW_MID_GAIN_DB], values[LOW_MID_Q]);
     filters_[3].setPeaking(values[HIGH_MID_HZ], values[HIGH_MID_GAIN_DB], values[HIGH_MID_Q]);
     filters_[4].setHighShelf(values[HIGH_HZ], values[HIGH_GAIN_DB], values[HIGH_Q]);
+
+    activeFilterCount_ = 0;
+    for (StateVariableFilter &filter : filters_) {
+      if (filter.isFlat()) {
+        filter.clearState();
+      } else {
+        activeFilters_[activeFilterCount_++] = &filter;
+      }
+    }
   }
 
   void processBlock(const StereoBlock &block, int64_t /*songFrame*/) override {
     for (size_t frame = 0; frame < block.size(); ++frame) {
       StereoFrame samples = readFrame(block, frame);
-      for (StateVariableFilter &filter : filters_) samples = filter.processFrame(samples);
+      for (StateVariableFilter *filter : getActiveFilters()) samples = filter->processFrame(samples);
       writeFrame(block, frame, samples);
     }
   }
 
   int getTailFrameCount() const override {
     int frameCount = 0;
-    for (const StateVariableFilter &filter : filters_) frameCount += filter.getDecayFrameCount(TAIL_DECAY_DB);
+    for (const StateVariableFilter *filter : getActiveFilters())
+      frameCount += filter->getDecayFrameCount(TAIL_DECAY_DB);
     return frameCount;
   }
 
  private:
-  std::array<StateVariableFilter, 5> filters_;
+  static constexpr size_t FILTER_COUNT = 5;
+
+  std::span<StateVariableFilter *const> getActiveFilters() const { return {activeFilters_.data(), activeFilterCount_}; }
+
+  std::array<StateVariableFilter, FILTER_COUNT> filters_;
+  // The filters that are not flat.
+  std::array<StateVariableFilter *, FILTER_COUNT> activeFilters_{};
+  size_t activeFilterCount_ = 0;
 };
 
 }  // namespace trunkline::effects

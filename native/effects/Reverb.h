@@ -81,9 +81,12 @@ class Reverb final : public Effect {
   void bufferInput(const StereoBlock &input) {
     const StereoBlock buffer = {{preDelays_[0].getInputBlock() + bufferedFrameCount_, input.size()},
                                 {preDelays_[1].getInputBlock() + bufferedFrameCount_, input.size()}};
+    // A local copy cannot alias the samples, so its state stays in registers.
+    StateVariableFilter lowCut = lowCut_;
     for (size_t frame = 0; frame < input.size(); ++frame) {
-      writeFrame(buffer, frame, inputGain_ * lowCut_.processFrame(readFrame(input, frame)));
+      writeFrame(buffer, frame, inputGain_ * lowCut.processFrame(readFrame(input, frame)));
     }
+    lowCut_ = lowCut;
   }
 
   void renderWetBlock() {

@@ -1,5 +1,6 @@
 #pragma once
 
+#include <array>
 #include <cmath>
 #include <cstdint>
 
@@ -34,6 +35,14 @@ class Lfo {
   // Returns the sine at four phase offsets, given in cycles.
   Float4 getSines(Float4 phaseOffsets = Float4{}) const {
     return computeSine(static_cast<float>(static_cast<int32_t>(phase_)) / CYCLE_LENGTH + phaseOffsets);
+  }
+
+  // Returns getSines for each of the next `frameCount` frames. Computing them in a loop of their own takes the
+  // polynomial's latency out of the effect's loop.
+  std::array<Float4, MAX_BLOCK_FRAMES> generateSines(size_t frameCount, Float4 phaseOffsets) {
+    std::array<Float4, MAX_BLOCK_FRAMES> sines;
+    for (size_t frame = 0; frame < frameCount; ++frame, advancePhase()) sines[frame] = getSines(phaseOffsets);
+    return sines;
   }
 
  private:
