@@ -5,7 +5,7 @@ import { buildStyledProject, BUNDLED_SAMPLES, getPartTrack } from '../../../test
 import { createAudioClip } from '../clip'
 import { projectSchema } from '../project'
 import { createRandom } from '../random'
-import { getClipEndBeat, getProjectDurationMs } from '../timeline'
+import { getClipEndBeat, getProjectDurationMs, getProjectLengthBars } from '../timeline'
 import { createTrack } from '../track'
 import { generateArrangement } from './generateArrangement'
 
@@ -143,6 +143,14 @@ test('does not leave the intro to a muted melody', () => {
   const tracks = [{ ...buildAudioTrack('glass-bells'), muted: true }, buildAudioTrack('hat-runner', { loopCount: 2 })]
 
   expect(listRolesAt(arrangeProject(buildProject({ tracks })), 0)).toContain('hatLoop')
+})
+
+test('lasts to the end of the outro when the loop is mostly empty', () => {
+  const loopRegion = { startBar: 0, endBar: 8 }
+
+  const song = arrangeProject(buildProject({ tracks: [buildAudioTrack('kick-punch')], loopRegion, loopEnabled: true }))
+
+  expect(getProjectLengthBars(song, BUNDLED_SAMPLES)).toBe(song.sections.at(-1).endBar)
 })
 
 test('returns the same project if it has no clips', () => {

@@ -5,13 +5,14 @@ import { updateTrack } from '../projectTree'
 import type { Random } from '../random'
 import type { Sample, SamplesById } from '../sample'
 import { convertBeatsToMs, convertMsToBeats } from '../time'
+import { getProjectLengthBars } from '../timeline'
 import { createTrack } from '../track'
 
 interface Transition {
   /** Unpitched, so that they fit every key. */
   sampleIds: readonly string[]
   volume: number
-  createClip: (sample: Sample, hookBeat: number, bpm: number) => Clip
+  createClip: (sample: Sample, barStartBeat: number, bpm: number) => Clip
 }
 
 /** Ends on `hookBeat`. The start is trimmed if the song has no room for it. */
@@ -23,34 +24,42 @@ function createRiserClip(sample: Sample, hookBeat: number, bpm: number): Clip {
   }
 }
 
-const TRANSITIONS: readonly Transition[] = [
-  {
-    sampleIds: ['essentials/riser-dust', 'drill-district/riser-rotor', 'velvet-hours/riser-inhale'],
-    volume: 0.65,
-    createClip: createRiserClip,
-  },
-  {
-    sampleIds: ['essentials/crash-bright', 'drill-district/crash-cold', 'overdrive/crash-shrapnel'],
-    volume: 0.45,
-    createClip: createAudioClip,
-  },
-]
+const RISER: Transition = {
+  sampleIds: ['essentials/riser-dust', 'drill-district/riser-rotor', 'velvet-hours/riser-inhale'],
+  volume: 0.65,
+  createClip: createRiserClip,
+}
 
-function addTransition(project: Project, transition: Transition, samples: SamplesById, random: Random): Project {
+const CRASH: Transition = {
+  sampleIds: ['essentials/crash-bright', 'drill-district/crash-cold', 'overdrive/crash-shrapnel'],
+  volume: 0.45,
+  createClip: createAudioClip,
+}
+
+function addTransition(
+  project: Project,
+  transition: Transition,
+  bars: readonly number[],
+  samples: SamplesById,
+  random: Random,
+): Project {
   // An earlier arrangement leaves its transition tracks behind, and they are used again.
   const existingTrack = project.tracks.find((track) => transition.sampleIds.includes(track.sampleId))
   const sample = samples[existingTrack?.sampleId ?? random.pickItem(transition.sampleIds)]
   if (sample === undefined) return project
-  const clips = project.sections
-    .filter((section) => section.kind === 'hook')
-    .map((hook) => transition.createClip(sample, hook.startBar * project.beatsPerBar, project.bpm))
+  const clips = bars
+    .map((bar) => transition.createClip(sample, bar * project.beatsPerBar, project.bpm))
     .filter((clip) => !existingTrack?.clips.some((other) => other.startBeat === clip.startBeat))
   return existingTrack
     ? updateTrack(project, existingTrack.id, (track) => ({ ...track, clips: [...track.clips, ...clips] }))
     : addTrack(project, { ...createTrack(sample), volume: transition.volume, clips })
 }
 
-/** Adds a riser into each hook and a crash on its first beat. */
+/** Adds a riser into each hook and a crash on its first beat. A crash also fills a last bar that has no clips. */
 export function addTransitions(project: Project, samples: SamplesById, random: Random): Project {
-  return TRANSITIONS.reduce((result, transition) => addTransition(result, transition, samples, random), project)
+  const hookBars = project.sections.filter(({ kind }) => kind === 'hook').map(({ startBar }) => startBar)
+  const endBar = project.sections.at(-1)?.endBar ?? 0
+  const crashBars = getProjectLengthBars(project, samples) < endBar ? [...hookBars, endBar - 1] : hookBars
+  const projectWithRisers = addTransition(project, RISER, hookBars, samples, random)
+  return addTransition(projectWithRisers, CRASH, crashBars, samples, random)
 }
