@@ -78,7 +78,7 @@ export function KeySheet({ onClose }: { onClose: () => void }): ReactElement | n
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -3, marginVertical: -6 },
-  tonic: { width: '16.6%', minWidth: 0, paddingHorizontal: 3 },
+  tonic: { width: '25%', paddingHorizontal: 3 },
   scale: { width: '50%', paddingHorizontal: 3 },
   hint: { marginHorizontal: 4 },
 })
