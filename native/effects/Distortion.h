@@ -45,6 +45,8 @@ class Distortion final : public Effect {
 
  private:
   static constexpr int RESAMPLER_TAIL_FRAME_COUNT = 512;
+  // Earlier effects can boost the input beyond the range of computeSine.
+  static constexpr float MAX_FOLD_CYCLES = 1e6f;
 
   // A Padé approximation of tanh, which reaches ±1 with zero slope at ±3.
   static Float4 applySoftClip(Float4 samples) {
@@ -52,7 +54,9 @@ class Distortion final : public Effect {
     return x * (27.0f + x * x) / (27.0f + 9.0f * x * x);
   }
 
-  static Float4 applyFold(Float4 samples) { return computeSine(samples * (1 / RADIANS_PER_CYCLE)); }
+  static Float4 applyFold(Float4 samples) {
+    return computeSine(clampLanes(samples * (1 / RADIANS_PER_CYCLE), MAX_FOLD_CYCLES));
+  }
 
   static Float4 shapeSamples(Float4 samples, float mode) {
     const Float4 hardClipped = clampLanes(samples, 1);

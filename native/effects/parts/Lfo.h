@@ -8,7 +8,7 @@
 
 namespace trunkline::effects {
 
-// Returns sin(2π × cycles) for each lane, to within 1e-5.
+// Returns sin(2π × cycles) for each lane, to within 1e-5. `cycles` must be within the range of int32_t.
 inline Float4 computeSine(Float4 cycles) {
   const Float4 fraction = cycles - __builtin_convertvector(__builtin_convertvector(cycles, Int4), Float4);
   const Float4 x = fraction - __builtin_convertvector(__builtin_convertvector(fraction * 2.0f, Int4), Float4);

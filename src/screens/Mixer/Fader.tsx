@@ -54,7 +54,7 @@ export function Fader({ height, meter, color = 'accent', ...props }: FaderProps)
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { alignItems: 'center', paddingTop: 6, paddingHorizontal: 8 },
+  target: { alignItems: 'center', paddingTop: 6, paddingHorizontal: 5 },
   body: { flexDirection: 'row', gap: 8 },
   column: { width: CAP_WIDTH, alignItems: 'center', paddingVertical: CAP_HEIGHT / 2 },
   tick: { position: 'absolute', width: 22, height: 1, backgroundColor: colors.border },

@@ -87,6 +87,24 @@ test('an effect that is enabled again does not replay its old tail', async () =>
   expect(measurePeak(renderLeft(4096))).toBe(0)
 })
 
+test('a fold stays finite after the largest boost that seven equalizers can give', async () => {
+  const boost = {
+    lowHz: 1000,
+    lowGainDb: 18,
+    lowMidHz: 1000,
+    lowMidGainDb: 18,
+    highMidHz: 1000,
+    highMidGainDb: 18,
+    highHz: 20,
+    highGainDb: 18,
+  }
+  const equalizers = Array.from({ length: 7 }, () => createEffectSlot('paramEq', boost))
+
+  const { renderLeft } = await startEffectTrack([...equalizers, createEffectSlot('distortion', 'foldedGrowl')], BURST)
+
+  expect(renderLeft(4096).every(Number.isFinite)).toBe(true)
+})
+
 describe('invalid settings', () => {
   const settings = getEffectSettings(REVERB, 140)
 
