@@ -19,12 +19,13 @@ struct Grain {
   int outputFrame;
   // The distance in the input to the nearest anchor.
   int anchorDistanceFrames;
-  // Set within the unstretched region around an anchor, to that anchor's input frame.
+  // The input frame of a nearby anchor, whose new partials keep their original phases in this grain.
   std::optional<int> anchorFrame;
 };
 
 constexpr int MIN_GRAIN_HOP_FRAMES = 32;
 constexpr int MAX_GRAIN_HOP_FRAMES = 1024;
+constexpr double MAX_GRAIN_HOP_FRACTION = 0.25;
 // The unstretched region on each side of an anchor, and its largest share of the interval between two anchors.
 constexpr int MAX_UNSTRETCHED_FRAMES = 1800;
 constexpr double MAX_UNSTRETCHED_FRACTION = 0.45;
@@ -52,7 +53,10 @@ inline Grain createGrain(Anchor start, Anchor end, int outputFrame) {
   }
   const double rate = static_cast<double>(inputLength - 2 * unstretchedFrames) / (outputLength - 2 * unstretchedFrames);
   const int inputOffset = unstretchedFrames + scaleFrame(framesAfterStart - unstretchedFrames, rate);
-  return {start.inputFrame + inputOffset, outputFrame, std::min(inputOffset, inputLength - inputOffset), std::nullopt};
+  const int remainingFrames = inputLength - inputOffset;
+  // In a roll, a stretched grain is still close to the next hit. Rotating that hit's phases would add an echo of it.
+  const auto anchorFrame = remainingFrames < MAX_UNSTRETCHED_FRAMES ? std::optional(end.inputFrame) : std::nullopt;
+  return {start.inputFrame + inputOffset, outputFrame, std::min(inputOffset, remainingFrames), anchorFrame};
 }
 
 // Returns a grain on every anchor and evenly spaced grains between them, in ascending order of `outputFrame`.
@@ -62,7 +66,7 @@ inline std::vector<Grain> planGrains(const std::vector<Anchor> &anchors) {
     const Anchor start = anchors[anchorIndex];
     const Anchor end = anchors[anchorIndex + 1];
     // A grain sounds for one hop on each side. With a longer hop, a stretched grain would repeat an anchor's onset.
-    const int maxHopFrames = std::clamp(scaleFrame(end.inputFrame - start.inputFrame, MAX_UNSTRETCHED_FRACTION),
+    const int maxHopFrames = std::clamp(scaleFrame(end.inputFrame - start.inputFrame, MAX_GRAIN_HOP_FRACTION),
                                         MIN_GRAIN_HOP_FRAMES, MAX_GRAIN_HOP_FRAMES);
     const int outputLength = end.outputFrame - start.outputFrame;
     const int grainCount = (outputLength + maxHopFrames - 1) / maxHopFrames;

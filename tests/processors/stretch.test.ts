@@ -18,6 +18,8 @@ const ALL_RATIOS = [0.1, ...USUAL_RATIOS, 10]
 const EDGE_FRAMES = 4410
 const TWO_MS_FRAMES = 88
 const HIT_FRAMES = [0, 9450, 14_175, 16_538, 18_900, 20_081, 21_263, 28_350]
+/** The threshold, 26 dB below a hit, is above the level of a stretched tail. */
+const HIT_DETECTION = { threshold: 0.025, minGapFrames: 100 }
 
 const { backend } = createEngine()
 
@@ -100,7 +102,7 @@ describe.each([...USUAL_RATIOS, 10])('hi-hats stretched by %p', (ratio) => {
   let onsetFrames
 
   beforeAll(async () => {
-    onsetFrames = findOnsetFrames(await stretchMono(generateHits(), ratio))
+    onsetFrames = findOnsetFrames(await stretchMono(generateHits(), ratio), HIT_DETECTION)
   })
 
   test('are neither doubled nor lost', () => {
