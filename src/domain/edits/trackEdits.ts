@@ -10,7 +10,7 @@ import { applyChanges } from './applyChanges'
 
 const PAN_RANGE: NumberRange = { min: -1, max: 1 }
 
-export type TrackMix = Pick<Track, 'volume' | 'pan' | 'pitchSemitones' | 'followsKey' | 'muted' | 'solo'>
+type TrackMix = Pick<Track, 'volume' | 'pan' | 'pitchSemitones' | 'followsKey' | 'muted' | 'solo'>
 
 /** Inserts `track` at `index`, by default last. A name that another track has is numbered. */
 export function addTrack(project: Project, track: Track, index = project.tracks.length): Project {

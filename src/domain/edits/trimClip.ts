@@ -13,7 +13,7 @@ import { getRepeatLengthBeats } from '../timeline'
 export type ClipEdge = 'start' | 'end'
 
 /** Smaller differences are floating-point error. */
-export const BEAT_EPSILON = 1e-9
+const BEAT_EPSILON = 1e-9
 
 function getSourceBpm(clip: Clip, sample: Sample | undefined, projectBpm: number): number {
   return clip.kind === 'audio' ? (sample?.originalBpm ?? projectBpm) : projectBpm

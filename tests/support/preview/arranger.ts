@@ -1,13 +1,21 @@
+import { projectSchema } from '@/domain/project'
+
 import { getButton, tapButton } from './actions'
-import { expect, readOpenProject, seedProjects } from './fixtures'
+import { expect, readOpenProject } from './fixtures'
 import { addSound } from './library'
 import { getPoint } from './touch'
 
 export { buildSampleTrack } from '../sampleTrack'
 
-/** Stores `project` and opens it from the songs screen. */
+/** Stores `project`, without the restart that `seedProjects` costs, and opens it from the songs screen. */
 export async function openSeededProject(page, topScreen, project) {
-  await seedProjects(page, [project])
+  await page.evaluate((addedProject) => {
+    window.previewApp.stores.projects.setState(({ projects, unsavedProjectIds }) => ({
+      projects: { ...projects, [addedProject.id]: addedProject },
+      unsavedProjectIds: [...unsavedProjectIds, addedProject.id],
+    }))
+    return window.previewApp.autosave.flushProjects()
+  }, projectSchema.parse(project))
   await getButton(topScreen, `Open ${project.name}`).first().tap()
   await expect(getHandle(topScreen, 'Playhead')).toBeVisible()
 }

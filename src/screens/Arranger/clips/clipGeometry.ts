@@ -7,7 +7,7 @@ import { TILE_WIDTH } from '../viewport/viewportGeometry'
 export const MIN_CLIP_WIDTH = 5
 const MIN_TOUCH_WIDTH = 44
 
-export interface ClipScale {
+interface ClipScale {
   samples: SamplesById
   bpm: number
   pointsPerBeat: number

@@ -21,7 +21,7 @@ export interface ClipPlacement {
   loopCount: number
 }
 
-export interface DragConstraints {
+interface DragConstraints {
   gridBeats: number
   pointsPerBeat: number
   rowHeight: number

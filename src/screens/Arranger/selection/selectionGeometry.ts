@@ -10,7 +10,7 @@ export const TRIM_HANDLE_OUTSET = 22
 export const LOOP_HANDLE_WIDTH = 56
 const OFFSCREEN_MARGIN = 120
 
-export interface SelectionBounds {
+interface SelectionBounds {
   left: number
   right: number
   loopHandleX: number

@@ -4,7 +4,7 @@ import { clampToRange, UNIT_RANGE } from '@/domain/range'
 import type { TimelineLayout } from './timelineLayout'
 
 /** From a five-minute song across a phone's width to 16 points for the shortest clip. */
-export const POINTS_PER_SECOND_RANGE: NumberRange = { min: 1.2, max: 1600 }
+const POINTS_PER_SECOND_RANGE: NumberRange = { min: 1.2, max: 1600 }
 /** The widest SVG, and the step in which the mounted range moves. A multiple of the waveform's bar spacing. */
 export const TILE_WIDTH = 300
 
