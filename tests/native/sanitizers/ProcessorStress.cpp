@@ -114,17 +114,17 @@ void corruptOneValue(Values &values) {
   values[index] = EXTREMES[static_cast<size_t>(drawInteger(0, EXTREMES.size() - 1))];
 }
 
-void renderBlock(TrackProcessor &track, BusProcessor &bus) {
+void renderBlock(TrackProcessor &track, BusProcessor &bus, size_t frameCount) {
   std::array<float, MAX_BLOCK_FRAMES> left{};
   std::array<float, MAX_BLOCK_FRAMES> right{};
-  const StereoBlock block{left, right, contextFrame};
+  const StereoBlock block{std::span(left).first(frameCount), std::span(right).first(frameCount), contextFrame};
   isProcessing = true;
   track.processBlock(block);
   requireThat(std::isfinite(measurePeak(left)) && std::isfinite(measurePeak(right)), "track output is finite");
   bus.processBlock(block);
   isProcessing = false;
   if (!isSilent(block)) audibleBlockCount++;
-  contextFrame += MAX_BLOCK_FRAMES;
+  contextFrame += static_cast<int64_t>(frameCount);
 }
 
 void sendRandomCommand(TrackProcessor &track, BusProcessor &bus) {
@@ -150,7 +150,10 @@ void runStress() {
   std::thread audioThread([&] {
     for (; renderedCount < COMMAND_COUNT; renderedCount++, renderedCount.notify_one()) {
       sentCount.wait(renderedCount);
-      for (int block = 0; block < 3; block++) renderBlock(track, bus);
+      // Android ends each output buffer with a partial block.
+      const size_t partialFrames = 1 + static_cast<size_t>(renderedCount) % MAX_BLOCK_FRAMES;
+      for (const size_t frameCount : {MAX_BLOCK_FRAMES, MAX_BLOCK_FRAMES, partialFrames})
+        renderBlock(track, bus, frameCount);
     }
   });
   for (; sentCount < COMMAND_COUNT; sentCount++, sentCount.notify_one()) {
