@@ -16,7 +16,10 @@ void installAppBindings(jsi::Runtime &runtime, const std::shared_ptr<react::Call
                 [tasks, startTask](const trunkline::JsiCall &call) { return startTask(call, *tasks); });
   };
 
-  addFunction(runtime, target, "createNode", bindings::createNode);
+  const int coreCount = std::max(1, static_cast<int>(std::thread::hardware_concurrency()));
+  const auto renderWorkers = std::make_shared<trunkline::WorkQueue>(coreCount);
+  addFunction(runtime, target, "createNode",
+              [renderWorkers](const trunkline::JsiCall &call) { return bindings::createNode(call, renderWorkers); });
   addFunction(runtime, target, "releaseNode", bindings::releaseNode);
   addFunction(runtime, target, "applyCommand", bindings::applyCommand);
   addFunction(runtime, target, "takeReading", bindings::takeReading);

@@ -9,7 +9,9 @@ import type { NativeEngine } from './nativeEngine'
 import { createNativeNodeDriver } from './nativeNodeDriver'
 
 const MAX_OFFLINE_FRAMES = 3600 * SAMPLE_RATE
-const MEAN_STOCK_NODE_BYTES = 48 * 1024
+const MEAN_STOCK_NODE_BYTES = 44 * 1024
+/** Mostly the stacks of the seven threads that a context keeps until it is collected. */
+const OFFLINE_CONTEXT_BYTES = 8 * 1024 * 1024
 
 function getCurrentFrame(context: BaseAudioContext): number {
   return Math.round(context.currentTime * SAMPLE_RATE)
@@ -53,6 +55,7 @@ export function createOfflineGraph(engine: NativeEngine, frameCount: number): Of
     throw new RangeError(`frameCount must be an integer in [1, ${MAX_OFFLINE_FRAMES}], received ${frameCount}`)
   }
   const context = new engine.audioApi.OfflineAudioContext(2, frameCount, SAMPLE_RATE)
+  engine.bindings.setMemoryPressure(context, Float64Array.of(OFFLINE_CONTEXT_BYTES))
   const driver = createNativeNodeDriver(engine, context)
   return {
     ...createNodeFactory(driver),

@@ -1,6 +1,7 @@
 // Sends seeded random commands, some of them corrupted, to a track and a bus while another thread renders them.
 // It fails if that thread allocates or frees memory, or produces a sample that is not finite.
 #include <cstdlib>
+#include <numeric>
 #include <random>
 #include <thread>
 
@@ -12,7 +13,7 @@ extern "C" int __sanitizer_install_malloc_and_free_hooks(void (*)(const volatile
 namespace trunkline::stress {
 
 constexpr int COMMAND_COUNT = 10000;
-constexpr int EFFECT_TYPE_COUNT = 8;
+constexpr int EFFECT_TYPE_COUNT = std::size(effects::EFFECT_TYPES);
 constexpr int64_t SONG_FRAMES = 20000;
 
 using Values = std::vector<double>;
@@ -67,26 +68,14 @@ void appendEvents(Values &values) {
   }
 }
 
-// Returns the one value count that a track accepts for each effect type.
-std::vector<int> findEffectValueCounts() {
-  std::vector<int> counts;
-  TrackProcessor track;
-  for (double type = 0; type < EFFECT_TYPE_COUNT; type++) {
-    Values values{static_cast<double>(Command::SET_EFFECTS), type, type, 0, 0};
-    for (; !applyValues(track, values); values.push_back(0)) requireThat(++values[4] < 64, "effect type is known");
-    counts.push_back(static_cast<int>(values[4]));
-  }
-  return counts;
-}
-
 void appendEffects(Values &values) {
-  static const std::vector<int> VALUE_COUNTS = findEffectValueCounts();
-  std::array<double, EFFECT_TYPE_COUNT> types{0, 1, 2, 3, 4, 5, 6, 7};
+  std::array<double, EFFECT_TYPE_COUNT> types{};
+  std::iota(types.begin(), types.end(), 0);
   std::shuffle(types.begin(), types.end(), generator);
   for (const double type : std::span(types).first(static_cast<size_t>(drawInteger(0, EFFECT_TYPE_COUNT)))) {
-    const int valueCount = VALUE_COUNTS[static_cast<size_t>(type)];
+    const size_t valueCount = effects::EFFECT_TYPES[static_cast<size_t>(type)].parameterSpecs.size();
     appendValues(values, {type, type, drawInteger(0, 5) == 0 ? 1.0 : 0.0, static_cast<double>(valueCount)});
-    for (int index = 0; index < valueCount; index++) {
+    for (size_t index = 0; index < valueCount; index++) {
       values.push_back(std::copysign(std::pow(10, drawNumber(-2, 4.5)), drawNumber(-1, 4)));
     }
   }
