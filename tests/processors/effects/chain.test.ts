@@ -1,12 +1,13 @@
 import { readFileSync } from 'node:fs'
 
-import { SAMPLE_RATE } from '@/config/limits'
+import { DEFAULT_BPM, SAMPLE_RATE } from '@/config/limits'
 import { EFFECT_PARAMETERS } from '@/domain/effects/effectParameters'
 import { createEffectSlot } from '@/domain/effects/effectPresets'
 import { getEffectSettings } from '@/domain/effects/effectSettings'
 import { EFFECT_TYPES, setParameterValues } from '@/domain/effects/effectSlot'
 
 import { startEffectTrack } from '../../support/effects'
+import { addSignalTrack } from '../../support/engine'
 import { generateNoise, generateSine } from '../../support/signal/generate'
 import { measureMaxDifference, measureMaxStep, measurePeak } from '../../support/signal/measure'
 
@@ -103,6 +104,18 @@ test('a fold stays finite after the largest boost that seven equalizers can give
   const { renderLeft } = await startEffectTrack([...equalizers, createEffectSlot('distortion', 'foldedGrowl')], BURST)
 
   expect(renderLeft(4096).every(Number.isFinite)).toBe(true)
+})
+
+test('a chain of all eight effects gives the same samples live and offline', async () => {
+  const slots = EFFECT_TYPES.map((type) => createEffectSlot(type))
+  const { backend, renderLeft } = await startEffectTrack(slots, BURST)
+  const offlineGraph = await backend.createOfflineGraph(SAMPLE_RATE)
+  const { track } = addSignalTrack(backend, offlineGraph, { signal: BURST })
+  track.setEffects(slots.map((slot) => getEffectSettings(slot, DEFAULT_BPM)))
+
+  const [offlineLeft] = backend.readChannels(await offlineGraph.renderBuffer(new AbortController().signal))
+
+  expect(measureMaxDifference(offlineLeft, renderLeft(SAMPLE_RATE))).toBe(0)
 })
 
 describe('invalid settings', () => {
