@@ -15,7 +15,7 @@ export type LocalOrRemote<Api> = {
 
 export type GraphCommands = LocalOrRemote<Omit<WasmRenderer, 'renderFrames' | 'setInputBlock'>>
 
-export interface RendererDriver extends NodeDriver<number> {
+interface RendererDriver extends NodeDriver<number> {
   /** Stops forwarding buffer releases, so that a finished renderer can be collected. */
   detachBuffers: () => void
 }

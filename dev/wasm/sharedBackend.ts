@@ -88,7 +88,7 @@ export function createSharedBackend(
   buffers: ArrayBuffers,
   startWorker: () => Promise<EngineWorker>,
 ): Omit<AudioBackend, 'createLiveGraph'> {
-  // Short tasks share one worker. A task that can be cancelled gets its own.
+  // Short tasks share one worker. A task that can be canceled gets its own.
   let sharedWorker: Promise<EngineWorker> | undefined
   const getSharedWorker = (): Promise<EngineWorker> => (sharedWorker ??= startWorker())
 

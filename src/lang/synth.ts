@@ -73,7 +73,7 @@ export const synthText = {
   arpRate: 'Speed',
   arpOctaves: 'Octaves',
   latch: 'Latch',
-  latchHint: 'Keeps playing after you let go',
+  latchHint: 'Plays on after you let go',
   lfo: 'LFO',
   lfoHint: 'Turn up Depth to make the sound wobble.',
   lfoTarget: 'LFO target',

@@ -21,7 +21,7 @@ export interface RecordedTake {
   startBeat: number
 }
 
-export type TakeState =
+type TakeState =
   | { status: 'idle' }
   /** `elapsedBeats` is negative during the count-in. */
   | { status: 'recording'; controller: AbortController; elapsedBeats: number }

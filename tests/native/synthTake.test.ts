@@ -119,7 +119,7 @@ test('a note that is held past the end does not click when the take loops', asyn
   expect(measureMaxStep(Float32Array.of(...take.subarray(-2000), ...take.subarray(0, 2000)))).toBeLessThan(0.01)
 })
 
-test('a cancelled take leaves no file', async () => {
+test('a canceled take leaves no file', async () => {
   const { app, completion, holdKeysUntilBeat } = await startTake()
   holdKeysUntilBeat([60], 2)
 

@@ -4,7 +4,7 @@ import { createMemoryTable } from '../../dev/storage/table'
 import { createTableFileSystem } from '../../dev/storage/tableFileSystem'
 import { createWasmAudioBackend } from '../../dev/wasm/wasmAudioBackend'
 
-export const FROM_SONG_START = { contextFrame: 0, songFrame: 0, loop: null }
+const FROM_SONG_START = { contextFrame: 0, songFrame: 0, loop: null }
 
 const hostEngines = []
 

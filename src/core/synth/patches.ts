@@ -15,7 +15,7 @@ import { reportFailure, showToast } from '../toast'
 const WORKING_PATCH_KEY = 'workingPatch'
 const PATCH_KEY_PREFIX = 'patch/'
 
-export type SoundEdit = (draft: SynthSound) => void
+type SoundEdit = (draft: SynthSound) => void
 
 /** Returns whether `write` succeeded. A failure is reported to the user. */
 async function tryWrite(app: App, write: Promise<void>): Promise<boolean> {

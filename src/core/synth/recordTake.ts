@@ -28,7 +28,7 @@ interface TakeJob {
   controller: AbortController
 }
 
-/** False once the take has been cancelled. An interrupted take stays current, and goes on to its review. */
+/** False once the take has been canceled. An interrupted take stays current, and goes on to its review. */
 function isCurrentTake(app: App, { controller }: TakeJob): boolean {
   const { take } = app.stores.synth.getState()
   return take.status === 'recording' && take.controller === controller
@@ -103,7 +103,7 @@ export function cancelTake(app: App): void {
   void restartClick(app)
 }
 
-/** Records from the start of the playhead's bar. Resolves when the take is in review, cancelled or failed. */
+/** Records from the start of the playhead's bar. Resolves when the take is in review, canceled or failed. */
 export async function recordTake(app: App): Promise<void> {
   const project = getOpenProject(app)
   const { take, takeOptions: options } = app.stores.synth.getState()

@@ -17,7 +17,7 @@ export const CONVERSION_STATUSES = ['converted', 'unsupported', 'tooLong'] as co
 export type NativeConversion = [statusIndex: 0 | 1 | 2, frameCount: number]
 
 export type TaskCallback<Result> = (errorMessage: string | null, result: Result) => void
-export type CancelTask = () => void
+type CancelTask = () => void
 
 export interface NativeBindings {
   createNode: (context: BaseAudioContext['context'], kind: Float64Array) => NodeHandle

@@ -19,7 +19,7 @@ export interface NodeDriver<Handle> {
   removeNode: (handle: Handle) => void
 }
 
-export interface NodeFactory<Handle> extends Pick<AudioGraph, 'createTrackNode' | 'createBusNode'> {
+interface NodeFactory<Handle> extends Pick<AudioGraph, 'createTrackNode' | 'createBusNode'> {
   getBusHandle: (bus: BusNode) => Handle
 }
 

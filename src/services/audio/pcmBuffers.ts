@@ -1,7 +1,7 @@
 import type { PcmBuffer } from './audioGraph'
 
 /** Associates each `PcmBuffer` of one backend with that backend's representation of the samples. */
-export interface BufferRegistry<Samples> {
+interface BufferRegistry<Samples> {
   registerBuffer: (samples: Samples, frameCount: number, channelCount: number) => PcmBuffer
   getSamples: (buffer: PcmBuffer) => Samples
 }

@@ -5,7 +5,7 @@ const NOISE_FRAMES = SAMPLE_RATE
 /** With any other mode, react-native-audio-api processes in the input's buffer, which breaks fan-out. */
 const MONO = { channelCount: 1, channelCountMode: 'explicit' } as const
 
-export type OscillatorType = 'sine' | 'sawtooth' | 'square' | 'triangle'
+type OscillatorType = 'sine' | 'sawtooth' | 'square' | 'triangle'
 type FilterType = 'lowpass' | 'highpass' | 'bandpass'
 
 export interface StockParam {
@@ -20,12 +20,12 @@ export interface StockNode {
   disconnect(target?: StockNode | StockParam): void
 }
 
-export interface StockSource extends StockNode {
+interface StockSource extends StockNode {
   start(time: number): void
   stop(time: number): void
 }
 
-export interface StockOscillator extends StockSource {
+interface StockOscillator extends StockSource {
   readonly frequency: StockParam
   readonly detune: StockParam
 }

@@ -21,8 +21,8 @@ export const EFFECT_PRESETS = [
     glideSeconds: 0.6,
   }),
   createPreset('Laser Zap', {
-    osc1: { wave: 'saw', octave: 0, detuneCents: 0, level: 0.7 },
-    osc2: { wave: 'noise', octave: 0, detuneCents: 0, level: 0.7 },
+    osc1: { wave: 'saw', octave: 0, detuneCents: 0, level: 0.45 },
+    osc2: { wave: 'noise', octave: 0, detuneCents: 0, level: 0.45 },
     oscMix: 0.4,
     filter: { type: 'lowpass', cutoffHz: 140, resonance: 0.85 },
     ampEnv: { a: 0.001, d: 0.9, s: 0, r: 0.4 },

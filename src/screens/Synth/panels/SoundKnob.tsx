@@ -37,14 +37,14 @@ interface SoundKnobProps {
 
 export function SoundKnob({ section, applyValue, ...props }: SoundKnobProps): ReactElement {
   const createDragHandlers = useSoundDrag()
-  const { isShort, isNarrow } = useSynthLayout()
+  const { knobDiameter } = useSynthLayout()
   return (
     <Knob
       {...props}
       {...createDragHandlers(applyValue)}
       label={synthText.getControlLabel(section, props.title)}
       color="synth"
-      diameter={isShort || isNarrow ? 44 : undefined}
+      diameter={knobDiameter}
       style={panelStyles.fill}
     />
   )

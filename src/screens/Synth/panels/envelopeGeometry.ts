@@ -6,7 +6,7 @@ import { ATTACK_SECONDS_RANGE, DECAY_SECONDS_RANGE, type Envelope, RELEASE_SECON
 import { TIME_CONSTANTS_PER_STAGE } from '@/domain/synth/voiceParameters'
 
 export const ENVELOPE_STAGES = ['a', 'd', 's', 'r'] as const
-export type EnvelopeStage = (typeof ENVELOPE_STAGES)[number]
+type EnvelopeStage = (typeof ENVELOPE_STAGES)[number]
 
 export const STAGE_SCALES: Record<EnvelopeStage, ValueScale> = {
   a: { ...ATTACK_SECONDS_RANGE, scale: 'logarithmic' },
