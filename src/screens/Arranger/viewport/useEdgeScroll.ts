@@ -1,8 +1,8 @@
 import { useAnimatedReaction, useFrameCallback } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
+import { getEdgeScrollVelocity } from '../../shared/edgeScroll'
 import { useViewport } from './viewport'
-import { getEdgeScrollVelocity } from './viewportGeometry'
 
 /** Scrolls while `dragPointer` is near an edge. To the right there is no limit, so that a song can grow. */
 export function useEdgeScroll(maxScrollY: number): void {

@@ -1,5 +1,5 @@
 import type { NumberRange } from '@/config/limits'
-import { clampToRange, UNIT_RANGE } from '@/domain/range'
+import { clampToRange } from '@/domain/range'
 
 import type { TimelineLayout } from './timelineLayout'
 
@@ -11,8 +11,6 @@ export const TILE_WIDTH = 300
 const OVERSCAN_WIDTH = 150
 const OVERSCAN_ROW_COUNT = 1
 const PINCH_ZOOM_LEVELS_PER_DOUBLING = 2
-const EDGE_ZONE_SIZE = 36
-const MAX_EDGE_SCROLL_POINTS_PER_SECOND = 480
 
 export interface Point {
   x: number
@@ -70,16 +68,4 @@ export function fitTimeRange(startSeconds: number, endSeconds: number, layout: T
   const pointsPerSecond = clampToRange(width / (endSeconds - startSeconds), POINTS_PER_SECOND_RANGE)
   const centerX = ((startSeconds + endSeconds) / 2) * pointsPerSecond
   return { pointsPerSecond, scrollX: Math.max(0, centerX - width / 2) }
-}
-
-/**
- * Returns the scroll velocity, in points per second, for a finger at `position` on an axis of `size` points.
- * Only the edge towards which the finger has moved by `translation` scrolls.
- */
-export function getEdgeScrollVelocity(position: number, translation: number, size: number): number {
-  'worklet'
-  const edgeDistance = translation < 0 ? position : size - position
-  const depth = clampToRange(1 - edgeDistance / EDGE_ZONE_SIZE, UNIT_RANGE)
-  const direction = clampToRange(translation / EDGE_ZONE_SIZE, { min: -1, max: 1 })
-  return Math.abs(direction) < 0.5 ? 0 : direction * depth * MAX_EDGE_SCROLL_POINTS_PER_SECOND
 }
