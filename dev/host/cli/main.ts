@@ -1,6 +1,8 @@
 // Runs the app's audio code on files, with the phone's engine compiled for Linux.
 import path from 'node:path'
 
+import { buildAddonIfStale } from '../buildAddon'
+
 const USAGE = `Usage: npm run audio -- COMMAND
   stretch INPUT_WAV OUTPUT_WAV RATIO   Multiplies the duration by RATIO and keeps the pitch
   import INPUT OUTPUT_WAV              Converts a WAV, AIFF, MP3 or M4A file as an import does
@@ -22,6 +24,7 @@ async function runCommandLine([commandName, ...commandArguments]: string[]): Pro
   const command = COMMANDS.find(({ name }) => name === commandName)
   const [inputPath, outputPath, ratioText] = commandArguments
   if (!inputPath || !outputPath || command?.argumentCount !== commandArguments.length) throw new Error(USAGE)
+  await buildAddonIfStale()
   const { runCommand } = await command.loadModule()
   await runCommand({ inputPath: resolveCallerPath(inputPath), outputPath: resolveCallerPath(outputPath), ratioText })
 }

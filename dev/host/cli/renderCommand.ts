@@ -1,3 +1,5 @@
+import { execFileSync } from 'node:child_process'
+
 import { z } from 'zod'
 
 import { createApp } from '@/core/app'
@@ -19,11 +21,12 @@ function assertSamplesExist(project: Project, samples: SamplesById): void {
   const sampleIds = new Set(project.tracks.flatMap((track) => track.clips.map((clip) => clip.sampleId)))
   const missingIds = [...sampleIds].filter((sampleId) => !(sampleId in samples))
   if (missingIds.length > 0) {
-    throw new Error(`The samples of "npm run build:samples" do not include ${missingIds.join(', ')}`)
+    throw new Error(`The bundled samples do not include ${missingIds.join(', ')}`)
   }
 }
 
 export async function runCommand(commandArguments: CommandArguments): Promise<void> {
+  execFileSync('npm', ['run', '--silent', 'build:samples'], { stdio: 'inherit' })
   const services = createHostServices()
   await runOnHostFiles(services, commandArguments, async () => {
     const project = parseProject(await services.fileSystem.readText(INPUT_FILE))
