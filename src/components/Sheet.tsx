@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement, ReactNode } from 'react'
-import { Keyboard, KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { Keyboard, KeyboardAvoidingView, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -64,7 +64,8 @@ export function Sheet({
   }
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+    // On Android, react-native-navigation resizes the screen for the keyboard.
+    <KeyboardAvoidingView enabled={Platform.OS === 'ios'} behavior="padding" style={StyleSheet.absoluteFill}>
       <Animated.View style={[styles.scrim, scrimStyle]}>
         <Pressable
           aria-hidden
