@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react'
 import { useWindowDimensions } from 'react-native'
-import { type EdgeInsets, SafeAreaInsetsContext } from 'react-native-safe-area-context'
+import { type EdgeInsets, SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context'
 
 import type { Display } from '@/services/device'
 
@@ -14,7 +14,9 @@ export function createBrowserDisplay(query: URLSearchParams): Display {
     const { width, height } = useWindowDimensions()
     const notchInsets = width > height ? LANDSCAPE_INSETS : PORTRAIT_INSETS
     return (
-      <SafeAreaInsetsContext value={query.has('notch') ? notchInsets : NO_INSETS}>{children}</SafeAreaInsetsContext>
+      <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
+        <SafeAreaInsetsContext value={query.has('notch') ? notchInsets : NO_INSETS}>{children}</SafeAreaInsetsContext>
+      </SafeAreaFrameContext>
     )
   }
 

@@ -1,7 +1,8 @@
-import { useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { MAX_CONTENT_WIDTH, SCREEN_MARGIN } from '@/theme/metrics'
+
+import { useSafeBounds } from './useSafeBounds'
 
 interface ContentStyle {
   paddingHorizontal: number
@@ -10,10 +11,10 @@ interface ContentStyle {
 
 /** Returns the padding that centers a screen's scrolling content on a wide window and clears the home indicator. */
 export function useContentStyle(): ContentStyle {
-  const { left, right, bottom } = useSafeAreaInsets()
-  const availableWidth = useWindowDimensions().width - left - right
+  const { bottom } = useSafeAreaInsets()
+  const { width } = useSafeBounds()
   return {
-    paddingHorizontal: Math.max(SCREEN_MARGIN, (availableWidth - MAX_CONTENT_WIDTH) / 2),
+    paddingHorizontal: Math.max(SCREEN_MARGIN, (width - MAX_CONTENT_WIDTH) / 2),
     paddingBottom: bottom + SCREEN_MARGIN,
   }
 }
