@@ -4,6 +4,7 @@ import path from 'node:path'
 
 import { unzipSync } from 'fflate'
 
+import { createPackServer } from '../../server/packServer'
 import { createClap } from '../voices/drums'
 import { readPackIndex, writeServerPack } from './packOutput'
 import { renderPack } from './renderPack'
@@ -33,11 +34,22 @@ function readArchive({ remoteKey }) {
   return readFileSync(path.join(serverDirectory, remoteKey))
 }
 
+async function requestEtag({ remoteKey }) {
+  const server = createPackServer({ packsDirectory: serverDirectory, logLevel: 'silent' })
+  return (await server.inject(`/packs/${remoteKey}`)).headers.etag
+}
+
 test('builds the same bytes from the same recipe on another day', () => {
   const firstArchive = readArchive(buildPack())
   jest.useFakeTimers({ now: Date.now() + 86_400_000 })
 
   expect(readArchive(buildPack()).equals(firstArchive)).toBe(true)
+})
+
+test('keeps the ETag of an archive that is rebuilt unchanged', async () => {
+  const firstEtag = await requestEtag(buildPack())
+
+  expect(await requestEtag(buildPack())).toBe(firstEtag)
 })
 
 test('archives the manifest, the audio and the peaks without directories', () => {

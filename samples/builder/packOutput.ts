@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto'
-import { existsSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
+import { existsSync, mkdirSync, readFileSync, rmSync, utimesSync, writeFileSync } from 'node:fs'
 import path from 'node:path'
 
 import { zipSync } from 'fflate'
@@ -33,7 +33,11 @@ function writePackArchive(pack: Pack, outputDirectory: string): PackIndexEntry {
   const contentHash = createHash('sha256').update(archive).digest('hex').slice(0, CONTENT_HASH_LENGTH)
   const remoteKey = `${pack.summary.id}-${contentHash}.zip`
   mkdirSync(outputDirectory, { recursive: true })
-  writeFileSync(path.join(outputDirectory, remoteKey), archive)
+  const archivePath = path.join(outputDirectory, remoteKey)
+  writeFileSync(archivePath, archive)
+  // Servers derive the ETag from the modification time, and a changed ETag restarts every partial download.
+  const modificationTime = new Date(`${ARCHIVE_TIMESTAMP}Z`)
+  utimesSync(archivePath, modificationTime, modificationTime)
   return { ...pack.summary, sampleCount: pack.samples.length, sizeBytes: archive.length, remoteKey }
 }
 
