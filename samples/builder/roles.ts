@@ -30,7 +30,7 @@ export const ROLE_SETTINGS: Readonly<Record<SampleRole, RoleSettings>> = {
   hatLoop: { category: 'drums', loudnessDb: -19, hasLowCut: true },
   drumLoop: { category: 'drums', loudnessDb: -12 },
   bass808: { category: 'bass', loudnessDb: -10.5, maxDurationMs: 2600, pitch: { centerNote: 33, gateMs: 2600 } },
-  synthBass: { category: 'bass', loudnessDb: -13, maxDurationMs: 1700, pitch: { centerNote: 35, gateMs: 1400 } },
+  synthBass: { category: 'bass', loudnessDb: -13, maxDurationMs: 1700, pitch: { centerNote: 33, gateMs: 1400 } },
   bassLoop: { category: 'bass', loudnessDb: -10.5 },
   bell: {
     category: 'synth',

@@ -5,6 +5,7 @@ import {
   measureCentroidHz,
   measureDetuneCents,
   measureEnvelope,
+  measureFundamentalHz,
   measureUpperEnergyDb,
 } from './sampleMeasures'
 
@@ -21,6 +22,13 @@ test('measures an overtone with a tenth of the amplitude at −20 dB', () => {
   const signal = generateSine({ frequencyHz: 50 }).map((value, frame) => value + overtone[frame])
 
   expect(measureUpperEnergyDb(signal, 200)).toBeCloseTo(-20, 0)
+})
+
+test('measures a fundamental that is 3 dB below its overtone', () => {
+  const overtone = generateSine({ frequencyHz: 110, amplitude: 0.7 })
+  const signal = generateSine({ frequencyHz: 55, amplitude: 0.5 }).map((value, frame) => value + overtone[frame])
+
+  expect(measureFundamentalHz(signal)).toBeCloseTo(55, 0)
 })
 
 test('measures the time in which an exponential decay falls by 40 dB', () => {

@@ -10,26 +10,37 @@ const { abs, min, PI, sin } = Math
 const SEMITONE_RATIO = 2 ** (1 / 12)
 const transformsBySize = new Map()
 
-/** Returns the energy and the power-weighted mean frequency of each band, given as [minHz, maxHz]. */
-function measureBands(signal, bands) {
+function computePowerSpectrum(signal) {
   const size = 2 ** Math.ceil(Math.log2(signal.length))
   if (!transformsBySize.has(size)) transformsBySize.set(size, new FFT(size))
   const input = new Float64Array(size)
   input.set(signal)
   const bins = new Float64Array(2 * size)
   transformsBySize.get(size).realTransform(bins, input)
+  const powers = new Float64Array(size / 2).map((_, bin) => bins[2 * bin] ** 2 + bins[2 * bin + 1] ** 2)
+  return { powers, binWidthHz: SAMPLE_RATE / size }
+}
 
-  const binWidthHz = SAMPLE_RATE / size
+/** Returns the energy and the power-weighted mean frequency of each band, given as [minHz, maxHz]. */
+function measureBands(signal, bands) {
+  const { powers, binWidthHz } = computePowerSpectrum(signal)
   return bands.map(([minHz, maxHz]) => {
     let energy = 0
     let weightedSum = 0
     for (let bin = Math.ceil(minHz / binWidthHz); bin * binWidthHz <= maxHz; bin++) {
-      const power = bins[2 * bin] ** 2 + bins[2 * bin + 1] ** 2
-      energy += power
-      weightedSum += power * bin * binWidthHz
+      energy += powers[bin]
+      weightedSum += powers[bin] * bin * binWidthHz
     }
     return { energy, centroidHz: weightedSum / energy }
   })
+}
+
+/** Returns the frequency of the lowest spectral peak within 6 dB of the strongest. */
+export function measureFundamentalHz(signal) {
+  const { powers, binWidthHz } = computePowerSpectrum(signal)
+  const minPower = measurePeak(powers) / 4
+  const peakBin = powers.findIndex((power, bin) => power >= minPower && power >= powers[bin + 1])
+  return peakBin * binWidthHz
 }
 
 /** Returns the offset of the spectral peak within a semitone of `midiNote`. */
