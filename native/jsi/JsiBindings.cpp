@@ -23,6 +23,7 @@ void installAppBindings(jsi::Runtime &runtime, const std::shared_ptr<react::Call
   addFunction(runtime, target, "releaseNode", bindings::releaseNode);
   addFunction(runtime, target, "applyCommand", bindings::applyCommand);
   addFunction(runtime, target, "takeReading", bindings::takeReading);
+  addFunction(runtime, target, "releaseOfflineContext", bindings::releaseOfflineContext);
   addFunction(runtime, target, "setMemoryPressure", bindings::setMemoryPressure);
   addTask("startRecording", bindings::startRecording);
 

@@ -21,6 +21,7 @@ inline ProcessorNode &getNode(const JsiCall &call) { return call.getHostObject<P
 
 inline jsi::Value createNode(const JsiCall &call, const std::shared_ptr<WorkQueue> &renderWorkers) {
   const auto context = call.getHostObject<audioapi::BaseAudioContextHostObject>(0)->getContext();
+  if (!context) call.throwError("context is released");
   ValueReader reader = call.getReader(1);
   auto processor = createProcessor(reader);
   call.throwOnFailure(reader);
@@ -52,6 +53,16 @@ inline jsi::Value takeReading(const JsiCall &call) {
   const double reading = processor != nullptr ? processor->takeReading(reader) : 0;
   call.throwOnFailure(reader);
   return reading;
+}
+
+// Waits for a render in progress, whose thread still uses the context just after it has delivered the result.
+inline jsi::Value releaseOfflineContext(const JsiCall &call) {
+  const auto hostObject = call.getHostObject<audioapi::BaseAudioContextHostObject>(0);
+  const auto *context = dynamic_cast<audioapi::OfflineAudioContext *>(hostObject->getContext().get());
+  if (context == nullptr) call.throwError("context must be an offline context that is not released");
+  while (context->getState() == audioapi::ContextState::RUNNING) std::this_thread::yield();
+  hostObject->releaseContext();
+  return jsi::Value::undefined();
 }
 
 inline jsi::Value setMemoryPressure(const JsiCall &call) {

@@ -1,3 +1,6 @@
+import { readdirSync } from 'node:fs'
+import { setTimeout } from 'node:timers/promises'
+
 import { SAMPLE_RATE } from '@/config/limits'
 
 import { addSignalTrack, createEngine, startLiveTrack } from '../support/engine'
@@ -39,4 +42,22 @@ test('16 released renders of two minutes hold less memory than two of them', asy
   }
 
   expect(process.memoryUsage.rss() - initialBytes).toBeLessThan(4 * BYTES_PER_MINUTE)
+})
+
+test.each([
+  ['finished', new AbortController().signal],
+  ['canceled', AbortSignal.abort()],
+])('a %s render leaves no thread, although its graph is still referenced', async (_, signal) => {
+  const { backend } = createEngine()
+  const initialThreadIds = readdirSync('/proc/self/task')
+  const listNewThreadIds = () => readdirSync('/proc/self/task').filter((id) => !initialThreadIds.includes(id))
+  const graph = await backend.createOfflineGraph(SAMPLE_RATE)
+  addSignalTrack(backend, graph, { signal: generateNoise() })
+
+  await Promise.allSettled([graph.renderBuffer(signal)])
+  // A detached thread exits shortly after its work ends.
+  for (let attempt = 0; attempt < 1000 && listNewThreadIds().length > 0; attempt++) await setTimeout(10)
+
+  expect(listNewThreadIds()).toEqual([])
+  expect(graph.getCurrentFrame()).toBe(SAMPLE_RATE)
 })

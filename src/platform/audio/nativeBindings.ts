@@ -24,6 +24,8 @@ export interface NativeBindings {
   releaseNode: (node: NodeHandle) => void
   applyCommand: (node: NodeHandle, values: Float64Array, buffers: BufferHandle[]) => void
   takeReading: (node: NodeHandle, values: Float64Array) => number
+  /** Ends the context's threads. Any later use of `context` crashes. */
+  releaseOfflineContext: (context: BaseAudioContext['context']) => void
   /** Tells the garbage collector how much native memory `owner` keeps alive. */
   setMemoryPressure: (owner: object, byteCount: Float64Array) => void
   /** Returns a function that ends the recording early. */

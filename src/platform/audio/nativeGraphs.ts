@@ -10,8 +10,6 @@ import { createNativeNodeDriver } from './nativeNodeDriver'
 
 const MAX_OFFLINE_FRAMES = 3600 * SAMPLE_RATE
 const MEAN_STOCK_NODE_BYTES = 44 * 1024
-/** Mostly the stacks of the seven threads that a context keeps until it is collected. */
-const OFFLINE_CONTEXT_BYTES = 8 * 1024 * 1024
 
 function getCurrentFrame(context: BaseAudioContext): number {
   return Math.round(context.currentTime * SAMPLE_RATE)
@@ -55,12 +53,14 @@ export function createOfflineGraph(engine: NativeEngine, frameCount: number): Of
     throw new RangeError(`frameCount must be an integer in [1, ${MAX_OFFLINE_FRAMES}], received ${frameCount}`)
   }
   const context = new engine.audioApi.OfflineAudioContext(2, frameCount, SAMPLE_RATE)
-  engine.bindings.setMemoryPressure(context, Float64Array.of(OFFLINE_CONTEXT_BYTES))
   const driver = createNativeNodeDriver(engine, context)
+  let state: 'idle' | 'rendering' | 'released' = 'idle'
   return {
     ...createNodeFactory(driver),
-    getCurrentFrame: () => getCurrentFrame(context),
+    getCurrentFrame: () => (state === 'released' ? frameCount : getCurrentFrame(context)),
     renderBuffer: async (signal) => {
+      if (state !== 'idle') throw new Error('An offline graph can be rendered only once')
+      state = 'rendering'
       // The library cannot cancel a render, but without nodes it reaches the end almost immediately.
       if (signal.aborted) driver.releaseAllNodes()
       signal.addEventListener('abort', driver.releaseAllNodes)
@@ -70,6 +70,8 @@ export function createOfflineGraph(engine: NativeEngine, frameCount: number): Of
       } finally {
         signal.removeEventListener('abort', driver.releaseAllNodes)
         driver.releaseAllNodes()
+        state = 'released'
+        engine.bindings.releaseOfflineContext(context.context)
       }
     },
   }

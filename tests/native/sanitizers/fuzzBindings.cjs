@@ -54,6 +54,7 @@ async function createValidCalls() {
     createNode: [context.context, encodeValues(0)],
     applyCommand: [track, loopedSequence, [buffer]],
     takeReading: [track, encodeValues(2, 1)],
+    releaseOfflineContext: [new audioApi.OfflineAudioContext(2, 128, 44_100).context],
     setMemoryPressure: [{}, encodeValues(1000)],
     startRecording: [bus, encodeValues(0, 1000), 'take.wav'],
     createBuffer: [new Float32Array(4), new Float32Array(4)],
