@@ -2,11 +2,12 @@ import { SAMPLE_RATE } from '@/config/limits'
 import { createEffectSlot } from '@/domain/effects/effectPresets'
 
 import { getButton, tapButton } from '../support/preview/actions'
-import { buildSampleTrack, closeSheet } from '../support/preview/arranger'
+import { closeSheet } from '../support/preview/arranger'
 import { captureAudio } from '../support/preview/audio'
 import { expect, readOpenProject, test } from '../support/preview/fixtures'
 import { getSheet, getSlider, getThumbPoint, openEffectsSheet } from '../support/preview/mixing'
 import { getPoint } from '../support/preview/touch'
+import { buildSampleTrack } from '../support/sampleTrack'
 import { measureMaxDifference, measurePeak } from '../support/signal/measure'
 
 /** The sample is mono, so its channels differ only by what a stereo effect adds. */

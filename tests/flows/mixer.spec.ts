@@ -1,11 +1,11 @@
 import { SAMPLE_RATE } from '@/config/limits'
 
 import { tapButton } from '../support/preview/actions'
-import { buildSampleTrack } from '../support/preview/arranger'
 import { captureAudio, readAudioCapture, startAudioCapture } from '../support/preview/audio'
 import { expect, readOpenProject, test } from '../support/preview/fixtures'
 import { getSheet, getSlider, openMixer } from '../support/preview/mixing'
 import { getPoint } from '../support/preview/touch'
+import { buildSampleTrack } from '../support/sampleTrack'
 import { findOnsetFrames, measurePeak } from '../support/signal/measure'
 
 function buildBassTrack(overrides, clipOverrides) {

@@ -3,11 +3,11 @@ import { EFFECT_TYPES } from '@/domain/effects/effectSlot'
 import { effectNames } from '@/lang/effects'
 
 import { tapButton } from '../support/preview/actions'
-import { buildSampleTrack } from '../support/preview/arranger'
 import { test } from '../support/preview/fixtures'
 import { getSlider, openEffectsSheet } from '../support/preview/mixing'
 import { saveScreenshot } from '../support/preview/screenshot'
 import { getPoint } from '../support/preview/touch'
+import { buildSampleTrack } from '../support/sampleTrack'
 
 const EQ_VALUES = {
   lowCutEnabled: 1,

@@ -1,10 +1,10 @@
 import { createEffectSlot } from '@/domain/effects/effectPresets'
 
 import { tapButton } from '../support/preview/actions'
-import { buildSampleTrack } from '../support/preview/arranger'
 import { expect, test } from '../support/preview/fixtures'
 import { openMixer } from '../support/preview/mixing'
 import { saveScreenshot } from '../support/preview/screenshot'
+import { buildSampleTrack } from '../support/sampleTrack'
 
 function buildTracks() {
   const clips = [{ loopCount: 64 }]
