@@ -12,6 +12,7 @@ export async function startScriptedServer() {
   const server = fastify({ forceCloseConnections: true })
   server.register(formBody)
   server.register(multipart, { attachFieldsToBody: 'keyValues' })
+  server.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, async (_request, body) => body)
   server.all('*', async ({ url, headers, body }, reply) => {
     const request = { path: url, headers, body }
     requests.push(request)

@@ -1,8 +1,7 @@
 import ExternalLink from 'lucide-react-native/icons/external-link'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import { type ReactElement, useState } from 'react'
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
@@ -26,7 +25,6 @@ export function SignInScreen(params: SignInParams): ReactElement {
   const { SignInView, links } = app.services
   const styles = useStyles()
   const contentStyle = useContentStyle()
-  const insets = useSafeAreaInsets()
   const shouldLoadUrl = useSignInRedirect(params)
   const [pageStatus, setPageStatus] = useState<'loading' | 'ready' | 'failed'>('loading')
 
@@ -37,53 +35,45 @@ export function SignInScreen(params: SignInParams): ReactElement {
   return (
     <Screen>
       <ScreenHeader title={accountsText.signInTitle} subtitle={serviceName} helpTopicId="accounts" />
-      <KeyboardAvoidingView
-        // iOS's web view avoids the keyboard by itself.
-        enabled={Platform.OS === 'android'}
-        behavior="padding"
-        keyboardVerticalOffset={insets.top}
-        style={styles.fill}
-      >
-        <View style={[styles.content, contentStyle]}>
-          <Card style={styles.page}>
-            {pageStatus === 'failed' ? (
-              <ScrollView contentContainerStyle={styles.failure}>
-                <ListState
-                  status="error"
-                  icon={WifiOff}
-                  title={accountsText.pageFailedTitle}
-                  message={accountsText.failures.unreachable(serviceName)}
-                  action={{ label: commonText.retry, onPress: () => setPageStatus('loading') }}
-                />
-              </ScrollView>
-            ) : (
-              <SignInView
-                url={authorizationUrl}
-                shouldLoadUrl={shouldLoadUrl}
-                onLoad={() => setPageStatus((status) => (status === 'loading' ? 'ready' : status))}
-                onError={() => setPageStatus('failed')}
+      <View style={[styles.content, contentStyle]}>
+        <Card style={styles.page}>
+          {pageStatus === 'failed' ? (
+            <ScrollView contentContainerStyle={styles.failure}>
+              <ListState
+                status="error"
+                icon={WifiOff}
+                title={accountsText.pageFailedTitle}
+                message={accountsText.failures.unreachable(serviceName)}
+                action={{ label: commonText.retry, onPress: () => setPageStatus('loading') }}
               />
-            )}
-            {pageStatus === 'loading' && (
-              <View style={[StyleSheet.absoluteFill, styles.loading]}>
-                <ListState status="loading" />
-              </View>
-            )}
-          </Card>
-          <View style={styles.footer}>
-            <Text variant="secondary" color="textSecondary" maxFontScale={1.2} style={styles.fill}>
-              {accountsText.browserHint}
-            </Text>
-            <Button
-              label={accountsText.openInBrowser}
-              icon={ExternalLink}
-              tone="tonal"
-              size="small"
-              onPress={openInBrowser}
+            </ScrollView>
+          ) : (
+            <SignInView
+              url={authorizationUrl}
+              shouldLoadUrl={shouldLoadUrl}
+              onLoad={() => setPageStatus((status) => (status === 'loading' ? 'ready' : status))}
+              onError={() => setPageStatus('failed')}
             />
-          </View>
+          )}
+          {pageStatus === 'loading' && (
+            <View style={[StyleSheet.absoluteFill, styles.loading]}>
+              <ListState status="loading" />
+            </View>
+          )}
+        </Card>
+        <View style={styles.footer}>
+          <Text variant="secondary" color="textSecondary" maxFontScale={1.2} style={styles.fill}>
+            {accountsText.browserHint}
+          </Text>
+          <Button
+            label={accountsText.openInBrowser}
+            icon={ExternalLink}
+            tone="tonal"
+            size="small"
+            onPress={openInBrowser}
+          />
         </View>
-      </KeyboardAvoidingView>
+      </View>
     </Screen>
   )
 }

@@ -61,6 +61,8 @@ function fetchChunk(client: DropboxClient, { fileId, signal }: Download, offset:
   return client.session.sendAuthorized((accessToken) => {
     const headers = {
       ...getAuthorizationHeader(accessToken),
+      // iOS labels an untyped POST request as a form, which Dropbox rejects.
+      'Content-Type': 'application/octet-stream',
       'Dropbox-API-Arg': encodeHeaderJson({ path: fileId }),
       Range: `bytes=${offset}-${offset + CHUNK_SIZE_BYTES - 1}`,
     }

@@ -38,9 +38,9 @@ export function postDropboxCall(
   accessToken: string,
   { route, argument, signal }: DropboxCall,
 ): Promise<HttpResponse> {
-  // Dropbox rejects a Content-Type on a call without an argument.
-  const headers = { ...getAuthorizationHeader(accessToken), ...(argument && { 'Content-Type': 'application/json' }) }
-  const body = argument && JSON.stringify(argument)
+  const headers = { ...getAuthorizationHeader(accessToken), 'Content-Type': 'application/json' }
+  // A call without an argument is JSON too: iOS labels an untyped POST request as a form, which Dropbox rejects.
+  const body = JSON.stringify(argument ?? null)
   const url = `${apiOrigin}/2/${route}`
   return sendWithRetries(() => sendRequest({ method: 'POST', url, headers, body, signal }), signal)
 }
