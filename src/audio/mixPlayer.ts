@@ -1,5 +1,4 @@
 import type { MixTrack } from '@/domain/events/mix'
-import type { Sample } from '@/domain/sample'
 import type { TrackNode } from '@/services/audio/audioGraph'
 
 import type { BufferCache, BufferLease } from './bufferCache'
@@ -8,8 +7,8 @@ import { createTrackPlayer, type NodeTarget, type TrackPlayer, type TrackTranspo
 export interface LoadProgress {
   /** The clips whose audio is being decoded or stretched. */
   preparingClipIds: ReadonlySet<string>
-  /** The samples whose file could not be decoded. Their clips are silent. */
-  unreadableSamples: readonly Sample[]
+  /** After a failed decode the clips are silent. After a failed stretch they are resampled, and so off pitch. */
+  failedLeases: readonly BufferLease[]
 }
 
 /** Plays a list of tracks on a live or an offline graph. Only tracks whose identity changed cause work. */
@@ -95,10 +94,9 @@ export function createMixPlayer(cache: BufferCache, onLoad?: () => void): MixPla
   }
 
   function getLoadProgress(): LoadProgress {
-    const failedLeases = listUnreadyLeases().filter((lease) => lease.getStatus() === 'decodeFailed')
     return {
       preparingClipIds: new Set([...unreadyPlayers].flatMap(listPreparingClipIds)),
-      unreadableSamples: failedLeases.map((lease) => lease.source.sample),
+      failedLeases: listUnreadyLeases().filter((lease) => lease.getStatus() !== 'loading'),
     }
   }
 

@@ -91,10 +91,10 @@ export function createProjectPlayer(liveOutput: LiveOutput, cache: BufferCache):
   function applyChanges(transport: (SongTransport & TrackTransport) | null): void {
     if (song !== null && session?.output !== undefined) mixPlayer.syncNodes(session.output, song.project.bpm, transport)
     const state = store.getState()
-    const { preparingClipIds, unreadableSamples } = mixPlayer.getLoadProgress()
+    const { preparingClipIds, failedLeases } = mixPlayer.getLoadProgress()
     if (transport !== state.transport) store.setState({ transport })
     if (!shallow(preparingClipIds, state.preparingClipIds)) store.setState({ preparingClipIds })
-    if (!shallow(unreadableSamples, state.unreadableSamples)) store.setState({ unreadableSamples })
+    if (!shallow(failedLeases, state.failedLeases)) store.setState({ failedLeases })
   }
 
   function getBeatAt(contextFrame: number): number {

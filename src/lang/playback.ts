@@ -1,3 +1,5 @@
+import { MAX_RENDER_DURATION_MS } from '@/config/limits'
+
 export const playbackText = {
   play: 'Play',
   pause: 'Pause',
@@ -5,6 +7,8 @@ export const playbackText = {
   fileUnreadable: "Couldn't play that file.",
   nothingToPlay: 'Add a sound first.',
   getSampleUnreadableText: (name: string): string => `Couldn't read “${name}”, so it stays silent.`,
+  getStretchFailedText: (name: string): string =>
+    `Couldn't stretch “${name}”, so it's out of tune. Reopen the song to try again.`,
 }
 
 export const recordingText = {
@@ -14,6 +18,7 @@ export const recordingText = {
   recording: 'Recording',
   saving: 'Saving your take…',
   saved: 'Take saved to your exports',
+  savedAtLimit: `Take saved at the ${MAX_RENDER_DURATION_MS / 60_000}-minute limit`,
   show: 'Show',
   failed: "Couldn't save the take — storage full?",
 }

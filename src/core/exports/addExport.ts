@@ -27,8 +27,10 @@ async function moveExportFiles(
 ): Promise<Pick<ExportRecord, 'mix' | 'stems'>> {
   async function moveFile(source: FileLocation, fileNumber: number, name: string): Promise<ExportFile> {
     const destination = { root: directory.root, path: `${directory.path}/${fileNumber}.${format}` }
+    // Read before the move, so that a failure leaves the source for another attempt.
+    const sizeBytes = (await fileSystem.getFileSize(source)) ?? 0
     await fileSystem.moveEntry(source, destination)
-    return { filePath: destination.path, name, sizeBytes: (await fileSystem.getFileSize(destination)) ?? 0 }
+    return { filePath: destination.path, name, sizeBytes }
   }
 
   try {

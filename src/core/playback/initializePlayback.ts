@@ -8,20 +8,24 @@ import { loadProject, reloadProject } from './loadedProject'
 import { stopMetronome } from './metronome'
 import { pausePlayback } from './transport'
 
-function reportUnreadableSample(app: App, state: PlayerState, previous: PlayerState): void {
-  const sample = state.unreadableSamples.find((candidate) => !previous.unreadableSamples.includes(candidate))
-  if (sample !== undefined) showErrorToast(app, playbackText.getSampleUnreadableText(sample.name))
+function reportLoadFailure(app: App, state: PlayerState, previous: PlayerState): void {
+  const reportedSamples = previous.failedLeases.map(({ source }) => source.sample)
+  const lease = state.failedLeases.find(({ source }) => !reportedSamples.includes(source.sample))
+  if (lease === undefined) return
+  const { name } = lease.source.sample
+  if (lease.getStatus() === 'stretchFailed') showErrorToast(app, playbackText.getStretchFailedText(name))
+  else showErrorToast(app, playbackText.getSampleUnreadableText(name))
 }
 
 function subscribeToPlayers(app: App): void {
   app.audio.songPlayer.store.subscribe((state, previous) => {
     const { isPlaying, transport, pausedBeat, preparingClipIds } = state
     app.stores.playback.setState({ isPlaying, transport, pausedBeat, preparingClipIds })
-    reportUnreadableSample(app, state, previous)
+    reportLoadFailure(app, state, previous)
     if (transport !== previous.transport) realignAudition(app)
   })
   app.audio.auditionPlayer.store.subscribe((state, previous) => {
-    reportUnreadableSample(app, state, previous)
+    reportLoadFailure(app, state, previous)
     if (state.hasEnded && !previous.hasEnded) app.stores.playback.setState({ auditionId: null })
   })
 }

@@ -37,10 +37,14 @@ function listExports(app) {
   return Object.values(app.stores.exports.getState().records)
 }
 
-async function stopAndReadTake({ app, completion }) {
+function stopTake({ app, completion }) {
   stopPlayback(app)
   renderSpeaker(app, 4096)
-  await completion
+  return completion
+}
+
+async function stopAndReadTake({ app, completion }) {
+  await stopTake({ app, completion })
   return (await readWavFile(app, { root: 'documents', path: listExports(app)[0].mix.filePath })).left
 }
 
@@ -124,4 +128,32 @@ test('saves nothing when it is stopped during the count-in', async () => {
   await completion
 
   expect(listExports(app)).toEqual([])
+})
+
+test.each(['getFileSize', 'moveEntry'])('saves the take on Retry after %s failed', async (methodName) => {
+  const { app, completion } = await startTake()
+  renderCountIn(app)
+  renderSpeaker(app, 44_100)
+  jest.spyOn(app.services.fileSystem, methodName).mockRejectedValueOnce(new Error('EIO'))
+  await stopTake({ app, completion })
+
+  app.stores.toast.getState().message.action.onPress()
+  await new Promise(app.stores.toast.subscribe)
+
+  expect(listExports(app)).toMatchObject([{ kind: 'take' }])
+})
+
+test('saves a take that reaches 15 minutes and says why it ended', async () => {
+  const { app, completion } = await startTake()
+  await stopTake({ app, completion })
+  // Rendering the whole range would take 159 MB, so this recording reports it as written.
+  jest.spyOn(app.audio.output.getOutputGraph().master, 'startRecording').mockImplementation(async (file, range) => {
+    await app.services.fileSystem.writeBytes(file, new Uint8Array())
+    return { completion: Promise.resolve(range.endFrame - range.startFrame), stop: jest.fn() }
+  })
+
+  await recordMix(app)
+
+  expect(listExports(app)).toMatchObject([{ durationMs: 15 * 60_000 }])
+  expect(app.stores.toast.getState().message.text).toBe('Take saved at the 15-minute limit')
 })

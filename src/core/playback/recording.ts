@@ -1,3 +1,4 @@
+import { MAX_RENDER_DURATION_MS } from '@/config/limits'
 import type { Project } from '@/domain/project'
 import { convertFramesToMs } from '@/domain/time'
 import { commonText } from '@/lang/common'
@@ -21,10 +22,12 @@ function setRecordingStatus(app: App, recordingStatus: PlaybackState['recordingS
 
 /** After a failure the take stays at `mixFile`, and the message offers to try again. */
 async function saveTake(app: App, project: Project, mixFile: FileLocation, frameCount: number): Promise<void> {
+  const durationMs = convertFramesToMs(frameCount)
   try {
-    await addExport(app, { project, kind: 'take', format: 'wav', durationMs: convertFramesToMs(frameCount), mixFile })
+    await addExport(app, { project, kind: 'take', format: 'wav', durationMs, mixFile })
     const showExports = (): void => app.services.navigator.pushScreen('export', { projectId: project.id })
-    showToast(app, recordingText.saved, { label: recordingText.show, onPress: showExports })
+    const text = durationMs < MAX_RENDER_DURATION_MS ? recordingText.saved : recordingText.savedAtLimit
+    showToast(app, text, { label: recordingText.show, onPress: showExports })
   } catch (error) {
     app.services.logError(error)
     const retrySave = (): void => void saveTake(app, project, mixFile, frameCount)

@@ -180,6 +180,16 @@ test('resamples a loop until its stretch is ready, and then restores its pitch',
   expect(listAudibleTones(app, [200, 400])).toEqual([400])
 })
 
+test('names a loop whose stretch fails', async () => {
+  const app = await startAudioApp()
+  jest.spyOn(app.services.audioBackend, 'stretchBuffer').mockRejectedValue(new Error('std::bad_alloc'))
+  const loop = await addSignalSample(app, generateImpulse(), { name: 'Dark Keys', originalBpm: 120 })
+
+  await playNewProject(app, { bpm: 60, tracks: [buildClipTrack(loop)] })
+
+  expect(app.stores.toast.getState().message.text).toMatch(/^Couldn't stretch “Dark Keys”/)
+})
+
 test('meters the master at the level of an export', async () => {
   const app = await startAudioApp()
   await playNewProject(app, { tracks: [await addToneTrack(app, 400)] })
