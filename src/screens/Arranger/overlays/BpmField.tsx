@@ -75,6 +75,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     width: '100%',
     height: getTextStyle('numeral', 1).lineHeight,
     padding: 0,
+    // Android's font padding would make the text taller than the input.
+    includeFontPadding: false,
     color: colors.textPrimary,
     fontVariant: ['tabular-nums'],
     textAlign: 'center',

@@ -1,7 +1,8 @@
 import { createContext, use, useMemo } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { type DerivedValue, type SharedValue, useDerivedValue, useSharedValue } from 'react-native-reanimated'
-import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { useSafeBounds } from '@/components/useSafeBounds'
 
 import { usePlayheadBeat } from '../../shared/usePlayheadBeat'
 import { type InteractionState, useInteractionState } from './interactionState'
@@ -32,11 +33,11 @@ export function useViewport(): Viewport {
 
 export function useViewportState(bpm: number, initialVisibleBeats: number): Viewport {
   const { width, height } = useWindowDimensions()
-  const { left, right } = useSafeAreaInsets()
+  const bounds = useSafeBounds()
   const isLandscape = width > height
   const layout = useMemo(
-    () => createTimelineLayout(left, width - left - right, isLandscape),
-    [width, left, right, isLandscape],
+    () => createTimelineLayout(bounds.left, bounds.width, isLandscape),
+    [bounds.left, bounds.width, isLandscape],
   )
   const scrollX = useSharedValue(0)
   const scrollY = useSharedValue(0)
