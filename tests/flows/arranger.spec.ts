@@ -104,3 +104,19 @@ test('a section is added and duplicated with its clips', async ({ page, topScree
   await expect(getButton(topScreen, 'Verse section, Bars 5–8')).toBeVisible()
   await expect(getButton(topScreen, 'Drums Bounce clip, Bar 5.1')).toBeVisible()
 })
+
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 667, height: 375 },
+]) {
+  test(`a selected clip's buttons and Help are 44 points wide at ${viewport.width} points`, async ({ page, topScreen }) => {
+    await page.setViewportSize(viewport)
+    await openSeededProject(page, topScreen, buildTwoTrackProject())
+
+    await getClip(topScreen, 'Drums Bounce').tap()
+
+    for (const name of ['Edit', 'Split', 'Duplicate', 'Delete', 'Undo', 'Done', 'Help']) {
+      expect(await getWidth(getButton(topScreen, name)), name).toBeGreaterThanOrEqual(44)
+    }
+  })
+}

@@ -1,12 +1,9 @@
 import { type ReactElement, useState } from 'react'
-import { StyleSheet, View } from 'react-native'
 
-import { useDockClearance } from '@/components/Dock'
 import { Screen } from '@/components/Screen'
 import { useStoreState } from '@/core/appContext'
 import type { Project } from '@/domain/project'
 
-import { RecordingBanner } from '../shared/RecordingBanner'
 import { ClipDock } from './dock/ClipDock'
 import { ProjectDock } from './dock/ProjectDock'
 import { LandscapeHeader } from './header/LandscapeHeader'
@@ -31,7 +28,6 @@ export function Workspace({ project }: { project: Project }): ReactElement {
   const { lengthBars, undownloadedSample } = useProjectSummary(project, samples)
   const viewport = useViewportState(project.bpm, getInitialVisibleBarCount(lengthBars) * project.beatsPerBar)
   const [overlay, setOverlay] = useState<OverlayState | null>(null)
-  const dockClearance = useDockClearance()
   const { isLandscape } = viewport.layout
 
   return (
@@ -45,14 +41,9 @@ export function Workspace({ project }: { project: Project }): ReactElement {
           )}
           {undownloadedSample && <MissingPackBanner sample={undownloadedSample} />}
           <Timeline project={project} lengthBars={lengthBars} selectedClip={selectedClip} />
-          <View style={[styles.bannerFrame, { bottom: dockClearance }]}>
-            <RecordingBanner />
-          </View>
           {!isLandscape && (selectedClip ? <ClipDock details={selectedClip} /> : <ProjectDock />)}
         </Screen>
       </SetOverlayContext>
     </ViewportContext>
   )
 }
-
-const styles = StyleSheet.create({ bannerFrame: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' } })

@@ -6,12 +6,10 @@ import { clipText } from '@/lang/clips'
 import type { ClipDetails } from '../selection/clipDetails'
 import { useClipActions } from '../selection/useClipActions'
 import { DockButton } from './DockButton'
-import { useHistoryActions } from './useHistoryActions'
 
 /** The selected clip's main actions: in the dock in portrait, and in the header in landscape. */
 export function ClipButtons({ details }: { details: ClipDetails }): ReactElement {
   const actions = useClipActions(details)
-  const { undo } = useHistoryActions()
   const edit = { ...(actions.pattern ?? actions.sound), label: clipText.edit, icon: Pencil }
   return (
     <>
@@ -19,7 +17,6 @@ export function ClipButtons({ details }: { details: ClipDetails }): ReactElement
       <DockButton {...actions.split} label={clipText.split} isStacked />
       <DockButton {...actions.duplicate} isStacked />
       <DockButton {...actions.delete} color="error" isStacked />
-      <DockButton {...undo} isStacked />
     </>
   )
 }

@@ -5,8 +5,9 @@ import { StyleSheet } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { Touchable, type TouchableProps } from '@/components/Touchable'
-import { TOUCH_TARGET_SIZE } from '@/theme/metrics'
 import type { ColorRole } from '@/theme/palette'
+
+const MIN_WIDTH = 44
 
 interface DockButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
   label: string
@@ -28,7 +29,14 @@ export function DockButton({ label, icon, color, isStacked = false, ...props }: 
 }
 
 const styles = StyleSheet.create({
-  target: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', minHeight: TOUCH_TARGET_SIZE },
+  target: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    minWidth: MIN_WIDTH,
+  },
   stacked: { gap: 3 },
   inline: { flexDirection: 'row', gap: 5 },
 })

@@ -15,17 +15,20 @@ import { SnapButton } from './SnapButton'
 import { useHistoryActions } from './useHistoryActions'
 
 const MIN_INLINE_LABELS_WIDTH = 385
+const MIN_REGULAR_BUTTON_WIDTH = 350
 
 export const ProjectDock = memo(function ProjectDock(): ReactElement {
   const setOverlay = useSetOverlay()
   const { undo, redo } = useHistoryActions()
-  const isStacked = useWindowDimensions().width < MIN_INLINE_LABELS_WIDTH * useTheme().fontScale
+  const { width } = useWindowDimensions()
+  const isStacked = width < MIN_INLINE_LABELS_WIDTH * useTheme().fontScale
   return (
     <Dock>
       <Button
         aria-label={arrangerText.addTrack}
         label={arrangerText.track}
         icon={Plus}
+        size={width < MIN_REGULAR_BUTTON_WIDTH ? 'small' : undefined}
         onPress={() => setOverlay({ kind: 'sampleBrowser', trackId: null })}
       />
       <SnapButton isStacked={isStacked} />

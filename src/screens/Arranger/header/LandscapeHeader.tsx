@@ -12,7 +12,6 @@ import { arrangerText } from '@/lang/arranger'
 import { TOUCH_TARGET_SIZE } from '@/theme/metrics'
 
 import { ClipButtons } from '../dock/ClipButtons'
-import { useHistoryActions } from '../dock/useHistoryActions'
 import { useSetOverlay } from '../overlays/overlayState'
 import type { ClipDetails } from '../selection/clipDetails'
 import { useViewport } from '../viewport/viewport'
@@ -29,23 +28,13 @@ interface LandscapeHeaderProps {
 
 export function LandscapeHeader({ project, selectedClip }: LandscapeHeaderProps): ReactElement {
   const setOverlay = useSetOverlay()
-  const { undo } = useHistoryActions()
   const { layout } = useViewport()
   const isCompact = layout.laneLeft + layout.laneWidth < MIN_REGULAR_WIDTH
   const projectButtons = (
     <>
-      <IconButton {...undo} tone="plain" />
-      <IconButton
-        label={arrangerText.more}
-        icon={Ellipsis}
-        tone="plain"
-        onPress={() => setOverlay({ kind: 'projectMenu' })}
-      />
-      {!isCompact && (
-        <IconButton label={arrangerText.mixer} icon={SlidersVertical} onPress={() => setOverlay({ kind: 'mixer' })} />
-      )}
+      <IconButton label={arrangerText.more} icon={Ellipsis} onPress={() => setOverlay({ kind: 'projectMenu' })} />
+      <IconButton label={arrangerText.mixer} icon={SlidersVertical} onPress={() => setOverlay({ kind: 'mixer' })} />
       <ExportButton projectId={project.id} />
-      <HelpButton topicId="arranger" />
     </>
   )
   return (
@@ -55,20 +44,18 @@ export function LandscapeHeader({ project, selectedClip }: LandscapeHeaderProps)
         <TitleBlock title={project.name} subtitle={<PositionText project={project} />} />
       </View>
       <Transport projectId={project.id} bpm={project.bpm} loopEnabled={project.loopEnabled} isCompact={isCompact} />
-      {selectedClip ? (
-        <View style={styles.clipButtons}>
-          <ClipButtons details={selectedClip} />
-        </View>
-      ) : (
-        projectButtons
-      )}
+      <View style={[styles.buttons, (selectedClip !== null || !isCompact) && styles.fixedWidth]}>
+        {selectedClip ? <ClipButtons details={selectedClip} /> : projectButtons}
+      </View>
+      <HelpButton topicId="arranger" />
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingVertical: 5 },
-  // As wide as the buttons that they replace, so that the transport does not move.
-  clipButtons: { flexDirection: 'row', flexShrink: 1, width: 5 * TOUCH_TARGET_SIZE },
+  buttons: { flexDirection: 'row', flexShrink: 1, justifyContent: 'flex-end', height: TOUCH_TARGET_SIZE },
+  // The width of a clip's buttons, so that selecting a clip does not move the transport.
+  fixedWidth: { width: 4 * TOUCH_TARGET_SIZE },
   title: { flex: 1, flexDirection: 'row', marginLeft: 4 },
 })

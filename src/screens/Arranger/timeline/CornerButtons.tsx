@@ -10,6 +10,7 @@ import { commonText } from '@/lang/common'
 
 import { DockButton } from '../dock/DockButton'
 import { SnapButton } from '../dock/SnapButton'
+import { useHistoryActions } from '../dock/useHistoryActions'
 import { useSetOverlay } from '../overlays/overlayState'
 import { useViewport } from '../viewport/viewport'
 
@@ -21,23 +22,33 @@ export const CornerButtons = memo(function CornerButtons({
 }): ReactElement {
   const app = useApp()
   const setOverlay = useSetOverlay()
+  const { undo, redo } = useHistoryActions()
   const { laneLeft } = useViewport().layout
   return (
     <View style={[styles.corner, { width: laneLeft }]}>
       {isClipSelected ? (
-        <DockButton label={commonText.done} icon={Check} color="accent" onPress={() => setSelection(app, null)} />
+        <DockButton
+          label={commonText.done}
+          icon={Check}
+          color="accent"
+          isStacked
+          onPress={() => setSelection(app, null)}
+        />
       ) : (
         <DockButton
           aria-label={arrangerText.addTrack}
           label={arrangerText.track}
           icon={Plus}
           color="accent"
+          isStacked
           onPress={() => setOverlay({ kind: 'sampleBrowser', trackId: null })}
         />
       )}
-      <SnapButton />
+      <SnapButton isStacked />
+      <DockButton {...undo} isStacked />
+      <DockButton {...redo} isStacked />
     </View>
   )
 })
 
-const styles = StyleSheet.create({ corner: { flexDirection: 'row', alignItems: 'center' } })
+const styles = StyleSheet.create({ corner: { flexDirection: 'row', paddingHorizontal: 4 } })

@@ -7,6 +7,7 @@ import type { Project } from '@/domain/project'
 import { convertBeatsToMs } from '@/domain/time'
 import { createThemedStyles } from '@/theme/theme'
 
+import { RecordingBanner } from '../../shared/RecordingBanner'
 import { Ruler } from '../ruler/Ruler'
 import { SectionRow } from '../ruler/SectionRow'
 import type { ClipDetails } from '../selection/clipDetails'
@@ -79,6 +80,9 @@ export function Timeline({ project, lengthBars, selectedClip }: TimelineProps): 
           )}
         </View>
         <DragReadout />
+        <View style={[styles.bannerFrame, { bottom: height - unobscuredHeight }]}>
+          <RecordingBanner />
+        </View>
       </View>
     </GestureDetector>
   )
@@ -93,5 +97,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderBottomWidth: StyleSheet.hairlineWidth,
     borderColor: colors.border,
   },
+  bannerFrame: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
   rowArea: { flex: 1, overflow: 'hidden' },
 }))
