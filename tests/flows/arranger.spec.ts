@@ -109,7 +109,10 @@ for (const viewport of [
   { width: 320, height: 568 },
   { width: 667, height: 375 },
 ]) {
-  test(`a selected clip's buttons and Help are 44 points wide at ${viewport.width} points`, async ({ page, topScreen }) => {
+  test(`a selected clip's buttons and Help are 44 points wide at ${viewport.width} points`, async ({
+    page,
+    topScreen,
+  }) => {
     await page.setViewportSize(viewport)
     await openSeededProject(page, topScreen, buildTwoTrackProject())
 

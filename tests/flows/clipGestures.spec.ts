@@ -21,6 +21,13 @@ const HOLD_DURATION_MS = 600
 let loopClip
 let beatWidth
 
+async function startSampleDrag(topScreen, touch, sampleName) {
+  await tapButton(topScreen, 'Add track')
+  await searchSounds(topScreen, sampleName)
+  await touch.pressAt(await getPoint(getButton(topScreen, `Play ${sampleName}`)))
+  await expect(topScreen.getByRole('dialog')).not.toBeInViewport()
+}
+
 test.beforeEach(async ({ page, topScreen }) => {
   const tracks = [buildSampleTrack('Drums Bounce'), buildSampleTrack('Hat Crisp', [{ startBeat: 8 }])]
   await openSeededProject(page, topScreen, buildProject({ tracks }))
@@ -34,6 +41,18 @@ test('a drag moves the selected clip to a snapped beat on another track', async 
   await touch.dragBy(getHandle(topScreen, 'Move clip'), { x: 3.2 * beatWidth, y: 100 })
 
   await expect.poll(() => readClips(page, 1)).toMatchObject([{ startBeat: 8 }, { startBeat: 3 }])
+})
+
+test('a clip that is not selected is moved by holding and dragging it', async ({ page, topScreen, touch }) => {
+  const { x, y } = await getPoint(loopClip)
+
+  await touch.pressAt({ x, y })
+  await expect(topScreen.getByLabel('Move clip')).toBeAttached()
+  await touch.moveTo({ x: x + 3 * beatWidth, y: y + 100 })
+  await touch.releaseTouches()
+
+  await expect.poll(() => readClips(page, 1)).toMatchObject([{ startBeat: 8 }, { startBeat: 3 }])
+  await expect(topScreen.getByRole('dialog')).toBeHidden()
 })
 
 test('a clip held at the edge scrolls past the bars that were in view', async ({ page, topScreen, touch }) => {
@@ -131,13 +150,21 @@ test('a tap on an empty lane offers a pattern in that bar', async ({ page, topSc
 
 test('a sound dragged from the browser is added where it is dropped', async ({ page, topScreen, touch }) => {
   const dropPoint = await getPoint(loopClip, 3)
-  await tapButton(topScreen, 'Add track')
-  await searchSounds(topScreen, 'Clap Dry')
+  await startSampleDrag(topScreen, touch, 'Clap Dry')
 
-  await touch.pressAt(await getPoint(getButton(topScreen, 'Play Clap Dry')))
-  await expect(topScreen.getByRole('dialog')).not.toBeInViewport()
   await touch.moveTo(dropPoint)
   await touch.releaseTouches()
 
   await expect.poll(() => readClips(page)).toMatchObject([{}, { sampleId: 'essentials/clap-dry', startBeat: 12 }])
+})
+
+test('a sound dragged from the browser scrolls the timeline at its edge', async ({ page, topScreen, touch }) => {
+  const { y } = await getPoint(loopClip)
+  await startSampleDrag(topScreen, touch, 'Clap Dry')
+
+  await touch.moveTo({ x: 385, y })
+  await expect(topScreen.getByTestId('drag-readout')).toHaveValue(/^Bar \d\d/)
+  await touch.releaseTouches()
+
+  await expect.poll(async () => (await readClips(page))[1]?.startBeat).toBeGreaterThanOrEqual(36)
 })

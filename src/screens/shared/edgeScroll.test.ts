@@ -1,4 +1,4 @@
-import { getEdgeScrollVelocity } from './edgeScroll'
+import { getEdgeScrollVelocity, getRecentTranslation } from './edgeScroll'
 
 describe('getEdgeScrollVelocity', () => {
   test('is zero away from the edges', () => {
@@ -12,4 +12,8 @@ describe('getEdgeScrollVelocity', () => {
   test('is zero for a drag that has only just started at an edge', () => {
     expect(getEdgeScrollVelocity(395, 6, 400)).toBe(0)
   })
+})
+
+test('getRecentTranslation changes sign when a long drag turns back', () => {
+  expect(getRecentTranslation(getRecentTranslation(0, -300), 60)).toBeGreaterThan(0)
 })

@@ -14,3 +14,9 @@ export function getEdgeScrollVelocity(position: number, translation: number, siz
   const direction = clampToRange(translation / EDGE_ZONE_SIZE, { min: -1, max: 1 })
   return Math.abs(direction) < 0.5 ? 0 : direction * depth * MAX_EDGE_SCROLL_POINTS_PER_SECOND
 }
+
+/** Adds `change` to `translation` and discards older movement, so that a drag can return to the edge where it began. */
+export function getRecentTranslation(translation: number, change: number): number {
+  'worklet'
+  return clampToRange(translation + change, { min: -EDGE_ZONE_SIZE, max: EDGE_ZONE_SIZE })
+}

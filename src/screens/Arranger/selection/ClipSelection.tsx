@@ -15,7 +15,7 @@ import { LoopHandle } from './LoopHandle'
 import { MovingClip } from './MovingClip'
 import { getSelectionBounds, MIN_BODY_WIDTH, TRIM_HANDLE_OUTSET } from './selectionGeometry'
 import { SelectionOutline } from './SelectionOutline'
-import { type DraggableClip, useClipDrag } from './useClipDrag'
+import { type DraggableClip, useClipDrag, useHeldClipMove } from './useClipDrag'
 
 /** The distance of one accessibility action while snapping is off. */
 const UNSNAPPED_STEP_BEATS = 0.125
@@ -55,6 +55,7 @@ export function ClipSelection(props: Omit<DraggableClip, 'placement' | 'draft'>)
   const startDrag = useClipDrag('start', draggableClip)
   const bodyDrag = useClipDrag('body', draggableClip)
   const endDrag = useClipDrag('end', draggableClip)
+  useHeldClipMove(draggableClip)
   const moveStepBeats = useGridBeats(project.beatsPerBar) || UNSNAPPED_STEP_BEATS
   const trimStepBeats = Math.min(moveStepBeats, repeatBeats * MAX_TRIM_STEP_FRACTION)
   const lengthText = formatLength(repeatBeats, project.bpm, project.beatsPerBar)

@@ -1,5 +1,5 @@
-import type { LongPressGesture, PanGesture } from 'react-native-gesture-handler'
-import type { SharedValue } from 'react-native-reanimated'
+import type { PanGesture } from 'react-native-gesture-handler'
+import { type SharedValue, useAnimatedReaction } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { useScreenHost } from '@/components/screenHost'
@@ -9,8 +9,10 @@ import { useGridBeats } from '@/core/editor/snapping'
 import { getTrimRange } from '@/domain/edits/trimClip'
 import { formatLength, formatLoopCount, formatPosition } from '@/lang/position'
 
+import type { ClipHold } from '../timeline/useClipHold'
 import { useTimelineDrag } from '../viewport/useTimelineDrag'
 import { useViewport } from '../viewport/viewport'
+import type { Point } from '../viewport/viewportGeometry'
 import type { ClipDetails } from './clipDetails'
 import { type ClipHandle, type ClipPlacement, getDraggedPlacement } from './clipDrag'
 
@@ -21,12 +23,16 @@ export interface DraggableClip {
   draft: SharedValue<ClipPlacement>
   /** The lanes' gestures, which must take neither a fast drag on a handle nor one that starts after a pause. */
   scrollPan: PanGesture
-  longPress: LongPressGesture
+  hold: ClipHold
 }
 
-/** Returns the gesture of `handle`. It updates `draft` on the UI thread and commits one edit on release. */
-export function useClipDrag(handle: ClipHandle, draggableClip: DraggableClip): PanGesture {
-  const { details, placement, draft, scrollPan, longPress } = draggableClip
+interface DragCallbacks {
+  onMove: (distance: Point) => void
+  onEnd: (isCompleted: boolean) => void
+}
+
+/** Returns the worklets that update `draft` during a drag of `handle` and commit one edit on release. */
+function useDragCallbacks(handle: ClipHandle, { details, placement, draft }: DraggableClip): DragCallbacks {
   const { project, clip, address, sample } = details
   const app = useApp()
   const { playHaptic } = useScreenHost()
@@ -53,23 +59,47 @@ export function useClipDrag(handle: ClipHandle, draggableClip: DraggableClip): P
     return handle === 'loop' ? formatLoopCount(loopCount) : formatLength(repeatBeats, bpm, beatsPerBar)
   }
 
-  const blockedGestures = handle === 'body' ? [scrollPan] : [scrollPan, longPress]
-  return useTimelineDrag({
-    scrollsVertically: handle === 'body',
-    onMove: (distance) => {
-      'worklet'
-      const { pointsPerBeat } = timeAxis.get()
-      const dragged = getDraggedPlacement(placement, handle, distance, { ...constraints, pointsPerBeat })
-      const isStepped = handle === 'loop' || constraints.gridBeats > 0
-      const hasStepped = isStepped && formatReadout(dragged) !== formatReadout(draft.get())
-      if (hasStepped || dragged.rowIndex !== draft.get().rowIndex) scheduleOnRN(playHaptic, 'selection')
-      draft.set(dragged)
-      readoutText.set(formatReadout(dragged))
+  function updateDraft(distance: Point): void {
+    'worklet'
+    const { pointsPerBeat } = timeAxis.get()
+    const dragged = getDraggedPlacement(placement, handle, distance, { ...constraints, pointsPerBeat })
+    const isStepped = handle === 'loop' || constraints.gridBeats > 0
+    const hasStepped = isStepped && formatReadout(dragged) !== formatReadout(draft.get())
+    if (hasStepped || dragged.rowIndex !== draft.get().rowIndex) scheduleOnRN(playHaptic, 'selection')
+    draft.set(dragged)
+    readoutText.set(formatReadout(dragged))
+  }
+
+  function endDrag(isCompleted: boolean): void {
+    'worklet'
+    readoutText.set('')
+    if (isCompleted) scheduleOnRN(commitPlacement, draft.get())
+    else draft.set(placement)
+  }
+
+  return { onMove: updateDraft, onEnd: endDrag }
+}
+
+/** Returns the gesture of `handle`. */
+export function useClipDrag(handle: ClipHandle, draggableClip: DraggableClip): PanGesture {
+  const { scrollPan, hold } = draggableClip
+  const callbacks = useDragCallbacks(handle, draggableClip)
+  const drag = useTimelineDrag({ ...callbacks, scrollsVertically: handle === 'body' })
+  return drag.blocksExternalGesture(scrollPan, hold.drag, ...(handle === 'body' ? [] : hold.longPresses))
+}
+
+/** Moves the clip with the finger that selected it by a long press. */
+export function useHeldClipMove(draggableClip: DraggableClip): void {
+  const { move } = draggableClip.hold
+  const { onMove, onEnd } = useDragCallbacks('body', draggableClip)
+  useAnimatedReaction(
+    () => move.get(),
+    (heldMove) => {
+      if (heldMove === null) return
+      onMove(heldMove.distance)
+      if (heldMove.status === 'active') return
+      move.set(null)
+      onEnd(heldMove.status === 'completed')
     },
-    onEnd: (isCompleted) => {
-      'worklet'
-      if (isCompleted) scheduleOnRN(commitPlacement, draft.get())
-      else draft.set(placement)
-    },
-  }).blocksExternalGesture(...blockedGestures)
+  )
 }

@@ -38,7 +38,7 @@ export function TrackRows(props: TrackRowsProps): ReactElement {
   const styles = useStyles()
   const { layout, scrollY } = useViewport()
   const selection = useStoreState('editor', (state) => state.selection)
-  const { gesture, longPress, tappedBeat } = useLaneGestures(project, scrollGestures.lanePan)
+  const { gesture, hold, tappedBeat } = useLaneGestures(project, scrollGestures)
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateY: -scrollY.get() }] }))
 
   const rows = project.tracks
@@ -75,7 +75,7 @@ export function TrackRows(props: TrackRowsProps): ReactElement {
               key={selectedClip.clip.id}
               details={selectedClip}
               scrollPan={scrollGestures.lanePan}
-              longPress={longPress}
+              hold={hold}
             />
           )}
         </View>

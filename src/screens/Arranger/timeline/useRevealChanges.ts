@@ -26,7 +26,8 @@ export function useRevealChanges(project: Project, lengthBars: number, selectedC
   }, [viewport, project, lengthBars])
 
   const revealSelectedClip = useEffectEvent(() => {
-    if (selectedClip === null) return
+    // Scrolling a held clip away from the finger would cancel its long press.
+    if (selectedClip === null || viewport.isClipHeld.get()) return
     const { track, clip, sample } = selectedClip
     revealRow(viewport, project.tracks.indexOf(track))
     revealBeats(viewport, clip.startBeat, getClipEndBeat(clip, sample, project.bpm))

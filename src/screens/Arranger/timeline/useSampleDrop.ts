@@ -1,3 +1,4 @@
+import { useCallback, useEffect } from 'react'
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated'
 
 import { useApp } from '@/core/appContext'
@@ -8,6 +9,7 @@ import type { Project } from '@/domain/project'
 import { convertMsToBeats } from '@/domain/time'
 import { formatPosition } from '@/lang/position'
 
+import { getRecentTranslation } from '../../shared/edgeScroll'
 import type { SampleDrag } from '../../shared/SampleBrowser/sampleDrag'
 import { convertXToBeat } from '../viewport/timeAxis'
 import { useViewport } from '../viewport/viewport'
@@ -17,7 +19,7 @@ import type { Point } from '../viewport/viewportGeometry'
 export function useSampleDrop({ tracks, bpm, beatsPerBar }: Project): SampleDrag {
   const app = useApp()
   const gridBeats = useGridBeats(beatsPerBar)
-  const { layout, scrollY, timeAxis, rowArea, dropPlacement, readoutText } = useViewport()
+  const { layout, scrollY, timeAxis, rowArea, dragPointer, dropPlacement, readoutText } = useViewport()
   const x = useSharedValue(0)
   const y = useSharedValue(0)
   const draggedBeats = useSharedValue<number | null>(null)
@@ -34,14 +36,38 @@ export function useSampleDrop({ tracks, bpm, beatsPerBar }: Project): SampleDrag
   }
 
   useAnimatedReaction(
-    () => ({ point: { x: x.get(), y: y.get() }, repeatBeats: draggedBeats.get() }),
-    ({ point, repeatBeats }) => {
-      const position = findDropPosition(point)
+    () => (draggedBeats.get() === null ? null : { x: x.get(), y: y.get() }),
+    (position) => {
+      if (position === null) return
+      const previous = dragPointer.get() ?? { position, translation: { x: 0, y: 0 } }
+      const translation = {
+        x: getRecentTranslation(previous.translation.x, position.x - previous.position.x),
+        y: getRecentTranslation(previous.translation.y, position.y - previous.position.y),
+      }
+      dragPointer.set({ position, translation })
+    },
+  )
+
+  // A reaction runs only for the shared values that its first argument captures, so that names the scroll position.
+  useAnimatedReaction(
+    () => ({ pointer: dragPointer.get(), scroll: [timeAxis.get(), scrollY.get()] }),
+    ({ pointer }) => {
+      const position = pointer && findDropPosition(pointer.position)
+      const repeatBeats = draggedBeats.get()
       const placement = position === null || repeatBeats === null ? null : { ...position, repeatBeats, loopCount: 1 }
       dropPlacement.set(placement)
       readoutText.set(placement === null ? '' : formatPosition(placement.startBeat, beatsPerBar))
     },
   )
+
+  const endDrag = useCallback(() => {
+    draggedBeats.set(null)
+    dragPointer.set(null)
+    dropPlacement.set(null)
+    readoutText.set('')
+  }, [draggedBeats, dragPointer, dropPlacement, readoutText])
+  // The back button can close the browser during a drag.
+  useEffect(() => endDrag, [endDrag])
 
   return {
     x,
@@ -53,11 +79,6 @@ export function useSampleDrop({ tracks, bpm, beatsPerBar }: Project): SampleDrag
       addSampleToProject(app, sample, { trackId: tracks[position.rowIndex]?.id ?? null, startBeat: position.startBeat })
       return true
     },
-    // A drop unmounts this hook with the browser, so the reaction cannot be relied on to clear the highlight.
-    onEnd: () => {
-      draggedBeats.set(null)
-      dropPlacement.set(null)
-      readoutText.set('')
-    },
+    onEnd: endDrag,
   }
 }

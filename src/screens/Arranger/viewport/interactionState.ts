@@ -14,6 +14,8 @@ interface DragPointer {
 /** What the timeline's gestures share with each other and with the views that show their progress. */
 export interface InteractionState {
   isPinching: SharedValue<boolean>
+  /** Whether the finger that selected a clip by a long press is still down. */
+  isClipHeld: SharedValue<boolean>
   /** The finger that is dragging something over the timeline. */
   dragPointer: SharedValue<DragPointer | null>
   /** The value that the current drag would commit; empty when there is none. */
@@ -28,13 +30,14 @@ export interface InteractionState {
 
 export function useInteractionState(): InteractionState {
   const isPinching = useSharedValue(false)
+  const isClipHeld = useSharedValue(false)
   const dragPointer = useSharedValue<DragPointer | null>(null)
   const readoutText = useSharedValue('')
   const scrubBeat = useSharedValue<number | null>(null)
   const dropPlacement = useSharedValue<ClipPlacement | null>(null)
   const rowArea = useSharedValue({ top: 0, height: 0 })
   return useMemo(
-    () => ({ isPinching, dragPointer, readoutText, scrubBeat, dropPlacement, rowArea }),
-    [isPinching, dragPointer, readoutText, scrubBeat, dropPlacement, rowArea],
+    () => ({ isPinching, isClipHeld, dragPointer, readoutText, scrubBeat, dropPlacement, rowArea }),
+    [isPinching, isClipHeld, dragPointer, readoutText, scrubBeat, dropPlacement, rowArea],
   )
 }

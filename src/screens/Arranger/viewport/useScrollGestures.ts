@@ -37,7 +37,7 @@ function startMomentum(offset: SharedValue<number>, velocity: number, maxOffset:
 }
 
 export function useScrollGestures(contentSeconds: number, maxScrollY: number): ScrollGestures {
-  const { layout, scrollX, scrollY, pointsPerSecond, isPinching } = useViewport()
+  const { layout, scrollX, scrollY, pointsPerSecond, isPinching, dragPointer } = useViewport()
   const panAxis = useSharedValue<'x' | 'y' | null>(null)
   const panOrigin = useSharedValue({ x: 0, y: 0 })
 
@@ -80,6 +80,8 @@ export function useScrollGestures(contentSeconds: number, maxScrollY: number): S
           panAxis.set(Math.abs(event.absoluteX - x) > Math.abs(event.absoluteY - y) ? 'x' : 'y')
         })
         .onChange((event) => {
+          // The same finger is moving a held clip.
+          if (dragPointer.get() !== null) panAxis.set(null)
           if (panAxis.get() === 'x') scrollByDistance(scrollX, -event.changeX, getMaxScrollX())
           if (panAxis.get() === 'y') scrollByDistance(scrollY, -event.changeY, maxScrollY)
         })
@@ -96,5 +98,16 @@ export function useScrollGestures(contentSeconds: number, maxScrollY: number): S
       stripPan: createPan().activeOffsetY(activationRange).failOffsetX(activationRange),
       sectionPan: createPan().activeOffsetX(activationRange),
     }
-  }, [contentSeconds, maxScrollY, layout, scrollX, scrollY, pointsPerSecond, isPinching, panAxis, panOrigin])
+  }, [
+    contentSeconds,
+    maxScrollY,
+    layout,
+    scrollX,
+    scrollY,
+    pointsPerSecond,
+    isPinching,
+    dragPointer,
+    panAxis,
+    panOrigin,
+  ])
 }

@@ -1,5 +1,5 @@
 import { Gesture, type PanGesture } from 'react-native-gesture-handler'
-import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated'
+import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated'
 
 import { useViewport } from './viewport'
 import type { Point } from './viewportGeometry'
@@ -9,13 +9,20 @@ const DRAG_ACTIVATION_DISTANCE = 4
 /** Both callbacks are worklets. */
 interface TimelineDragOptions {
   scrollsVertically?: boolean
+  /** Movement is ignored while it is false. */
+  isEnabled?: SharedValue<boolean>
   /** `distance` is the finger's movement since touch-down plus the scrolling since then. */
   onMove: (distance: Point, windowPosition: Point) => void
   onEnd: (isCompleted: boolean) => void
 }
 
 /** Returns a drag gesture that scrolls the timeline while the finger is at an edge. */
-export function useTimelineDrag({ scrollsVertically = false, onMove, onEnd }: TimelineDragOptions): PanGesture {
+export function useTimelineDrag({
+  scrollsVertically = false,
+  isEnabled,
+  onMove,
+  onEnd,
+}: TimelineDragOptions): PanGesture {
   const { scrollX, scrollY, dragPointer, readoutText } = useViewport()
   const origin = useSharedValue({ x: 0, y: 0, scrollX: 0, scrollY: 0 })
   const position = useSharedValue<Point | null>(null)
@@ -32,6 +39,7 @@ export function useTimelineDrag({ scrollsVertically = false, onMove, onEnd }: Ti
 
   function trackPointer({ absoluteX: x, absoluteY: y }: { absoluteX: number; absoluteY: number }): void {
     'worklet'
+    if (isEnabled?.get() === false) return
     const translation = { x: x - origin.get().x, y: scrollsVertically ? y - origin.get().y : 0 }
     position.set({ x, y })
     dragPointer.set({ position: { x, y }, translation })
@@ -49,6 +57,7 @@ export function useTimelineDrag({ scrollsVertically = false, onMove, onEnd }: Ti
     .onStart(trackPointer)
     .onUpdate(trackPointer)
     .onEnd((_event, isCompleted) => {
+      if (position.get() === null) return
       position.set(null)
       dragPointer.set(null)
       readoutText.set('')
