@@ -50,7 +50,7 @@ export function Dialog({
     <Animated.View style={[styles.scrim, fadeStyle]}>
       <Pressable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
       <View role="alertdialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.panel}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content} style={styles.scrollView}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Text role="heading" variant="title">
             {title}
           </Text>
@@ -89,8 +89,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderRadius: RADII.sheet,
     backgroundColor: colors.surface,
   },
-  // With a growing child, Yoga stretches the panel to its maxHeight.
-  scrollView: { flexGrow: 0 },
   content: { gap: 8 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   button: { flexGrow: 1, minWidth: 110, maxWidth: '100%' },
