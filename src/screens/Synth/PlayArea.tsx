@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react'
-import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { useSafeBounds } from '@/components/useSafeBounds'
 import { useStoreState } from '@/core/appContext'
 import { createThemedStyles } from '@/theme/theme'
 
@@ -23,9 +24,9 @@ interface PlayAreaProps {
 /** The record bar and the keyboard. */
 export function PlayArea({ onOpenTakeOptions, onOpenMetronome }: PlayAreaProps): ReactElement {
   const styles = useStyles()
-  const { left, right, bottom } = useSafeAreaInsets()
+  const { bottom } = useSafeAreaInsets()
   const { isShort, keyboardHeight } = useSynthLayout()
-  const width = useWindowDimensions().width - left - right - 2 * SIDE_MARGIN
+  const width = useSafeBounds().width - 2 * SIDE_MARGIN
   const isRecording = useStoreState('synth', (state) => state.take.status === 'recording')
   const [firstWhiteIndex, setFirstWhiteIndex] = useState(MIDDLE_C_WHITE_INDEX)
   const range = getKeyRange(firstWhiteIndex, width)
