@@ -1,11 +1,12 @@
 // Checks the C++ as far as it can be checked without the phones' SDKs: its format, and that it compiles with their
-// compiler and standard library against React Native's own JSI. Requires clang, libc++, clang-format and FFmpeg's headers.
+// compiler and standard library against their JSI and FFmpeg headers. Requires clang, libc++ and clang-format.
 import { execFileSync, spawnSync } from 'node:child_process'
 
 const SYSTEM_INCLUDE_DIRECTORIES = [
   'node_modules/react-native/ReactCommon/jsi',
   'node_modules/react-native/ReactCommon/callinvoker',
   'node_modules/react-native-audio-api/common/cpp',
+  'node_modules/react-native-audio-api/common/cpp/audioapi/external/include_ffmpeg',
 ]
 /** The library's headers need a newer Clang and libc++ than Debian 12's default, version 14. */
 const COMPILER = process.env.CLANGXX ?? 'clang++-19'
