@@ -49,7 +49,14 @@ export function Dialog({
   return (
     <Animated.View style={[styles.scrim, fadeStyle]}>
       <Pressable aria-hidden focusable={false} onPress={onClose} style={StyleSheet.absoluteFill} />
-      <View role="alertdialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.panel}>
+      <View
+        collapsable={false}
+        role="alertdialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={styles.panel}
+      >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
           <Text role="heading" variant="title">
             {title}

@@ -34,6 +34,8 @@ interface SheetProps {
   hasUnsavedInput?: boolean
   /** Slides the sheet out of view while it stays mounted, so that a drag that began in it continues. */
   isRetracted?: boolean
+  /** Hides the sheet from screen readers while another overlay is above it. Native views ignore `aria-modal`. */
+  isCovered?: boolean
 }
 
 /** An inset bottom sheet. Mount it in the `overlay` of a `Screen`. */
@@ -47,6 +49,7 @@ export function Sheet({
   layout = 'fit',
   hasUnsavedInput = false,
   isRetracted = false,
+  isCovered = false,
 }: SheetProps): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
@@ -65,7 +68,13 @@ export function Sheet({
 
   return (
     // On Android, react-native-navigation resizes the screen for the keyboard.
-    <KeyboardAvoidingView enabled={Platform.OS === 'ios'} behavior="padding" style={StyleSheet.absoluteFill}>
+    <KeyboardAvoidingView
+      enabled={Platform.OS === 'ios'}
+      behavior="padding"
+      collapsable={false}
+      aria-hidden={isCovered}
+      style={StyleSheet.absoluteFill}
+    >
       <Animated.View style={[styles.scrim, scrimStyle]}>
         <Pressable
           aria-hidden

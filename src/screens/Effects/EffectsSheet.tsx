@@ -44,6 +44,7 @@ function TrackEffectsSheet({ project, track, onClose }: TrackEffectsSheetProps):
         subtitle={<SoloLoopStatus hasClips={track.clips.length > 0} />}
         helpTopicId="effects"
         layout="fill"
+        isCovered={isPickerOpen}
         footer={<EffectsFooter track={track} onAdd={() => setIsPickerOpen(true)} />}
         onClose={onClose}
       >

@@ -56,6 +56,7 @@ export function MixerSheet({ onClose }: { onClose: () => void }): ReactElement {
         title={mixerText.title}
         subtitle={mixerText.getSubtitle(tracks.length)}
         helpTopicId="mixer"
+        isCovered={trackSheet !== null}
         onClose={onClose}
       >
         {tracks.length === 0 ? (
