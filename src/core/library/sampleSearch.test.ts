@@ -24,6 +24,10 @@ test.each([
   ['a category', 'sfx', 'Shatter'],
   ['a tempo', '150 bpm', 'dark_keys (v2)'],
   ['a key typed without the flat sign', 'Bb minor', 'dark_keys (v2)'],
+  ['a key typed with a sharp', 'A# minor', 'dark_keys (v2)'],
+  ['an abbreviated key', 'Bbm', 'dark_keys (v2)'],
+  ['a tempo typed without a space', '150bpm', 'dark_keys (v2)'],
+  ['another spelling of a tag', 'fx', 'Shatter'],
   ['a name with punctuation', 'keys (v2', 'dark_keys (v2)'],
 ])('finds %s', (_description, query, expectedName) => {
   expect(findNames(query)).toEqual([expectedName])
@@ -31,4 +35,8 @@ test.each([
 
 test('requires every word to match', () => {
   expect(findNames('hat trunk')).toEqual([])
+})
+
+test.each(['B minor', 'D minor'])('does not find a loop in B♭ minor by the key %s', (query) => {
+  expect(findNames(query)).toEqual([])
 })

@@ -5,6 +5,22 @@ import { formatBpm } from '@/lang/format'
 import { roleGroupNames } from '@/lang/library'
 import { categoryNames, formatKey } from '@/lang/music'
 
+/** Query words that the tags spell differently. */
+const TAG_SPELLINGS = new Map([
+  ['hihat', 'hi hat'],
+  ['hihats', 'hi hat'],
+  ['fx', 'sfx'],
+  ['vocal', 'chant'],
+  ['vocals', 'chant'],
+  ['c#', 'db'],
+  ['d#', 'eb'],
+  ['f#', 'gb'],
+  ['g#', 'ab'],
+  ['a#', 'bb'],
+])
+/** A tonic with an optional suffix for minor, such as "bb" or "f#m". */
+const KEY_PATTERN = /^([a-g][#b]?)(m|min)?$/
+
 /** The texts are lowercase with a space before each word. `fullText` includes `nameText`. */
 interface SearchEntry {
   sample: Sample
@@ -16,6 +32,7 @@ function normalizeText(text: string): string {
   return ` ${text
     .toLowerCase()
     .replace(/♭/g, 'b')
+    .replace('bpm', ' bpm')
     .replace(/[\s_\-.,()[\]]+/g, ' ')}`
 }
 
@@ -34,6 +51,14 @@ export function createSearchEntries(samples: readonly Sample[], packs: readonly 
   })
 }
 
+/** Returns the strings that `fullText` must contain. A tonic matches only a whole word, or "b" would match "bpm". */
+function listTagTerms(word: string): string[] {
+  const [, tonic, minorSuffix] = KEY_PATTERN.exec(word) ?? []
+  if (tonic === undefined) return [` ${TAG_SPELLINGS.get(word) ?? word}`]
+  const tonicTerm = ` ${TAG_SPELLINGS.get(tonic) ?? tonic} `
+  return minorSuffix === undefined ? [tonicTerm] : [tonicTerm, ' minor']
+}
+
 /**
  * Returns the samples that match every word of `query`: first those in which the words start words of the name,
  * then those in which they start words of the name or tags, then those in which they occur inside the name.
@@ -41,12 +66,13 @@ export function createSearchEntries(samples: readonly Sample[], packs: readonly 
 export function searchSamples(entries: readonly SearchEntry[], query: string): Sample[] {
   const words = normalizeText(query).trim().split(' ')
   const prefixes = words.map((word) => ` ${word}`)
+  const tagTerms = words.flatMap(listTagTerms)
   const nameMatches: Sample[] = []
   const tagMatches: Sample[] = []
   const substringMatches: Sample[] = []
   for (const { sample, nameText, fullText } of entries) {
     if (prefixes.every((prefix) => nameText.includes(prefix))) nameMatches.push(sample)
-    else if (prefixes.every((prefix) => fullText.includes(prefix))) tagMatches.push(sample)
+    else if (tagTerms.every((term) => fullText.includes(term))) tagMatches.push(sample)
     else if (words.every((word) => nameText.includes(word))) substringMatches.push(sample)
   }
   return [...nameMatches, ...tagMatches, ...substringMatches]
