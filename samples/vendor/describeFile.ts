@@ -1,13 +1,15 @@
 // Vendors put a sample's role, tempo and key in its file and directory names.
 import path from 'node:path'
 
+import { BPM_RANGE } from '@/config/limits'
 import type { Key } from '@/domain/key'
 import type { PackSample } from '@/domain/packManifest'
 import type { SampleCategory, SampleRole } from '@/domain/sample'
 import { detectBpm } from '@/domain/tempoDetection'
+import { convertMsToBeats } from '@/domain/time'
 
 import { ROLE_SETTINGS } from '../builder/roles'
-import { getNearestOctave, parseNoteName } from '../loops/notation'
+import { BEATS_PER_BAR, getNearestOctave, parseNoteName } from '../loops/notation'
 
 type FileDescription = Pick<PackSample, 'category' | 'role' | 'originalBpm' | 'rootNote' | 'key'>
 type KeywordTable<Value> = readonly (readonly [value: Value, keywords: string])[]
@@ -46,6 +48,7 @@ const LOOP_ROLES: Partial<Record<SampleCategory, SampleRole>> = {
   synth: 'melodyLoop',
 }
 
+const BAR_COUNT_TOLERANCE = 0.001
 const LOOP_PATTERN = /\b(loops?|bpm)\b/
 const ONE_SHOT_PATTERN = /\bone ?shots?\b/
 const KEY_PATTERN = /(?<![A-Za-z])([A-G][#b]?)[ _-]?(?:([Mm]aj(?:or)?)|[Mm]in(?:or)?|m)(?![A-Za-z])/
@@ -76,18 +79,35 @@ function parseRootNote(baseName: string, centerNote: number): number | null {
   return midiNote === null || octave ? midiNote : getNearestOctave(midiNote, centerNote)
 }
 
+/** Returns a number in the name, as in "Keys_150_Bm", that is a tempo at which the file lasts whole bars. */
+function parseUnlabeledBpm(baseName: string, durationMs: number): number | null {
+  const candidates = (baseName.match(/\d+/g) ?? []).map(Number).filter((bpm) => bpm >= BPM_RANGE.min && bpm <= BPM_RANGE.max)
+  const hasWholeBars = (bpm: number): boolean => {
+    const barCount = convertMsToBeats(durationMs, bpm) / BEATS_PER_BAR
+    return Math.abs(barCount - Math.round(barCount)) < BAR_COUNT_TOLERANCE
+  }
+  return candidates.find(hasWholeBars) ?? null
+}
+
+/** Returns null for a one-shot. The duration alone would also give a tempo to a long 808 or crash. */
+function detectLoopBpm(baseName: string, directoryNames: readonly string[], durationMs: number): number | null {
+  const rawNames = [baseName, ...directoryNames]
+  const kindName = rawNames.map(separateWords).find((name) => LOOP_PATTERN.test(name) || ONE_SHOT_PATTERN.test(name))
+  const unlabeledBpm = /bpm/i.test(baseName) ? null : parseUnlabeledBpm(baseName, durationMs)
+  if (kindName === undefined) return parseKey(baseName) === null ? null : unlabeledBpm
+  return LOOP_PATTERN.test(kindName) ? (unlabeledBpm ?? detectBpm(rawNames.join('/'), durationMs)) : null
+}
+
 /** `relativePath` uses forward slashes. The file's name takes precedence over its directories. */
 export function describeFile(relativePath: string, durationMs: number): FileDescription {
   const { dir: directoryPath, name: baseName } = path.posix.parse(relativePath)
-  const rawNames = [baseName, ...directoryPath.split('/').reverse()]
-  const names = rawNames.map(separateWords)
+  const directoryNames = directoryPath.split('/').reverse()
+  const names = [baseName, ...directoryNames].map(separateWords)
   const role = findByKeyword(ROLE_KEYWORDS, names) ?? 'other'
   const category =
     role === 'other' ? (findByKeyword(CATEGORY_KEYWORDS, names) ?? 'other') : ROLE_SETTINGS[role].category
 
-  // The duration alone would also give a tempo to a long 808 or crash.
-  const kindName = names.find((name) => LOOP_PATTERN.test(name) || ONE_SHOT_PATTERN.test(name)) ?? ''
-  const originalBpm = LOOP_PATTERN.test(kindName) ? detectBpm(rawNames.join('/'), durationMs) : null
+  const originalBpm = detectLoopBpm(baseName, directoryNames, durationMs)
   if (originalBpm === null) {
     const { pitch } = ROLE_SETTINGS[role]
     return {
