@@ -6,6 +6,7 @@ import {
   addSignalSample,
   addToneTrack,
   listAudibleTones,
+  openNewProject,
   playNewProject,
   renderSpeaker,
   startAudioApp,
@@ -47,6 +48,18 @@ test('plays only the last of two samples that are tapped at once', async () => {
   await Promise.all(samples.map((sample) => auditionSample(app, sample)))
 
   expect(listAudibleTones(app, [400, 1000])).toEqual([1000])
+})
+
+test('plays a loop at the tempo of the open project', async () => {
+  const app = await startAudioApp()
+  openNewProject(app, { bpm: 60 })
+  const loop = await addSignalSample(app, generateSine({ frequencyHz: 1000, frameCount: 22_050 }), { originalBpm: 120 })
+
+  await auditionSample(app, loop)
+
+  // One beat at 60 BPM is 44,100 frames.
+  const endFrame = renderSpeaker(app, 50_000).findLastIndex((value) => Math.abs(value) > 0.01)
+  expect(endFrame - LIMITER_LATENCY_FRAMES).toBeCloseTo(44_100, -2)
 })
 
 test('puts a loop on the bar lines of the playing song', async () => {
