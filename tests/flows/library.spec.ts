@@ -64,6 +64,18 @@ test('mounts only the rows near the view among 5,000 samples', async ({ page, to
   expect(await getAddButtons(topScreen).count()).toBeLessThan(60)
 })
 
+test('offers 200 songs with only the rows near the view mounted', async ({ page, topScreen }) => {
+  const projects = Array.from({ length: 200 }, (_, index) => buildProject({ name: `Song ${index}` }))
+  await seedProjects(page, projects)
+  await tapButton(topScreen, 'Library')
+
+  await addSound(topScreen, 'Glass Bells')
+
+  const songRows = topScreen.getByRole('button', { name: /^Song \d+$/ })
+  await expect(songRows.first()).toBeVisible()
+  expect(await songRows.count()).toBeLessThan(60)
+})
+
 test.describe("the user's own sample", () => {
   test.beforeEach(async ({ page, topScreen }) => {
     const tracks = [buildTrack({ clips: [buildAudioClip({ sampleId: 'chop' })] })]

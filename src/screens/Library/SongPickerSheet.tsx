@@ -3,8 +3,6 @@ import type { ReactElement } from 'react'
 
 import { IconTile } from '@/components/IconTile'
 import { ListRow } from '@/components/ListRow'
-import { RowGroup } from '@/components/RowGroup'
-import { Sheet } from '@/components/Sheet'
 import { SongCover } from '@/components/SongCover'
 import { useApp, useStoreState } from '@/core/appContext'
 import { addSampleToSong, createSongFromSample } from '@/core/library/addToSong'
@@ -12,6 +10,7 @@ import { type Project, sortNewestFirst } from '@/domain/project'
 import type { Sample } from '@/domain/sample'
 import { libraryText } from '@/lang/library'
 
+import { PickerSheet } from '../shared/SampleBrowser/PickerSheet'
 import { useSongSummary } from '../Songs/useSongSummary'
 
 const COVER_SIZE = 42
@@ -34,23 +33,23 @@ export function SongPickerSheet({ sample, onClose }: { sample: Sample; onClose: 
     else addSampleToSong(app, sample, project)
   }
 
+  const rows = [
+    <ListRow
+      key="newSong"
+      title={libraryText.newSong}
+      leading={<IconTile icon={Plus} size={COVER_SIZE} />}
+      onPress={() => chooseSong(null)}
+    />,
+    ...sortNewestFirst(Object.values(projects)).map((project) => (
+      <SongOption key={project.id} project={project} onPress={() => chooseSong(project)} />
+    )),
+  ]
   return (
-    <Sheet
+    <PickerSheet
       title={libraryText.songPickerTitle}
       subtitle={libraryText.getSongPickerSubtitle(sample.name)}
-      helpTopicId="library"
+      rows={rows}
       onClose={onClose}
-    >
-      <RowGroup tone="inset">
-        <ListRow
-          title={libraryText.newSong}
-          leading={<IconTile icon={Plus} size={COVER_SIZE} />}
-          onPress={() => chooseSong(null)}
-        />
-        {sortNewestFirst(Object.values(projects)).map((project) => (
-          <SongOption key={project.id} project={project} onPress={() => chooseSong(project)} />
-        ))}
-      </RowGroup>
-    </Sheet>
+    />
   )
 }

@@ -6,10 +6,9 @@ import type { ReactElement } from 'react'
 import { Icon } from '@/components/Icon'
 import { IconTile } from '@/components/IconTile'
 import { ListRow } from '@/components/ListRow'
-import { RowGroup } from '@/components/RowGroup'
-import { Sheet } from '@/components/Sheet'
 import { libraryText } from '@/lang/library'
 
+import { PickerSheet } from './PickerSheet'
 import type { AddTarget } from './useAddTarget'
 
 export function TrackPickerSheet({ target, onClose }: { target: AddTarget; onClose: () => void }): ReactElement {
@@ -30,14 +29,11 @@ export function TrackPickerSheet({ target, onClose }: { target: AddTarget; onClo
     )
   }
 
-  return (
-    <Sheet title={libraryText.trackPickerTitle} subtitle={target.description} helpTopicId="library" onClose={onClose}>
-      <RowGroup tone="inset">
-        {renderOption(null, libraryText.newTrack, <IconTile icon={Plus} />)}
-        {target.tracks.map((track) =>
-          renderOption(track.id, track.name, <IconTile icon={AudioLines} color={track.category} />),
-        )}
-      </RowGroup>
-    </Sheet>
-  )
+  const rows = [
+    renderOption(null, libraryText.newTrack, <IconTile icon={Plus} />),
+    ...target.tracks.map((track) =>
+      renderOption(track.id, track.name, <IconTile icon={AudioLines} color={track.category} />),
+    ),
+  ]
+  return <PickerSheet title={libraryText.trackPickerTitle} subtitle={target.description} rows={rows} onClose={onClose} />
 }
