@@ -10,6 +10,7 @@ const MAX_LISTED_SONG_COUNT = 5
 /** A sample has no time signature of its own. */
 const ASSUMED_BEATS_PER_BAR = 4
 const MS_PER_MINUTE = 60_000
+const NO_BREAK_SPACE = '\u00A0'
 
 export const tabNames: Record<LibraryTab, string> = { bundled: 'Bundled', mine: 'My samples', imported: 'Imported' }
 
@@ -66,7 +67,7 @@ export const libraryText = {
   getSongPickerSubtitle: (name: string): string => `${name} goes on a new track at bar 1`,
   getAddedMessage: (name: string, songName: string): string => `Added ${name} to ${songName}`,
   getTargetText: (trackName: string | null, barNumber: number | null): string =>
-    `Adding to ${trackName ?? 'a new track'} at ${barNumber === null ? 'the playhead' : `bar\u00A0${barNumber}`}`,
+    `Adding to ${trackName ?? 'a new track'} at ${barNumber === null ? 'the playhead' : `bar${NO_BREAK_SPACE}${barNumber}`}`,
 
   swapTitle: 'Swap sound',
   use: 'Use',
@@ -154,6 +155,6 @@ export function describeSample({ durationMs, originalBpm, rootNote, key }: Sampl
       formatSampleDuration(durationMs),
     )
   }
-  if (key !== null) return joinDetails(formatBpm(originalBpm), formatKey(key))
+  if (key !== null) return joinDetails(formatBpm(originalBpm), formatKey(key).replace(' ', NO_BREAK_SPACE))
   return joinDetails(formatBarCount(durationMs, originalBpm), formatBpm(originalBpm))
 }

@@ -14,6 +14,8 @@ import { AuditionButton, useIsAuditioning } from './AuditionButton'
 import { DraggableSample } from './DraggableSample'
 import type { RowDrag } from './sampleDrag'
 
+const HIGHLIGHT_MARGIN = 4
+
 export interface SampleAction {
   label: string
   'aria-label': string
@@ -60,7 +62,6 @@ export function SampleRow({ sample, waveformWidth, action, drag, onOpenMenu }: S
         iconColor="textSecondary"
         diameter={36}
         onPress={onOpenMenu}
-        style={styles.menuButton}
       />
     </View>
   )
@@ -70,11 +71,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    marginHorizontal: SCREEN_MARGIN / 2,
-    paddingLeft: SCREEN_MARGIN / 2,
+    marginHorizontal: HIGHLIGHT_MARGIN,
+    paddingLeft: SCREEN_MARGIN - HIGHLIGHT_MARGIN,
     borderRadius: RADII.input,
   },
   auditioningRow: { backgroundColor: colors.controlFill },
   fill: { flex: 1 },
-  menuButton: { minWidth: 44 },
 }))
