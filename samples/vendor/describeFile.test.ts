@@ -19,9 +19,12 @@ test('takes the tempo from the file name', () => {
   expect(describeFile('150_BPM_Fm.wav', 12_800).originalBpm).toBe(150)
 })
 
-test.each(['Loops/VND_150_keys.wav', 'Melodies/Dark 150 Fm.wav'])('takes the unlabeled tempo of "%s"', (relativePath) => {
-  expect(describeFile(relativePath, 12_800).originalBpm).toBe(150)
-})
+test.each(['Loops/VND_150_keys.wav', 'Melodies/Dark 150 Fm.wav'])(
+  'takes the unlabeled tempo of "%s"',
+  (relativePath) => {
+    expect(describeFile(relativePath, 12_800).originalBpm).toBe(150)
+  },
+)
 
 test('ignores a number at which a loop is not a whole number of bars', () => {
   expect(describeFile('Loops/Keys 101.wav', 2000).originalBpm).toBe(120)
@@ -31,9 +34,12 @@ test('takes the tempo of a file in a loops directory from its duration', () => {
   expect(describeFile('Loops/Keys.wav', 2000).originalBpm).toBe(120)
 })
 
-test.each(['808s/Long.wav', 'Crash 120.wav', 'Kit 140bpm/One Shots/808.wav'])('treats "%s" as a one-shot', (relativePath) => {
-  expect(describeFile(relativePath, 2000).originalBpm).toBeNull()
-})
+test.each(['808s/Long.wav', 'Crash 120.wav', 'Kit 140bpm/One Shots/808.wav'])(
+  'treats "%s" as a one-shot',
+  (relativePath) => {
+    expect(describeFile(relativePath, 2000).originalBpm).toBeNull()
+  },
+)
 
 test.each([
   ['Keys_140bpm_F#m.wav', { tonic: 6, scale: 'minor' }],

@@ -81,7 +81,9 @@ function parseRootNote(baseName: string, centerNote: number): number | null {
 
 /** Returns a number in the name, as in "Keys_150_Bm", that is a tempo at which the file lasts whole bars. */
 function parseUnlabeledBpm(baseName: string, durationMs: number): number | null {
-  const candidates = (baseName.match(/\d+/g) ?? []).map(Number).filter((bpm) => bpm >= BPM_RANGE.min && bpm <= BPM_RANGE.max)
+  const candidates = (baseName.match(/\d+/g) ?? [])
+    .map(Number)
+    .filter((bpm) => bpm >= BPM_RANGE.min && bpm <= BPM_RANGE.max)
   const hasWholeBars = (bpm: number): boolean => {
     const barCount = convertMsToBeats(durationMs, bpm) / BEATS_PER_BAR
     return Math.abs(barCount - Math.round(barCount)) < BAR_COUNT_TOLERANCE

@@ -14,7 +14,7 @@ export interface RouteParams {
   arranger: { projectId: string }
   pattern: ClipAddress
   synth: NoParams
-  library: { initialTab?: 'bundled' | 'mine' | 'imported' }
+  library: { initialTab?: 'bundled' | 'mine' | 'imported'; initialTrackId?: string | null }
   cloudImport: NoParams
   signIn: SignInParams
   /** Without `projectId`, the screen lists the exports of all projects. */

@@ -1,9 +1,10 @@
 import { buildProject } from '../support/factories'
 import { getButton, tapButton } from '../support/preview/actions'
-import { buildSampleTrack, openSeededProject } from '../support/preview/arranger'
+import { openSeededProject } from '../support/preview/arranger'
 import { expect, readOpenProject, test } from '../support/preview/fixtures'
 import { liftSound } from '../support/preview/library'
 import { getPoint } from '../support/preview/touch'
+import { buildSampleTrack } from '../support/sampleTrack'
 
 async function readClipSampleIds(page) {
   return (await readOpenProject(page)).tracks.map((track) => track.clips.map((clip) => clip.sampleId))
@@ -38,6 +39,17 @@ test('leads to the full library, which stays open for several sounds', async ({ 
   await tapButton(topScreen, 'Add Kick Classic')
 
   expect((await readClipSampleIds(page)).slice(1)).toEqual([['essentials/kick-punch'], ['essentials/kick-classic']])
+})
+
+test('keeps the picked track in the full library', async ({ topScreen }) => {
+  await tapButton(topScreen, 'Add track')
+  await tapButton(topScreen, 'Change track')
+  await tapButton(topScreen, 'Kick Knock')
+
+  await tapButton(topScreen, 'Open the full library')
+
+  await expect(topScreen.getByRole('heading', { name: 'Library' })).toBeVisible()
+  await expect(topScreen.getByText('Adding to Kick Knock at bar 1')).toBeVisible()
 })
 
 test("swaps a track's sound while the song keeps playing", async ({ page, topScreen }) => {

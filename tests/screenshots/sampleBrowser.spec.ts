@@ -1,9 +1,10 @@
 import { buildProject } from '../support/factories'
 import { tapButton } from '../support/preview/actions'
-import { buildSampleTrack, openSeededProject } from '../support/preview/arranger'
+import { openSeededProject } from '../support/preview/arranger'
 import { test } from '../support/preview/fixtures'
 import { liftSound } from '../support/preview/library'
 import { saveScreenshot } from '../support/preview/screenshot'
+import { buildSampleTrack } from '../support/sampleTrack'
 
 test.beforeEach(({ page, topScreen }) => {
   const tracks = [buildSampleTrack('Clap Dry'), buildSampleTrack('Glass Bells')]

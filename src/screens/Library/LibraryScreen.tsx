@@ -7,7 +7,7 @@ import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import { useBackHandler } from '@/components/useBackHandler'
 import { useContentStyle } from '@/components/useContentStyle'
-import { useApp, useStoreState } from '@/core/appContext'
+import { useApp } from '@/core/appContext'
 import { addSampleToProject } from '@/core/editor/sampleEditing'
 import { useOpenProject } from '@/core/editor/useOpenProject'
 import { showToast } from '@/core/toast'
@@ -25,10 +25,10 @@ import { SongPickerSheet } from './SongPickerSheet'
 
 type LibraryOverlayState = BrowserOverlayState | { kind: 'trackPicker' } | { kind: 'songPicker'; sample: Sample }
 
-export function LibraryScreen({ initialTab = 'bundled' }: RouteParams['library']): ReactElement {
+export function LibraryScreen({ initialTab = 'bundled', initialTrackId = null }: RouteParams['library']): ReactElement {
   const app = useApp()
   const project = useOpenProject()
-  const target = useAddTarget(useStoreState('editor', (state) => state.selection?.trackId ?? null))
+  const target = useAddTarget(initialTrackId)
   const [filter, setFilter] = useState({ ...DEFAULT_SAMPLE_FILTER, tab: initialTab })
   const [overlay, setOverlay] = useState<LibraryOverlayState | null>(null)
   const { paddingBottom } = useContentStyle()

@@ -39,10 +39,11 @@ function useInitialPackId(tracks: readonly Track[]): string | null {
 interface SheetButtonsProps {
   hasTracks: boolean
   onPickTrack: () => void
-  onOpenScreen: (route: 'synth' | 'library') => void
+  onOpenSynth: () => void
+  onOpenLibrary: () => void
 }
 
-function SheetButtons({ hasTracks, onPickTrack, onOpenScreen }: SheetButtonsProps): ReactElement {
+function SheetButtons({ hasTracks, onPickTrack, onOpenSynth, onOpenLibrary }: SheetButtonsProps): ReactElement {
   const buttonProps = { size: 'small', tone: 'neutral', style: styles.grow } as const
   return (
     <>
@@ -53,13 +54,13 @@ function SheetButtons({ hasTracks, onPickTrack, onOpenScreen }: SheetButtonsProp
           {libraryText.dragHint}
         </Text>
       )}
-      <Button {...buttonProps} label={libraryText.synth} icon={Piano} onPress={() => onOpenScreen('synth')} />
+      <Button {...buttonProps} label={libraryText.synth} icon={Piano} onPress={onOpenSynth} />
       <IconButton
         label={libraryText.openLibrary}
         icon={Maximize2}
         tone="neutral"
         diameter={36}
-        onPress={() => onOpenScreen('library')}
+        onPress={onOpenLibrary}
         style={styles.libraryButton}
       />
     </>
@@ -80,9 +81,14 @@ export function SampleBrowserSheet({ initialTrackId, drag, onClose }: SampleBrow
     onClose()
   }
 
-  function openScreen(route: 'synth' | 'library'): void {
+  function openSynth(): void {
     onClose()
-    app.services.navigator.pushScreen(route, {})
+    app.services.navigator.pushScreen('synth', {})
+  }
+
+  function openLibrary(): void {
+    onClose()
+    app.services.navigator.pushScreen('library', { initialTrackId: target.trackId })
   }
 
   function liftSample(sample: Sample): void {
@@ -111,7 +117,8 @@ export function SampleBrowserSheet({ initialTrackId, drag, onClose }: SampleBrow
           <SheetButtons
             hasTracks={target.tracks.length > 0}
             onPickTrack={() => setIsPickingTrack(true)}
-            onOpenScreen={openScreen}
+            onOpenSynth={openSynth}
+            onOpenLibrary={openLibrary}
           />
         }
         overlay={isPickingTrack && <TrackPickerSheet target={target} onClose={() => setIsPickingTrack(false)} />}

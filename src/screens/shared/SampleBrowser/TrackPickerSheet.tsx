@@ -35,5 +35,7 @@ export function TrackPickerSheet({ target, onClose }: { target: AddTarget; onClo
       renderOption(track.id, track.name, <IconTile icon={AudioLines} color={track.category} />),
     ),
   ]
-  return <PickerSheet title={libraryText.trackPickerTitle} subtitle={target.description} rows={rows} onClose={onClose} />
+  return (
+    <PickerSheet title={libraryText.trackPickerTitle} subtitle={target.description} rows={rows} onClose={onClose} />
+  )
 }
