@@ -7,6 +7,7 @@ import type { FileSystem } from '@/services/fileSystem'
 import { BLOCK_FRAMES, createStereoChannels, type StereoChannels } from '../audioBlocks'
 import { createWavFileConverter } from '../import/wavFileConverter'
 import type { ArrayBuffers } from './arrayBuffers'
+import { createBufferedTrackStream } from './bufferedTrackStream'
 import { createRendererDriver, type GraphCommands, type LocalOrRemote } from './rendererDriver'
 import { createWasmRenderer, type WasmRenderer } from './wasmRenderer'
 import { createWasmTasks, type WasmTasks } from './wasmTasks'
@@ -92,10 +93,11 @@ export function createSharedBackend(
   let sharedWorker: Promise<EngineWorker> | undefined
   const getSharedWorker = (): Promise<EngineWorker> => (sharedWorker ??= startWorker())
 
-  return {
+  const backend: Omit<AudioBackend, 'createLiveGraph'> = {
     ...createWavFileConverter(fileSystem),
     createBuffer: (channels) => buffers.adoptChannels(channels.map((channel) => channel.slice())),
     createOfflineGraph: async (frameCount) => createOfflineGraph(frameCount, await startWorker(), buffers, fileSystem),
+    createTrackStream: (frameCount) => createBufferedTrackStream(backend, frameCount),
     decodeFile: async (file, range) => {
       const { api } = await getSharedWorker()
       return buffers.adoptChannels(await api.decodeWav(await fileSystem.readBytes(file), range))
@@ -118,4 +120,5 @@ export function createSharedBackend(
     },
     computeCrc32: async (bytes) => (await getSharedWorker()).api.computeCrc32(bytes),
   }
+  return backend
 }

@@ -2,6 +2,7 @@
 // this file in the library's build and calls installAppBindings.
 #include "BufferFunctions.h"
 #include "NodeFunctions.h"
+#include "TrackStreamFunctions.h"
 
 namespace audioapi {
 
@@ -26,6 +27,10 @@ void installAppBindings(jsi::Runtime &runtime, const std::shared_ptr<react::Call
   addFunction(runtime, target, "releaseOfflineContext", bindings::releaseOfflineContext);
   addFunction(runtime, target, "setMemoryPressure", bindings::setMemoryPressure);
   addTask("startRecording", bindings::startRecording);
+
+  addFunction(runtime, target, "createTrackStream", bindings::createTrackStream);
+  addFunction(runtime, target, "getStreamFrame", bindings::getStreamFrame);
+  addTask("writeStream", bindings::writeStream);
 
   addFunction(runtime, target, "createBuffer", bindings::createBuffer);
   addFunction(runtime, target, "takeRenderedBuffer", bindings::takeRenderedBuffer);

@@ -14,10 +14,21 @@
 #include "ProcessorNode.h"
 #include "RenderAheadProcessor.h"
 #include "TaskRunner.h"
+#include "TrackStream.h"
 
 namespace trunkline::bindings {
 
 inline ProcessorNode &getNode(const JsiCall &call) { return call.getHostObject<ProcessorNodeHostObject>(0)->getNode(); }
+
+inline bool isTrackStream(const JsiCall &call) {
+  return call.getObject(0).isHostObject<TrackStreamHostObject>(call.runtime);
+}
+
+// Returns the processor of a node or a track stream, or null after its release.
+inline Processor *getProcessor(const JsiCall &call) {
+  if (isTrackStream(call)) return call.getHostObject<TrackStreamHostObject>(0)->processor.get();
+  return getNode(call).getProcessor();
+}
 
 inline jsi::Value createNode(const JsiCall &call, const std::shared_ptr<WorkQueue> &renderWorkers) {
   const auto context = call.getHostObject<audioapi::BaseAudioContextHostObject>(0)->getContext();
@@ -35,21 +46,25 @@ inline jsi::Value createNode(const JsiCall &call, const std::shared_ptr<WorkQueu
 }
 
 inline jsi::Value releaseNode(const JsiCall &call) {
-  getNode(call).releaseProcessor();
+  if (isTrackStream(call)) {
+    call.getHostObject<TrackStreamHostObject>(0)->processor.reset();
+  } else {
+    getNode(call).releaseProcessor();
+  }
   return jsi::Value::undefined();
 }
 
 inline jsi::Value applyCommand(const JsiCall &call) {
   std::vector<PcmBuffer> buffers = call.getBuffers(2);
   ValueReader reader = call.getReader(1);
-  if (Processor *processor = getNode(call).getProcessor()) processor->applyCommand(reader, std::move(buffers));
+  if (Processor *processor = getProcessor(call)) processor->applyCommand(reader, std::move(buffers));
   call.throwOnFailure(reader);
   return jsi::Value::undefined();
 }
 
 inline jsi::Value takeReading(const JsiCall &call) {
   ValueReader reader = call.getReader(1);
-  Processor *processor = getNode(call).getProcessor();
+  Processor *processor = getProcessor(call);
   const double reading = processor != nullptr ? processor->takeReading(reader) : 0;
   call.throwOnFailure(reader);
   return reading;

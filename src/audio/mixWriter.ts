@@ -4,7 +4,7 @@ import { convertBeatToFrame, convertMsToFrames } from '@/domain/time'
 import type { AudioBackend } from '@/services/audio/audioBackend'
 import type { FileLocation } from '@/services/fileSystem'
 
-import { type RenderContext, type RenderedAudio, withRenderedAudio } from './offlineRender'
+import { type RenderContext, type RenderedAudio, renderTracks } from './offlineRender'
 
 const MAX_TAIL_FRAMES = convertMsToFrames(10_000)
 /** -60 dBFS, less one step of a 16-bit file. */
@@ -45,12 +45,14 @@ export async function writeMix(
     tracks: mix.tracks.filter((track) => track.gain > 0),
     bpm: mix.project.bpm,
     frameCount: songFrameCount + (exactLength ? 0 : MAX_TAIL_FRAMES),
-    isLimited: true,
   }
-  return withRenderedAudio(request, context, async (audio) => {
-    const { buffer, startFrame } = audio
+  const audio = await renderTracks(request, context)
+  const { buffer, startFrame } = audio
+  try {
     const frameCount = songFrameCount + (exactLength ? 0 : await measureTailFrames(audio, songFrameCount, backend))
     await backend.writeWav(buffer, { startFrame, endFrame: startFrame + frameCount }, 1, file)
     return frameCount
-  })
+  } finally {
+    buffer.release()
+  }
 }

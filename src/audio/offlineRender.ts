@@ -1,6 +1,7 @@
 import type { MixTrack } from '@/domain/events/mix'
 import type { AudioBackend } from '@/services/audio/audioBackend'
 import type { PcmBuffer } from '@/services/audio/audioGraph'
+import type { FileLocation } from '@/services/fileSystem'
 
 import type { BufferCache, BufferLease } from './bufferCache'
 import { createMixPlayer, type MixPlayer } from './mixPlayer'
@@ -8,6 +9,7 @@ import { createMixPlayer, type MixPlayer } from './mixPlayer'
 const PROGRESS_INTERVAL_MS = 100
 /** An upper bound of the limiter's latency, which is known only after the graph's length is fixed. */
 const MAX_LATENCY_FRAMES = 1024
+const FROM_SONG_START = { contextFrame: 0, songFrame: 0, loop: null }
 
 export interface RenderContext {
   backend: AudioBackend
@@ -17,11 +19,9 @@ export interface RenderContext {
   onProgress: (progress: number) => void
 }
 
-export interface RenderRequest {
-  tracks: readonly MixTrack[]
+interface RenderTiming {
   bpm: number
   frameCount: number
-  isLimited: boolean
 }
 
 export interface RenderedAudio {
@@ -46,45 +46,63 @@ async function waitUntilLoaded(leases: readonly BufferLease[], signal: AbortSign
   if (failedLease !== undefined) throw new Error(`Stretching sample ${failedLease.source.sample.id} failed`)
 }
 
-async function renderGraph(player: MixPlayer, request: RenderRequest, context: RenderContext): Promise<RenderedAudio> {
-  const frameCount = request.frameCount + MAX_LATENCY_FRAMES
-  const graph = await context.backend.createOfflineGraph(frameCount)
-  const bus = request.isLimited ? graph.createBusNode() : null
-  const timer = setInterval(
-    () => context.onProgress(Math.min(1, graph.getCurrentFrame() / frameCount)),
-    PROGRESS_INTERVAL_MS,
-  )
+/** Loads the samples of `tracks`, and frees their nodes and samples after `render`. */
+async function withLoadedPlayer<Result>(
+  tracks: readonly MixTrack[],
+  context: RenderContext,
+  render: (player: MixPlayer) => Promise<Result>,
+): Promise<Result> {
+  const player = createMixPlayer(context.buffers)
   try {
-    bus?.connectTo('destination')
-    player.syncNodes({ graph, master: bus ?? 'destination' }, request.bpm, {
-      contextFrame: 0,
-      songFrame: 0,
-      loop: null,
-    })
-    return { buffer: await graph.renderBuffer(context.signal), startFrame: bus?.latencyFrames ?? 0 }
+    player.setTracks(tracks)
+    await waitUntilLoaded(player.listUnreadyLeases(), context.signal)
+    return await render(player)
   } finally {
-    clearInterval(timer)
     player.setTracks([])
-    bus?.dispose()
   }
 }
 
-/** Renders `request`, passes the audio to `consume` and then frees it, without waiting for garbage collection. */
-export async function withRenderedAudio<Result>(
-  request: RenderRequest,
-  context: RenderContext,
-  consume: (audio: RenderedAudio) => Promise<Result>,
+/** Polls `getProgress` until `rendering` settles. */
+async function reportProgress<Result>(
+  rendering: Promise<Result>,
+  getProgress: () => number,
+  { onProgress }: RenderContext,
 ): Promise<Result> {
-  const player = createMixPlayer(context.buffers)
-  let audio: RenderedAudio | undefined
-  try {
-    player.setTracks(request.tracks)
-    await waitUntilLoaded(player.listUnreadyLeases(), context.signal)
-    audio = await renderGraph(player, request, context)
-    context.onProgress(1)
-    return await consume(audio)
-  } finally {
-    player.setTracks([])
-    audio?.buffer.release()
-  }
+  const timer = setInterval(() => onProgress(Math.min(1, getProgress())), PROGRESS_INTERVAL_MS)
+  const result = await rendering.finally(() => clearInterval(timer))
+  onProgress(1)
+  return result
+}
+
+/** Renders `tracks` through the limiter. The caller releases the buffer. */
+export function renderTracks(
+  { tracks, bpm, frameCount }: RenderTiming & { tracks: readonly MixTrack[] },
+  context: RenderContext,
+): Promise<RenderedAudio> {
+  return withLoadedPlayer(tracks, context, async (player) => {
+    const graph = await context.backend.createOfflineGraph(frameCount + MAX_LATENCY_FRAMES)
+    const bus = graph.createBusNode()
+    try {
+      bus.connectTo('destination')
+      player.syncNodes({ graph, master: bus }, bpm, FROM_SONG_START)
+      const rendering = graph.renderBuffer(context.signal)
+      const buffer = await reportProgress(rendering, () => graph.getCurrentFrame() / frameCount, context)
+      return { buffer, startFrame: bus.latencyFrames }
+    } finally {
+      bus.dispose()
+    }
+  })
+}
+
+/** Streams `track` to a WAV file without the limiter, and returns its peak before clipping. */
+export function writeTrack(
+  { track, bpm, frameCount }: RenderTiming & { track: MixTrack },
+  file: FileLocation,
+  context: RenderContext,
+): Promise<number> {
+  return withLoadedPlayer([track], context, async (player) => {
+    const stream = await context.backend.createTrackStream(frameCount)
+    player.syncNodes({ graph: stream, master: 'destination' }, bpm, FROM_SONG_START)
+    return reportProgress(stream.writeWav(file, context.signal), () => stream.getCurrentFrame() / frameCount, context)
+  })
 }

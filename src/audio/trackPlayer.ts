@@ -7,7 +7,7 @@ import type { AudioGraph, BusNode, Sequence, TrackNode, Transport } from '@/serv
 import type { BufferCache, BufferLease } from './bufferCache'
 
 export interface NodeTarget {
-  graph: AudioGraph
+  graph: Pick<AudioGraph, 'createTrackNode'>
   master: BusNode | 'destination'
 }
 

@@ -4,12 +4,14 @@ import { encodeRange, encodeStretchRequest } from '@/services/audio/nodeProtocol
 import { CONVERSION_STATUSES, type NativeBuffer, type NativeConversion, runNativeTask } from './nativeBindings'
 import type { NativeEngine } from './nativeEngine'
 import { createLiveGraph, createOfflineGraph } from './nativeGraphs'
+import { createTrackStream } from './nativeTrackStream'
 
 export function createEngineBackend(engine: NativeEngine): AudioBackend {
   const { bindings, fileSystem, adoptBuffer, getBufferHandle } = engine
   return {
     createLiveGraph: () => new Promise((resolve) => resolve(createLiveGraph(engine))),
     createOfflineGraph: (frameCount) => new Promise((resolve) => resolve(createOfflineGraph(engine, frameCount))),
+    createTrackStream: (frameCount) => Promise.resolve(createTrackStream(engine, frameCount)),
     createBuffer: (channels) => adoptBuffer(bindings.createBuffer(...channels)),
     decodeFile: async (file, range) => {
       const path = await fileSystem.getReadablePath(file)

@@ -3,8 +3,9 @@ import type { AudioBuffer, AudioNode, BaseAudioContext } from 'react-native-audi
 
 export type NodeHandle = ConstructorParameters<typeof AudioNode>[1]
 
-/** An opaque C++ object. */
+/** Opaque C++ objects. */
 export type BufferHandle = object
+type StreamHandle = object
 
 export interface NativeBuffer {
   handle: BufferHandle
@@ -21,15 +22,25 @@ type CancelTask = () => void
 
 export interface NativeBindings {
   createNode: (context: BaseAudioContext['context'], kind: Float64Array) => NodeHandle
-  releaseNode: (node: NodeHandle) => void
-  applyCommand: (node: NodeHandle, values: Float64Array, buffers: BufferHandle[]) => void
-  takeReading: (node: NodeHandle, values: Float64Array) => number
+  releaseNode: (node: NodeHandle | StreamHandle) => void
+  applyCommand: (node: NodeHandle | StreamHandle, values: Float64Array, buffers: BufferHandle[]) => void
+  takeReading: (node: NodeHandle | StreamHandle, values: Float64Array) => number
   /** Ends the context's threads. Any later use of `context` crashes. */
   releaseOfflineContext: (context: BaseAudioContext['context']) => void
   /** Tells the garbage collector how much native memory `owner` keeps alive. */
   setMemoryPressure: (owner: object, byteCount: Float64Array) => void
   /** Returns a function that ends the recording early. */
   startRecording: (bus: NodeHandle, range: Float64Array, path: string, callback: TaskCallback<number>) => () => void
+
+  createTrackStream: () => StreamHandle
+  getStreamFrame: (stream: StreamHandle) => number
+  /** Its result is the track's peak. */
+  writeStream: (
+    stream: StreamHandle,
+    frameCount: Float64Array,
+    path: string,
+    callback: TaskCallback<number>,
+  ) => CancelTask
 
   createBuffer: (...channels: Float32Array[]) => NativeBuffer
   takeRenderedBuffer: (buffer: AudioBuffer['buffer']) => NativeBuffer

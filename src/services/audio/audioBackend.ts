@@ -2,7 +2,7 @@ import type { FrameRange } from '@/domain/time'
 
 import type { FileLocation } from '../fileSystem'
 import type { Unsubscribe } from '../subscription'
-import type { LiveGraph, OfflineGraph, PcmBuffer } from './audioGraph'
+import type { LiveGraph, OfflineGraph, PcmBuffer, TrackStream } from './audioGraph'
 import type { WavConverter } from './wavConversion'
 
 export interface StretchRequest {
@@ -16,6 +16,7 @@ export interface StretchRequest {
 export interface AudioBackend extends WavConverter {
   createLiveGraph: () => Promise<LiveGraph>
   createOfflineGraph: (frameCount: number) => Promise<OfflineGraph>
+  createTrackStream: (frameCount: number) => Promise<TrackStream>
   createBuffer: (channels: readonly Float32Array[]) => PcmBuffer
   /** Decodes a file that the app wrote or ships. `range` is cut at the end of the file. */
   decodeFile: (file: FileLocation, range?: FrameRange) => Promise<PcmBuffer>

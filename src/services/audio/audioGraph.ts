@@ -105,3 +105,12 @@ export interface OfflineGraph extends AudioGraph {
    */
   renderBuffer: (signal: AbortSignal) => Promise<PcmBuffer>
 }
+
+/** A graph of exactly one track, whose output goes to a file block by block instead of into a buffer. */
+export interface TrackStream extends Omit<AudioGraph, 'createBusNode'> {
+  /**
+   * Renders a 16-bit stereo WAV off the JavaScript thread, and resolves with the track's peak before clipping.
+   * `getCurrentFrame` gives the progress. Rejects when `signal` aborts.
+   */
+  writeWav: (file: FileLocation, signal: AbortSignal) => Promise<number>
+}

@@ -7,6 +7,7 @@ const { audioApi, bindings, host } = require('../../../dev/host/loadEngine.cjs')
 const EXTREME_NUMBERS = [NaN, Infinity, -Infinity, -1, 0, 0.5, 2 ** 31, 2 ** 40, 1e300]
 const TASK_NAMES = [
   'startRecording',
+  'writeStream',
   'decodeFile',
   'stretchBuffer',
   'measurePeaks',
@@ -39,6 +40,7 @@ function createInvalidArguments() {
     releasedBuffer,
     [releasedBuffer],
     releasedNode,
+    bindings.createTrackStream(),
     createBuffer(0),
     [createBuffer(0)],
     createConnectedNode(0),
@@ -57,6 +59,9 @@ async function createValidCalls() {
     releaseOfflineContext: [new audioApi.OfflineAudioContext(2, 128, 44_100).context],
     setMemoryPressure: [{}, encodeValues(1000)],
     startRecording: [bus, encodeValues(0, 1000), 'take.wav'],
+    createTrackStream: [],
+    getStreamFrame: [bindings.createTrackStream()],
+    writeStream: [bindings.createTrackStream, encodeValues(1000), 'stem.wav'],
     createBuffer: [new Float32Array(4), new Float32Array(4)],
     takeRenderedBuffer: [rendered.buffer],
     writeWav: [buffer, encodeValues(0, 500, 1), 'audio.wav'],
@@ -70,8 +75,9 @@ async function createValidCalls() {
   }
 }
 
-/** Returns whether the call succeeded. */
-async function callBinding(name, callArguments) {
+/** Returns whether the call succeeded. An argument that the call consumes is given as a function that creates it. */
+async function callBinding(name, argumentSources) {
+  const callArguments = argumentSources.map((source) => (typeof source === 'function' ? source() : source))
   try {
     const errorMessage = await new Promise((resolve) => {
       const isTask = TASK_NAMES.includes(name)
