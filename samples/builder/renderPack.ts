@@ -43,7 +43,14 @@ function renderSample({ name, role, source }: SampleRecipe, pack: PackRecipe, re
   const context = { note, bpm, recordings, random: createRandom(`${pack.summary.id}/${name}`) }
   const details = { name, slug: createSlug(name), role, category, originalBpm: null, rootNote: null, key: null }
   if (typeof source === 'function') {
-    return { ...details, rootNote: pitch ? note.midiNote : null, sound: masterOneShot(source(context), role) }
+    // A riser must end on a bar line, so it follows the project's tempo as a loop does.
+    const originalBpm = role === 'riser' ? bpm : null
+    return {
+      ...details,
+      originalBpm,
+      rootNote: pitch ? note.midiNote : null,
+      sound: masterOneShot(source(context), role),
+    }
   }
   const sound = masterLoop(source.render(context), role, convertBeatToFrame(source.barCount * BEATS_PER_BAR, bpm))
   return { ...details, originalBpm: bpm, key: source.midiNotes.length > 0 ? key : null, sound }

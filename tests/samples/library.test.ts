@@ -20,8 +20,13 @@ const SWELL_ROLES = ['pad', 'riser', 'texture']
 const bundledSamples = readBundledSamples()
 const serverSamples = readServerSamples()
 const samples = [...bundledSamples, ...serverSamples].map((sample) => ({ ...sample, mono: mixToMono(sample.sound) }))
-const oneShots = samples.filter((sample) => sample.originalBpm === null)
-const loops = samples.filter((sample) => sample.originalBpm !== null)
+const oneShots = samples.filter((sample) => !isLoop(sample))
+const loops = samples.filter(isLoop)
+
+/** A riser has a tempo too, but does not repeat. */
+function isLoop({ originalBpm, role }) {
+  return originalBpm !== null && role !== 'riser'
+}
 
 function listIdsWhere(candidates, predicate) {
   return candidates.filter(predicate).map((sample) => sample.id)
@@ -62,7 +67,7 @@ describe('contents', () => {
   })
 
   test('bundles at least 60 loops', () => {
-    expect(bundledSamples.filter((sample) => sample.originalBpm !== null).length).toBeGreaterThanOrEqual(60)
+    expect(bundledSamples.filter(isLoop).length).toBeGreaterThanOrEqual(60)
   })
 
   test('serves at least 120 more samples', () => {
@@ -146,6 +151,13 @@ test('every 808 sustains harmonics above 200 Hz, for phone speakers, within 22 d
   expect(listIdsWhere(listByRole('bass808'), ({ mono }) => measureUpperEnergyDb(getSustain(mono), 200) < -22)).toEqual(
     [],
   )
+})
+
+test('every riser lasts an even number of beats at its tempo', () => {
+  const isOffBeat = ({ mono, originalBpm }) =>
+    originalBpm === null || mono.length % convertBeatToFrame(2, originalBpm) !== 0
+
+  expect(listIdsWhere(listByRole('riser'), isOffBeat)).toEqual([])
 })
 
 describe('every loop', () => {

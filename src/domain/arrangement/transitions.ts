@@ -17,10 +17,11 @@ interface Transition {
 
 /** Ends on `hookBeat`. The start is trimmed if the song has no room for it. */
 function createRiserClip(sample: Sample, hookBeat: number, bpm: number): Clip {
-  const startBeat = hookBeat - convertMsToBeats(sample.durationMs, bpm)
+  const sampleBpm = sample.originalBpm ?? bpm
+  const startBeat = hookBeat - convertMsToBeats(sample.durationMs, sampleBpm)
   return {
     ...createAudioClip(sample, Math.max(0, startBeat)),
-    trimStartMs: convertBeatsToMs(Math.max(0, -startBeat), bpm),
+    trimStartMs: convertBeatsToMs(Math.max(0, -startBeat), sampleBpm),
   }
 }
 
@@ -55,11 +56,20 @@ function addTransition(
     : addTrack(project, { ...createTrack(sample), volume: transition.volume, clips })
 }
 
+/** A loop that is taken from an earlier arrangement can contain its risers, which no longer lead into a hook. */
+function removeRisers(project: Project): Project {
+  const tracks = project.tracks.map((track) => ({
+    ...track,
+    clips: track.clips.filter((clip) => !RISER.sampleIds.includes(clip.sampleId)),
+  }))
+  return { ...project, tracks }
+}
+
 /** Adds a riser into each hook and a crash on its first beat. A crash also fills a last bar that has no clips. */
 export function addTransitions(project: Project, samples: SamplesById, random: Random): Project {
   const hookBars = project.sections.filter(({ kind }) => kind === 'hook').map(({ startBar }) => startBar)
   const endBar = project.sections.at(-1)?.endBar ?? 0
-  const crashBars = getProjectLengthBars(project, samples) < endBar ? [...hookBars, endBar - 1] : hookBars
-  const projectWithRisers = addTransition(project, RISER, hookBars, samples, random)
+  const projectWithRisers = addTransition(removeRisers(project), RISER, hookBars, samples, random)
+  const crashBars = getProjectLengthBars(projectWithRisers, samples) < endBar ? [...hookBars, endBar - 1] : hookBars
   return addTransition(projectWithRisers, CRASH, crashBars, samples, random)
 }
