@@ -16,6 +16,7 @@ export const sectionText = {
   lastBar: 'Last bar',
   loop: 'Loop this section',
   duplicate: 'Duplicate with its clips',
+  arrangeSong: 'Make a song from this section',
   removeLabel: 'Remove the label only',
   delete: 'Delete with its clips',
   getDeletedText: (name: string): string => `Deleted the ${name.toLowerCase()} and its clips`,

@@ -101,11 +101,13 @@ test('generates one track again from its menu', async ({ page, topScreen }) => {
     .not.toEqual(getPartNotes(project, 'melody'))
 })
 
-test('asks before a song replaces clips outside the loop region', async ({ page, topScreen }) => {
-  await openSeededProject(page, topScreen, { ...buildStyledProject('rage'), loopRegion: { startBar: 0, endBar: 4 } })
+test('asks before a song from one section replaces the other clips', async ({ page, topScreen }) => {
+  const sections = [{ id: 'verse', kind: 'verse', startBar: 4, endBar: 8 }]
+  await openSeededProject(page, topScreen, { ...buildStyledProject('rage'), sections })
 
-  await tapButton(topScreen, 'Make it a song')
+  await tapButton(topScreen, 'Verse section, Bars 5–8')
+  await tapButton(topScreen, 'Make a song from this section')
 
-  await expect(topScreen.getByText('The song is built from bars 1–4')).toBeVisible()
-  expect((await readOpenProject(page)).sections).toEqual([])
+  await expect(topScreen.getByText('The song is built from bars 5–8')).toBeVisible()
+  expect((await readOpenProject(page)).sections).toEqual(sections)
 })

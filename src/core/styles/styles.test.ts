@@ -33,3 +33,12 @@ test('explains why an empty project cannot be arranged', async () => {
 
   expect(app.stores.toast.getState().message.text).toBe('Add a few sounds first, then make them a song.')
 })
+
+test('keeps the timeline when the bars to arrange have no clips', async () => {
+  const project = buildStyledProject('phonk')
+  const app = await startAppWithProject(project)
+
+  arrangeSong(app, { startBar: 8, endBar: 12 })
+
+  expect(getOpenProject(app).tracks).toBe(project.tracks)
+})

@@ -1,6 +1,6 @@
 import { generateArrangement } from '@/domain/arrangement/generateArrangement'
-import { findSourceLoop, hasClipsOutside } from '@/domain/arrangement/sourceLoop'
-import { createBlankProject, type Project, type StyleId } from '@/domain/project'
+import { findSourceLoop, hasClipsInside, hasClipsOutside } from '@/domain/arrangement/sourceLoop'
+import { type BarRange, createBlankProject, type Project, type StyleId } from '@/domain/project'
 import { createRandom } from '@/domain/random'
 import { generateProject } from '@/domain/styles/generateProject'
 import { regenerateTrack } from '@/domain/styles/regenerateTrack'
@@ -26,19 +26,21 @@ export function regenerateProjectTrack(app: App, trackId: string): void {
   showUndoToast(app, stylesText.trackRegenerated)
 }
 
-/** Whether arranging `project` would discard clips, which the user must confirm first. */
-export function wouldDiscardClips(app: App, project: Project): boolean {
+/** Returns the bars from which `arrangeSong` would build, if it would discard clips outside them. */
+export function findLoopToConfirm(app: App, project: Project, loopBars?: BarRange): BarRange | null {
   const { samples } = app.stores.library.getState()
-  const loop = findSourceLoop(project, samples)
-  return loop !== null && hasClipsOutside(project, loop, samples)
+  const loop = loopBars ?? findSourceLoop(project, samples)
+  return loop !== null && hasClipsInside(project, loop, samples) && hasClipsOutside(project, loop, samples)
+    ? loop
+    : null
 }
 
-/** Arranges the open project as one undo entry and moves the playhead to its intro. */
-export function arrangeSong(app: App): void {
+/** Arranges `loopBars`, or else the current loop, as one undo entry and moves the playhead to the intro. */
+export function arrangeSong(app: App, loopBars?: BarRange): void {
   const project = getOpenProject(app)
   if (project === undefined) return
   const { samples } = app.stores.library.getState()
-  const song = generateArrangement(project, samples, createRandom())
+  const song = generateArrangement(project, samples, createRandom(), loopBars)
   if (song === project) {
     showToast(app, stylesText.nothingToArrange)
     return

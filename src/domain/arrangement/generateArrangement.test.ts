@@ -3,6 +3,7 @@ import fc from 'fast-check'
 import { buildProject } from '../../../tests/support/factories'
 import { buildStyledProject, BUNDLED_SAMPLES, getPartTrack } from '../../../tests/support/styledProject'
 import { createAudioClip } from '../clip'
+import { setBpm } from '../edits/timingEdits'
 import { projectSchema } from '../project'
 import { createRandom } from '../random'
 import { getClipEndBeat, getProjectDurationMs, getProjectLengthBars } from '../timeline'
@@ -67,10 +68,10 @@ describe('a generated beat of eight tracks', () => {
     expect(hookBeats.map((beat) => listRolesAt(song, beat - 0.5))).toEqual([['riser'], ['riser'], ['riser']])
   })
 
-  test('ends each riser on the first beat of a hook', () => {
+  test.each([60, 142, 200])('ends each riser on the first beat of a hook after a change to %d BPM', (bpm) => {
     const riserTrack = song.tracks.find((track) => BUNDLED_SAMPLES[track.sampleId].role === 'riser')
 
-    expect(riserTrack.clips.map((clip) => getEndBeat(song, clip))).toEqual(
+    expect(riserTrack.clips.map((clip) => getEndBeat(setBpm(song, bpm), clip))).toEqual(
       hookBeats.map((beat) => expect.closeTo(beat, 6)),
     )
   })
@@ -81,6 +82,14 @@ describe('a generated beat of eight tracks', () => {
 
   test('turns looping off', () => {
     expect(song.loopEnabled).toBe(false)
+  })
+
+  test('has one riser for each hook when it is arranged again from a verse', () => {
+    const verse = song.sections.find(({ kind }) => kind === 'verse')
+
+    const { tracks } = generateArrangement(song, BUNDLED_SAMPLES, createRandom(2), verse)
+
+    expect(tracks.find((track) => BUNDLED_SAMPLES[track.sampleId].role === 'riser').clips).toHaveLength(3)
   })
 
   test('gains no tracks when it is arranged again', () => {

@@ -14,7 +14,7 @@ import {
 } from './layers'
 import { type LoopSource, repeatLoop, type TargetRange } from './repeatLoop'
 import { planSections } from './songForm'
-import { convertBarsToBeats, findSourceLoop, sliceClips } from './sourceLoop'
+import { convertBarsToBeats, findSourceLoop, hasClipsInside, sliceClips } from './sourceLoop'
 import { addTransitions } from './transitions'
 
 /** Before a hook, the drums and the bass stop for a bar, and the melodic layers for this long. */
@@ -71,10 +71,14 @@ function arrangeSection({ track, layer }: LayeredTrack, plan: SectionPlan, loop:
   })
 }
 
-/** Replaces the timeline with a song of two to three minutes built from the current loop. */
-export function generateArrangement(project: Project, samples: SamplesById, random: Random): Project {
-  const loopBars = findSourceLoop(project, samples)
-  if (loopBars === null) return project
+/** Replaces the timeline with a song of two to three minutes built from `loopBars`, unless those have no clips. */
+export function generateArrangement(
+  project: Project,
+  samples: SamplesById,
+  random: Random,
+  loopBars = findSourceLoop(project, samples),
+): Project {
+  if (loopBars === null || !hasClipsInside(project, loopBars, samples)) return project
   const { bpm, beatsPerBar } = project
   const loop = { ...convertBarsToBeats(loopBars, beatsPerBar), bpm, samples }
   const loopTracks = project.tracks.map((track) => ({ ...track, clips: sliceClips(track.clips, loop, bpm, samples) }))

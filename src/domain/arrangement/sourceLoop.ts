@@ -40,6 +40,11 @@ function findContentBars(project: Project, clips: readonly Clip[], samples: Samp
   return { startBar, endBar: startBar + Math.min(barCount, MAX_CONTENT_BAR_COUNT) }
 }
 
+export function hasClipsInside(project: Project, bars: BarRange, samples: SamplesById): boolean {
+  const range = convertBarsToBeats(bars, project.beatsPerBar)
+  return project.tracks.some((track) => sliceClips(track.clips, range, project.bpm, samples).length > 0)
+}
+
 /** Returns the first of these that has clips: the active loop region, the first hook, the start of the timeline. */
 export function findSourceLoop(project: Project, samples: SamplesById): BarRange | null {
   const clips = project.tracks.flatMap((track) => track.clips)
@@ -48,9 +53,10 @@ export function findSourceLoop(project: Project, samples: SamplesById): BarRange
     project.loopEnabled ? project.loopRegion : null,
     project.sections.find(({ kind }) => kind === 'hook'),
   ]
-  const hasClips = (bars: BarRange): boolean =>
-    sliceClips(clips, convertBarsToBeats(bars, project.beatsPerBar), project.bpm, samples).length > 0
-  return candidates.find((bars) => bars && hasClips(bars)) ?? findContentBars(project, clips, samples)
+  return (
+    candidates.find((bars) => bars && hasClipsInside(project, bars, samples)) ??
+    findContentBars(project, clips, samples)
+  )
 }
 
 /** An arrangement replaces the timeline, so it would discard such clips. */

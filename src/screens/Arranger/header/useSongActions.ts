@@ -4,22 +4,29 @@ import WandSparkles from 'lucide-react-native/icons/wand-sparkles'
 import type { SheetAction } from '@/components/ActionSheet'
 import { useApp } from '@/core/appContext'
 import { addSectionAtBeat } from '@/core/editor/sectionEditing'
-import { arrangeSong, wouldDiscardClips } from '@/core/styles/styles'
-import type { Project } from '@/domain/project'
+import { arrangeSong, findLoopToConfirm } from '@/core/styles/styles'
+import type { BarRange, Project } from '@/domain/project'
 import { sectionText } from '@/lang/sections'
 import { stylesText } from '@/lang/styles'
 
 import { useSetOverlay } from '../overlays/overlayState'
 
-export function useSongActions(project: Project): Record<'addSection' | 'makeSong', SheetAction> {
+/** `makeSong` builds from `sourceBars`, or else from the current loop. */
+export function useSongActions(
+  project: Project,
+  sourceBars?: BarRange,
+): Record<'addSection' | 'makeSong', SheetAction> {
   const app = useApp()
   const setOverlay = useSetOverlay()
+
+  function makeSong(): void {
+    const loopBars = findLoopToConfirm(app, project, sourceBars)
+    if (loopBars === null) arrangeSong(app, sourceBars)
+    else setOverlay({ kind: 'arrangeSong', loopBars })
+  }
+
   return {
-    makeSong: {
-      label: stylesText.arrangeSong,
-      icon: WandSparkles,
-      onPress: () => (wouldDiscardClips(app, project) ? setOverlay({ kind: 'arrangeSong' }) : arrangeSong(app)),
-    },
+    makeSong: { label: stylesText.arrangeSong, icon: WandSparkles, onPress: makeSong },
     addSection: {
       label: sectionText.add,
       icon: Plus,

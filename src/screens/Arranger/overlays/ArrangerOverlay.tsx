@@ -56,7 +56,7 @@ export function ArrangerOverlay({ overlay, project, lengthBars }: ArrangerOverla
     case 'projectMenu':
       return <ProjectMenu project={project} onClose={closeOverlay} />
     case 'arrangeSong':
-      return <ArrangeSongDialog project={project} onClose={closeOverlay} />
+      return <ArrangeSongDialog loopBars={overlay.loopBars} onClose={closeOverlay} />
     case 'sampleBrowser':
       return <AddSampleSheet project={project} trackId={overlay.trackId} onClose={closeOverlay} />
     case 'swapSample':

@@ -18,17 +18,16 @@ import { type BarRange, type Section, SECTION_KINDS } from '@/domain/project'
 import { formatBarRange } from '@/lang/position'
 import { sectionNames, sectionText } from '@/lang/sections'
 
+import { useSongActions } from '../header/useSongActions'
 import type { ProjectSheetProps } from './sheetProps'
 
 const KIND_OPTIONS = SECTION_KINDS.map((kind) => ({ value: kind, label: sectionNames[kind] }))
 
-export function SectionSheet({
-  project: { sections, beatsPerBar },
-  section,
-  onClose,
-}: ProjectSheetProps & { section: Section }): ReactElement {
+export function SectionSheet({ project, section, onClose }: ProjectSheetProps & { section: Section }): ReactElement {
+  const { sections, beatsPerBar } = project
   const { id, startBar, endBar } = section
   const app = useApp()
+  const { makeSong } = useSongActions(project, section)
   const limits = getSectionLimits(sections, section)
 
   function changeRange(range: BarRange): void {
@@ -42,6 +41,7 @@ export function SectionSheet({
       icon: Copy,
       onPress: () => editWithSamples(app, (project, samples) => duplicateSection(project, id, samples)),
     },
+    { ...makeSong, label: sectionText.arrangeSong },
     {
       label: sectionText.removeLabel,
       icon: Eraser,

@@ -1,9 +1,11 @@
 import { createContext, use } from 'react'
 
+import type { BarRange } from '@/domain/project'
 import type { ClipAddress } from '@/domain/projectTree'
 
 export type OverlayState =
-  | { kind: 'tempo' | 'key' | 'grid' | 'metronome' | 'mixer' | 'projectMenu' | 'arrangeSong' }
+  | { kind: 'tempo' | 'key' | 'grid' | 'metronome' | 'mixer' | 'projectMenu' }
+  | { kind: 'arrangeSong'; loopBars: BarRange }
   | { kind: 'sampleBrowser'; trackId: string | null }
   | { kind: 'trackMenu' | 'renameTrack' | 'pitch' | 'effects' | 'swapSample'; trackId: string }
   | { kind: 'clipMenu' | 'clipSound'; address: ClipAddress }
