@@ -6,7 +6,14 @@ import {
   buildTrack,
   indexSamples,
 } from '../../../tests/support/factories'
-import { buildStyledProject, BUNDLED_SAMPLES, getPartNotes, getPartTrack } from '../../../tests/support/styledProject'
+import { buildSampleTrack } from '../../../tests/support/sampleTrack'
+import {
+  buildStyledProject,
+  BUNDLED_SAMPLES,
+  getPartNotes,
+  getPartTrack,
+  STYLE_SEEDS,
+} from '../../../tests/support/styledProject'
 import { generateArrangement } from '../arrangement/generateArrangement'
 import { replaceTrackSample } from '../edits/replaceTrackSample'
 import { isInKey } from '../key'
@@ -115,7 +122,29 @@ describe.each([2, 3, 5, 7])('in a blank project with %d beats per bar', (beatsPe
   })
 })
 
-test('returns the same project for a track without patterns', () => {
+test('changes the rhythm of a chant, which has only two, with every seed', () => {
+  const project = buildStyledProject('phonk')
+  const { id } = getPartTrack(project, 'accents')
+  const listChantBeats = (source) => getPartNotes(source, 'accents').map((note) => note.startBeat)
+
+  const results = STYLE_SEEDS.map((seed) => regenerateTrack(project, id, BUNDLED_SAMPLES, createRandom(seed)))
+
+  expect(results.map(listChantBeats)).not.toContainEqual(listChantBeats(project))
+})
+
+test.each([
+  ['Drums Bounce', { role: 'drumLoop' }],
+  ['Glass Bells', { role: 'melodyLoop', packId: 'essentials' }],
+])('replaces the loop %s with another that matches %j', (sampleName, expected) => {
+  const track = buildSampleTrack(sampleName, [{}])
+
+  const { tracks } = regenerateTrack(buildProject({ tracks: [track] }), track.id, BUNDLED_SAMPLES, createRandom(1))
+
+  expect(tracks[0].clips[0].sampleId).not.toBe(track.sampleId)
+  expect(BUNDLED_SAMPLES[tracks[0].clips[0].sampleId]).toMatchObject(expected)
+})
+
+test('returns the same project for a track without patterns or loops', () => {
   const track = buildTrack({ clips: [buildAudioClip()] })
   const project = buildProject({ tracks: [track] })
 

@@ -4,7 +4,7 @@ import type { Note } from '../pattern/pattern'
 import type { Project } from '../project'
 import { findTrack, updateTrack } from '../projectTree'
 import type { Random } from '../random'
-import type { SamplesById } from '../sample'
+import type { Sample, SampleRole, SamplesById } from '../sample'
 import type { Track } from '../track'
 import { readAccompaniment } from './accompaniment'
 import { generatePart } from './generatePart'
@@ -12,20 +12,58 @@ import { STEPS_PER_BEAT } from './motif'
 import { listPartSamples } from './style'
 import { STYLES } from './styles'
 
-export function canRegenerateTrack(track: Track, samples: SamplesById): boolean {
-  return track.clips.some((clip) => clip.kind === 'pattern' && clip.sampleId in samples)
+const LOOP_ROLES: readonly SampleRole[] = ['drumLoop', 'hatLoop', 'bassLoop', 'melodyLoop']
+/** A part with few variants, such as a chant, often comes out unchanged at the first attempt. */
+const MAX_ATTEMPT_COUNT = 8
+
+/** Tonal loops are replaced within their pack, whose loops are written to fit each other. */
+function listOtherLoops(track: Track, samples: SamplesById): Sample[] {
+  const loop = samples[getMainSampleId(track)]
+  if (loop?.source !== 'bundled' || !LOOP_ROLES.includes(loop.role)) return []
+  return Object.values(samples).filter(
+    ({ id, role, packId, downloaded }) =>
+      downloaded && id !== loop.id && role === loop.role && (loop.key === null || packId === loop.packId),
+  )
 }
 
-/** A sound that the style offers is replaced by another of the same part. Any other is the user's choice and stays. */
-function replaceSound(project: Project, track: Track, samples: SamplesById, random: Random): Project {
-  if (project.styleId === null) return project
-  const style = STYLES[project.styleId]
+/** A sound that the style does not offer is the user's choice, and has no alternatives. */
+function listOtherStyleSounds({ styleId }: Project, track: Track, samples: SamplesById): Sample[] {
+  if (styleId === null) return []
+  const style = STYLES[styleId]
   const sampleId = getMainSampleId(track)
-  const alternatives = Object.values(style.parts)
+  const partSamples = Object.values(style.parts)
     .map((part) => listPartSamples(style, part, samples))
-    .find((partSamples) => partSamples.some(({ id }) => id === sampleId))
-    ?.filter(({ id }) => id !== sampleId)
-  return alternatives?.length ? replaceTrackSample(project, track.id, random.pickItem(alternatives), samples) : project
+    .find((candidates) => candidates.some(({ id }) => id === sampleId))
+  return partSamples?.filter(({ id }) => id !== sampleId) ?? []
+}
+
+export function canRegenerateTrack(track: Track, samples: SamplesById): boolean {
+  const hasPattern = track.clips.some((clip) => clip.kind === 'pattern' && clip.sampleId in samples)
+  return hasPattern || (track.clips.length > 0 && listOtherLoops(track, samples).length > 0)
+}
+
+function replaceSound(project: Project, track: Track, samples: SamplesById, random: Random): Project {
+  const alternatives = [...listOtherLoops(track, samples), ...listOtherStyleSounds(project, track, samples)]
+  return alternatives.length > 0
+    ? replaceTrackSample(project, track.id, random.pickItem(alternatives), samples)
+    : project
+}
+
+/** Ignores velocities, which vary too little to be heard as a new part. */
+function haveSameOnsets(notes: readonly Note[], otherNotes: readonly Note[]): boolean {
+  return (
+    notes.length === otherNotes.length &&
+    notes.every(
+      ({ startBeat, pitch }, index) => startBeat === otherNotes[index]?.startBeat && pitch === otherNotes[index].pitch,
+    )
+  )
+}
+
+function generateOtherNotes(currentNotes: readonly Note[], generateNotes: () => Note[]): Note[] {
+  for (let attemptCount = 1; ; attemptCount++) {
+    const notes = generateNotes()
+    if (attemptCount === MAX_ATTEMPT_COUNT || !haveSameOnsets(notes, currentNotes)) return notes
+  }
 }
 
 /** Clips with the same sound and pattern length are copies of one part, and get the same new notes. */
@@ -44,7 +82,10 @@ function regenerateClips(project: Project, track: Track, samples: SamplesById, r
     if (sample === undefined || notesByPart.has(partKey)) continue
     const copies = patternClips.filter((other) => getPartKey(other) === partKey)
     const context = { style, styleId, key, beatsPerBar, ...readAccompaniment(project, copies, samples) }
-    notesByPart.set(partKey, generatePart(sample, context, random))
+    notesByPart.set(
+      partKey,
+      generateOtherNotes(clip.pattern.notes, () => generatePart(sample, context, random)),
+    )
   }
   return track.clips.map((clip) => {
     if (clip.kind !== 'pattern') return clip
@@ -53,7 +94,10 @@ function regenerateClips(project: Project, track: Track, samples: SamplesById, r
   })
 }
 
-/** Writes new notes into the track's patterns, fitted to the other tracks. Clip positions and the mix are kept. */
+/**
+ * Writes new notes into the track's patterns, fitted to the other tracks, or replaces its library loop. Clip positions
+ * and the mix are kept.
+ */
 export function regenerateTrack(project: Project, trackId: string, samples: SamplesById, random: Random): Project {
   const track = findTrack(project, trackId)
   if (track === undefined || !canRegenerateTrack(track, samples)) return project
