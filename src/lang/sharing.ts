@@ -1,6 +1,6 @@
-import type { ExportRecord } from '@/domain/exports/exportRecord'
+import { type ExportRecord, getExportSizeBytes, MAX_EMAIL_SIZE_BYTES } from '@/domain/exports/exportRecord'
 
-import { formatPercent, joinDetails } from './format'
+import { formatBytes, formatPercent, joinDetails } from './format'
 
 export const sharingText = {
   share: 'Share',
@@ -11,6 +11,10 @@ export const sharingText = {
   saveToPhone: 'Save to phone',
   saved: 'Saved to your phone',
   noMailAccount: 'No email account is set up on this phone.',
+  largeEmailTitle: 'Too big for most inboxes',
+  shareInstead: 'Share instead',
+  shareInsteadHint: 'Pick a cloud drive, then email its link',
+  emailAnyway: 'Email anyway',
   fileMissing: 'That audio is no longer on this phone.',
   sendFailed: "Couldn't get the file ready. Free some space and try again.",
   linkFailed: "Couldn't open the link.",
@@ -28,6 +32,8 @@ export const sharingText = {
   uploadProgress: 'Upload progress',
   cancelUpload: 'Cancel upload',
   uploadFailed: 'Upload failed',
+  getLargeEmailDetails: (record: ExportRecord): string =>
+    `${formatBytes(getExportSizeBytes(record))}, and email takes about ${formatBytes(MAX_EMAIL_SIZE_BYTES)}`,
   getUploadLabel: (serviceName: string): string => `Upload to ${serviceName}`,
   getAccountStatus: (serviceName: string, accountLabel: string | null): string =>
     joinDetails(serviceName, accountLabel ?? 'Not connected'),

@@ -1,4 +1,4 @@
-import { BAR_FRAME_COUNT } from '../support/exports'
+import { BAR_FRAME_COUNT, buildExportRecord, buildThreeTrackProject } from '../support/exports'
 import { buildProject } from '../support/factories'
 import { getButton, tapButton } from '../support/preview/actions'
 import { readAudioCapture, startAudioCapture } from '../support/preview/audio'
@@ -53,6 +53,15 @@ test('exports AAC in an MPEG-4 container when WAV is not preferred', async ({ pa
   const [file] = await receiveSharedFiles(topScreen, 'Email')
   expect(file.fileName).toBe('Beat 1.m4a')
   expect(file.bytes.toString('latin1')).toMatch(/^.{4}ftyp.*mp4a/s)
+})
+
+test('warns before it emails more than 25 MB', async ({ page, topScreen }) => {
+  await seedStorage(page, { 'export/export': JSON.stringify(buildExportRecord()) })
+  await openExportScreen(page, topScreen, buildThreeTrackProject({ id: 'project' }))
+
+  await tapButton(topScreen, 'Email')
+
+  await expect(topScreen.getByText('26 MB, and email takes about 25 MB')).toBeVisible()
 })
 
 test('saves an M4A export as WAV', async ({ page, topScreen }) => {

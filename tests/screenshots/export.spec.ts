@@ -53,6 +53,13 @@ test('options and past exports @main', async ({ page, topScreen }) => {
   await saveScreenshot(page, 'export-list')
 })
 
+test('an export that is too large for email @main', async ({ page, topScreen }) => {
+  await seedStorage(page, buildStoredExports())
+  await openAllExports(page)
+  await tapButton(topScreen, 'Email')
+  await saveScreenshot(page, 'export-large-email')
+})
+
 test('a running export', async ({ page, topScreen }) => {
   const job = { project: buildSong(), options: {}, phase: 'rendering', progress: 0.68 }
   await seedStorage(page, buildStoredExports())

@@ -16,7 +16,7 @@ import { useApp, useStoreState } from '@/core/appContext'
 import { getExportAudio } from '@/core/exports/sendAudio'
 import { sendUploadLink } from '@/core/exports/uploadExport'
 import { auditionFile, stopAudition } from '@/core/playback/audition'
-import type { ExportRecord } from '@/domain/exports/exportRecord'
+import { type ExportRecord, getExportSizeBytes, MAX_EMAIL_SIZE_BYTES } from '@/domain/exports/exportRecord'
 import { exportsText } from '@/lang/exports'
 import { sharingText } from '@/lang/sharing'
 import { getExportFileLocation } from '@/services/exportRepository'
@@ -90,6 +90,11 @@ export function ExportActions({ record, onOpenOverlay }: ExportActionsProps): Re
     else onOpenOverlay({ kind: 'save', record })
   }
 
+  function emailExport(): void {
+    if (getExportSizeBytes(record) <= MAX_EMAIL_SIZE_BYTES) void sendTo('email')
+    else onOpenOverlay({ kind: 'largeEmail', record, onSend: (target) => void sendTo(target) })
+  }
+
   return (
     <View style={styles.actions}>
       <View style={styles.sendRow}>
@@ -106,7 +111,7 @@ export function ExportActions({ record, onOpenOverlay }: ExportActionsProps): Re
           label={sharingText.email}
           icon={Mail}
           isBusy={pendingTarget === 'email'}
-          onPress={() => void sendTo('email')}
+          onPress={emailExport}
         />
       </View>
       <View style={styles.fileRow}>

@@ -4,7 +4,7 @@ import { Dialog } from '@/components/Dialog'
 import { useApp } from '@/core/appContext'
 import { deleteExport } from '@/core/exports/deleteExport'
 import type { ExportWarning } from '@/core/exports/exportJob'
-import { getExportAudio, sendAudio } from '@/core/exports/sendAudio'
+import { getExportAudio, sendAudio, type SendTarget } from '@/core/exports/sendAudio'
 import type { ExportRecord } from '@/domain/exports/exportRecord'
 import { commonText } from '@/lang/common'
 import { exportsText } from '@/lang/exports'
@@ -12,11 +12,13 @@ import { sharingText } from '@/lang/sharing'
 import { getExportFileLocation } from '@/services/exportRepository'
 
 import { SaveAudioSheet } from '../shared/SaveAudioSheet'
+import { LargeEmailSheet } from './LargeEmailSheet'
 import { UploadSheet } from './UploadSheet'
 
 export type ExportOverlayState =
   | { kind: 'warnings'; warnings: readonly ExportWarning[]; onConfirm: () => void }
   | { kind: 'upload' | 'save'; record: ExportRecord }
+  | { kind: 'largeEmail'; record: ExportRecord; onSend: (target: SendTarget) => void }
   | { kind: 'delete'; exportId: string; title: string }
 
 export type OpenExportOverlay = (overlay: ExportOverlayState) => void
@@ -56,6 +58,8 @@ export function ExportOverlay({ overlay, onClose }: ExportOverlayProps): ReactEl
       const { mix, format } = overlay.record
       return <SaveAudioSheet name={mix.name} file={getExportFileLocation(mix)} fileFormat={format} onClose={onClose} />
     }
+    case 'largeEmail':
+      return <LargeEmailSheet record={overlay.record} onSend={overlay.onSend} onClose={onClose} />
     case 'delete':
       return (
         <Dialog
