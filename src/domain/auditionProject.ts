@@ -1,5 +1,5 @@
 // An audition is a project with one clip, so that it sounds exactly as it will in the song.
-import { type Clip, createAudioClip, createPatternClip } from './clip'
+import { type Clip, createAudioClip, createPatternClip, type PatternClip } from './clip'
 import type { Note } from './pattern/pattern'
 import { createBlankProject, type Project } from './project'
 import type { Sample } from './sample'
@@ -22,14 +22,10 @@ export function createSampleAudition(sample: Sample, openProject: Project | unde
   return createOneClipProject(project, { ...createTrack(sample), id: AUDITION_NAME }, createAudioClip(sample, 0))
 }
 
-/** Plays `note` with the pitch, effects and volume of `track`. */
-export function createNoteAudition(project: Project, track: Track, sampleId: string, note: Note): Project {
-  const notes = [{ ...note, startBeat: 0 }]
-  const clip = createPatternClip(sampleId, 0, {
-    name: AUDITION_NAME,
-    lengthBeats: note.lengthBeats,
-    stepsPerBeat: 4,
-    notes,
-  })
-  return createOneClipProject(project, track, clip)
+/** Plays `note` with the sound of `clip`, and the pitch, effects and volume of `track`. */
+export function createNoteAudition(project: Project, track: Track, clip: PatternClip, note: Note): Project {
+  const { sampleId, sampleRegion, gainDb, reversed } = clip
+  const pattern = { ...clip.pattern, lengthBeats: note.lengthBeats, notes: [{ ...note, startBeat: 0 }] }
+  const noteClip = { ...createPatternClip(sampleId, 0, pattern), sampleRegion, gainDb, reversed }
+  return createOneClipProject(project, track, noteClip)
 }

@@ -31,10 +31,23 @@ const audioClipSchema = baseClipSchema
   .refine((clip) => clip.trimStartMs < clip.trimEndMs)
 export type AudioClip = z.infer<typeof audioClipSchema>
 
+/** Positions and fade lengths in the unpitched, unreversed sample. */
+const sampleRegionSchema = z
+  .object({
+    startMs: z.number().nonnegative(),
+    endMs: z.number().positive(),
+    startFadeMs: z.number().nonnegative(),
+    endFadeMs: z.number().nonnegative(),
+  })
+  .refine((region) => region.startMs < region.endMs)
+export type SampleRegion = z.infer<typeof sampleRegionSchema>
+
 const patternClipSchema = baseClipSchema
   .extend({
     kind: z.literal('pattern'),
     pattern: patternSchema,
+    /** The part of the sample that each note plays, or null for all of it. */
+    sampleRegion: sampleRegionSchema.nullable().default(null),
     /** Both trims are positions in the pattern. */
     trimStartBeat: z.number().nonnegative(),
     trimEndBeat: z.number().positive(),
@@ -67,6 +80,7 @@ export function createPatternClip(sampleId: string, startBeat: number, pattern: 
     ...createBaseClip(sampleId, startBeat),
     kind: 'pattern',
     pattern,
+    sampleRegion: null,
     trimStartBeat: 0,
     trimEndBeat: pattern.lengthBeats,
   }

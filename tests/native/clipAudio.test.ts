@@ -64,16 +64,24 @@ test('exports a loop at a new tempo with its pitch unchanged', async () => {
   expect(measureFrequencyHz(left.subarray(1000, -1000))).toBeCloseTo(56, 1)
 })
 
-test("transposes a tonal loop to the song's key", async () => {
+/** Returns the frequency of a one-bar sine loop in A minor, in a song that is three semitones higher. */
+async function measureTransposedLoopHz(frequencyHz) {
   const app = await startAudioApp()
-  const sample = await addSignalSample(app, generateCosineLoop(), {
-    originalBpm: 140,
-    key: { tonic: 9, scale: 'minor' },
-  })
-  const project = { key: { tonic: 0, scale: 'minor' }, tracks: [buildClipTrack(sample)] }
+  const signal = generateSine({ frequencyHz, amplitude: 0.5, frameCount: LOOP_FRAMES })
+  const sample = await addSignalSample(app, signal, { originalBpm: 140, key: { tonic: 9, scale: 'minor' } })
+  const { left } = await renderProject(app, { key: { tonic: 0, scale: 'minor' }, tracks: [buildClipTrack(sample)] })
+  return measureFrequencyHz(left.subarray(1000, -1000))
+}
 
-  const { left } = await renderProject(app, project)
+test("transposes a tonal loop to within 1 cent of the song's key", async () => {
+  const semitones = 12 * Math.log2((await measureTransposedLoopHz(448)) / 448)
 
-  // A seamless loop holds a whole number of periods, which moves the frequency by up to 0.3 Hz.
-  expect(measureFrequencyHz(left.subarray(1000, -1000))).toBeCloseTo(56 * 2 ** (3 / 12), 0)
+  expect(Math.abs(semitones - 3)).toBeLessThan(0.01)
+})
+
+test('rounds a tone that sustains across the seam of a transposed loop to a whole number of periods', async () => {
+  const periodCount = ((await measureTransposedLoopHz(56)) * LOOP_FRAMES) / 44_100
+
+  // Three semitones turn 96 periods into 114.16, which could not repeat without a click.
+  expect(periodCount).toBeCloseTo(114, 1)
 })

@@ -1,7 +1,7 @@
 import { createTemporaryLocation } from '@/services/temporaryFiles'
 
 import { listDocumentFiles } from '../../../tests/support/documentFiles'
-import { buildAudioClip, buildPatternClip, buildProject, buildTrack } from '../../../tests/support/factories'
+import { buildAudioClip, buildNote, buildPatternClip, buildProject, buildTrack } from '../../../tests/support/factories'
 import { encodeWav } from '../../../tests/support/signal/wav'
 import { createTestServices, startTestApp } from '../../../tests/support/testApp'
 import { editProject, openProject } from '../editor/editor'
@@ -70,6 +70,24 @@ describe('editing a sample', () => {
     await updateUserSample(app, sample.id, changes)
 
     expect(getSample(await startTestApp(app.services), sample.id)).toEqual({ ...sample, ...changes })
+  })
+
+  test('keeps the sound of existing notes when a root note is first set', async () => {
+    const { app, sample } = await startAppWithSample()
+    addSong(app, 'A', [buildPatternClip({ sampleId: sample.id, notes: [buildNote({ pitch: 62 })] })])
+
+    await updateUserSample(app, sample.id, { rootNote: 29 })
+
+    expect(getProject(app, 'A').tracks[0].clips[0].pattern.notes).toMatchObject([{ pitch: 31 }])
+  })
+
+  test('gives its new category to the tracks that play it', async () => {
+    const { app, sample } = await startAppWithSample()
+    addSong(app, 'A', [buildPatternClip({ sampleId: sample.id })])
+
+    await updateUserSample(app, sample.id, { category: 'bass' })
+
+    expect(getProject(app, 'A').tracks[0].category).toBe('bass')
   })
 
   test('reports a full disk and keeps the stored details', async () => {

@@ -3,6 +3,7 @@ import { SAMPLE_RATE } from '@/config/limits'
 import { createId } from '@/domain/id'
 import { removeSampleClips } from '@/domain/library/sampleUsage'
 import { createUniqueName } from '@/domain/name'
+import { applySampleDetails } from '@/domain/pattern/applySampleDetails'
 import type { Sample } from '@/domain/sample'
 import { commonText } from '@/lang/common'
 import { libraryText } from '@/lang/library'
@@ -78,6 +79,17 @@ export async function addUserSample(app: App, wavFile: FileLocation, details: Ne
   return sample
 }
 
+function applyDetailsToAllProjects(app: App, oldSample: Sample, newSample: Sample): Promise<void> {
+  for (const project of Object.values(app.stores.projects.getState().projects)) {
+    const editedProject = applySampleDetails(project, oldSample, newSample)
+    if (editedProject === project) continue
+    putProject(app, editedProject)
+    // Its entries hold notes for the old root note.
+    if (project.id === app.stores.editor.getState().projectId) clearUndoHistory(app)
+  }
+  return app.autosave.flushProjects()
+}
+
 /** Returns whether the changes were saved. A failure is reported to the user. */
 export async function updateUserSample(app: App, sampleId: string, changes: Partial<SampleDetails>): Promise<boolean> {
   const sample = findUserSample(app, sampleId)
@@ -90,6 +102,7 @@ export async function updateUserSample(app: App, sampleId: string, changes: Part
     return false
   }
   putSamples(app, [updatedSample])
+  await applyDetailsToAllProjects(app, sample, updatedSample)
   return true
 }
 

@@ -4,7 +4,7 @@ import { generateBassLine } from '@/domain/pattern/generateBassLine'
 import { generatePattern } from '@/domain/pattern/generatePattern'
 import { setNotes } from '@/domain/pattern/noteEdits'
 import type { Note, Pattern } from '@/domain/pattern/pattern'
-import { updatePattern } from '@/domain/pattern/patternClips'
+import { skipRepeatsBefore, updatePattern } from '@/domain/pattern/patternClips'
 import { getStepLengthBeats } from '@/domain/pattern/stepEdits'
 import { getVoicing, type Voicing } from '@/domain/pattern/voicing'
 import type { Project } from '@/domain/project'
@@ -18,7 +18,7 @@ import { editProject } from '../editor/editor'
 import { previewEdit } from '../playback/loadedProject'
 import { showToast } from '../toast'
 
-/** The pattern in the editor, with its surroundings. */
+/** The pattern in the editor, with its surroundings. `clip` starts with the repeat that the editor loops. */
 export interface OpenPattern extends TrackPattern {
   project: Project
   address: ClipAddress
@@ -28,12 +28,19 @@ export interface OpenPattern extends TrackPattern {
 
 type PatternEdit = (pattern: Pattern) => Pattern
 
-export function findOpenPattern(project: Project, address: ClipAddress, samples: SamplesById): OpenPattern | undefined {
+/** `songBeat` selects the repeat of a looped clip. */
+export function findOpenPattern(
+  project: Project,
+  address: ClipAddress,
+  samples: SamplesById,
+  songBeat = 0,
+): OpenPattern | undefined {
   const track = findTrack(project, address.trackId)
   const clip = findClip(project, address)
   if (track === undefined || clip?.kind !== 'pattern') return undefined
   const sample = samples[clip.sampleId]
-  return { project, address, track, clip, sample, voicing: getVoicing(project, track, sample) }
+  const voicing = getVoicing(project, track, sample)
+  return { project, address, track, clip: skipRepeatsBefore(clip, songBeat), sample, voicing }
 }
 
 export function editPattern(app: App, { address }: OpenPattern, edit: PatternEdit): void {
@@ -44,9 +51,10 @@ export function previewPatternEdit(app: App, { address }: OpenPattern, edit: Pat
   previewEdit(app, (project) => updatePattern(project, address, edit))
 }
 
+/** Only a bass glides. */
 function createBassNotes({ project, clip, voicing }: OpenPattern, kickBeats: number[], random: Random): Note[] {
-  const { lengthBeats } = clip.pattern
-  return generateBassLine({ kickBeats, lengthBeats, key: project.key, rootNote: voicing.pitch }, random)
+  const request = { kickBeats, lengthBeats: clip.pattern.lengthBeats, key: project.key, rootNote: voicing.pitch }
+  return generateBassLine(voicing.isMonophonic ? request : { ...request, glideProbability: 0 }, random)
 }
 
 /** Replaces the notes with a rhythm that suits the sound. A pitched sound also gets a line in key. */

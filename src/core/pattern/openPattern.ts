@@ -1,8 +1,9 @@
 import { addClip } from '@/domain/edits/clipEdits'
 import { getMainSampleId } from '@/domain/edits/replaceTrackSample'
-import { canEditAsPattern, convertToPatternClip, createEmptyPatternClip } from '@/domain/pattern/patternClips'
+import { convertToPattern } from '@/domain/pattern/convertToPattern'
+import { canEditAsPattern, createEmptyPatternClip } from '@/domain/pattern/patternClips'
 import { getVoicing } from '@/domain/pattern/voicing'
-import { type ClipAddress, findClip, findTrack, updateClip } from '@/domain/projectTree'
+import { type ClipAddress, findClip, findTrack, updateTrack } from '@/domain/projectTree'
 import type { Track } from '@/domain/track'
 import { createPatternName } from '@/lang/pattern'
 
@@ -22,14 +23,11 @@ export function editClipAsPattern(app: App, address: ClipAddress): void {
   if (project === undefined || track === undefined || clip === undefined) return
   const sample = getSample(app, clip.sampleId)
   if (!canEditAsPattern(clip, sample)) return
-  if (clip.kind === 'audio') {
-    const patternClip = convertToPatternClip(
-      project,
-      clip,
-      getNextPatternName(track),
-      getVoicing(project, track, sample),
-    )
-    editProject(app, () => updateClip(project, address, () => patternClip))
+  if (clip.kind === 'audio' && sample !== undefined) {
+    const voicing = getVoicing(project, track, sample)
+    const newClips = convertToPattern(clip, { project, sample, voicing, patternName: getNextPatternName(track) })
+    const clips = track.clips.flatMap((other) => (other === clip ? newClips : other))
+    editProject(app, () => updateTrack(project, track.id, () => ({ ...track, clips })))
   }
   app.services.navigator.pushScreen('pattern', address)
 }

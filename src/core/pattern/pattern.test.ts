@@ -5,7 +5,7 @@ import { buildAudioClip, buildPatternClip, buildSample, buildTrack } from '../..
 import { openNewProject, startAudioApp } from '../../../tests/support/playback'
 import { getOpenProject } from '../editor/editor'
 import { putSamples } from '../library/samples'
-import { editPattern, findOpenPattern, followKick } from './editPattern'
+import { editPattern, findOpenPattern, followKick, randomizePattern } from './editPattern'
 import { createPatternOnLane, editClipAsPattern } from './openPattern'
 
 const ADDRESS = { trackId: 'track', clipId: 'clip' }
@@ -34,6 +34,33 @@ test('turns a repeated one-shot into a pattern with a note for each repeat', asy
 
   expect(getClips(app)).toMatchObject([
     { startBeat: 4, pattern: { lengthBeats: 8, notes: [{ startBeat: 1 }, { startBeat: 3 }, { startBeat: 5 }] } },
+  ])
+})
+
+test('keeps the trims and the fade of a single hit as the sound of its pattern', async () => {
+  const { app } = await startWithClip(buildAudioClip({ trimStartMs: 200, trimEndMs: 700, fadeOutBeats: 0.5 }))
+
+  editClipAsPattern(app, ADDRESS)
+
+  expect(getClips(app)).toMatchObject([{ fadeOutBeats: 0, sampleRegion: { startMs: 200, endMs: 700, endFadeMs: 250 } }])
+})
+
+test('keeps a fade over the repeats of a one-shot as the fade of its pattern', async () => {
+  const { app } = await startWithClip(buildAudioClip({ loopCount: 4, fadeInBeats: 6 }))
+
+  editClipAsPattern(app, ADDRESS)
+
+  expect(getClips(app)).toMatchObject([{ kind: 'pattern', fadeInBeats: 6, sampleRegion: null }])
+})
+
+test('keeps the repeats that do not fit in eight bars as an audio clip', async () => {
+  const { app } = await startWithClip(buildAudioClip({ loopCount: 20 }))
+
+  editClipAsPattern(app, ADDRESS)
+
+  expect(getClips(app)).toMatchObject([
+    { kind: 'pattern', trimEndBeat: 32 },
+    { kind: 'audio', startBeat: 32, loopCount: 4 },
   ])
 })
 
@@ -70,6 +97,25 @@ test('follows the kicks that play during the pattern', async () => {
   followKick(app, openPattern, createRandom(1))
 
   expect(getClips(app)[0].pattern.notes.map((note) => note.startBeat)).toEqual([0.5, 2.5])
+})
+
+test('follows a kick that enters during a later repeat', async () => {
+  const otherTracks = [buildTrack({ clips: [buildAudioClip({ startBeat: 9 })] })]
+  const { app, openPattern } = await startWithClip(buildPatternClip({ sampleId: 'bass', loopCount: 4 }), {
+    otherTracks,
+  })
+
+  followKick(app, openPattern, createRandom(1))
+
+  expect(getClips(app)[0].pattern.notes).toMatchObject([{ startBeat: 1 }])
+})
+
+test('writes no glides with the dice on a track that is not a bass', async () => {
+  const { app, openPattern } = await startWithClip(buildPatternClip({ sampleId: 'bass', lengthBeats: 32 }))
+
+  randomizePattern(app, openPattern, createRandom(1))
+
+  expect(new Set(getClips(app)[0].pattern.notes.map((note) => note.glide))).toEqual(new Set([false]))
 })
 
 test('asks for a kick when there is none to follow', async () => {

@@ -1,6 +1,7 @@
 // One audition sounds at a time; starting one stops the previous.
 import type { PlayOptions, Song } from '@/audio/projectPlayer'
 import { createNoteAudition, createSampleAudition } from '@/domain/auditionProject'
+import type { PatternClip } from '@/domain/clip'
 import type { Note } from '@/domain/pattern/pattern'
 import type { Project } from '@/domain/project'
 import type { Sample } from '@/domain/sample'
@@ -78,11 +79,10 @@ export function realignAudition(app: App): void {
   else void auditionSample(app, sample)
 }
 
-/** Plays `note` of a pattern on `track` of the open project. */
-export async function auditionNote(app: App, track: Track, sampleId: string, note: Note): Promise<void> {
+/** Plays `note` of `clip` on `track` of the open project. */
+export async function auditionNote(app: App, track: Track, clip: PatternClip, note: Note): Promise<void> {
   const project = getOpenProject(app)
-  if (project !== undefined)
-    await playSong(app, null, createSong(app, createNoteAudition(project, track, sampleId, note)))
+  if (project !== undefined) await playSong(app, null, createSong(app, createNoteAudition(project, track, clip, note)))
 }
 
 /** Loops a project that need not be saved. */

@@ -1,6 +1,7 @@
 import { LOOP_COUNT_RANGE, MIN_TRIMMED_DURATION_MS } from '@/config/limits'
 
 import type { AudioClip, Clip, PatternClip } from '../clip'
+import { MIDI_NOTE_RANGE, SEMITONES_PER_OCTAVE } from '../key'
 import { createUniqueName } from '../name'
 import { DEFAULT_ROOT_NOTE } from '../pattern/pattern'
 import type { Project } from '../project'
@@ -10,9 +11,6 @@ import type { Sample, SamplesById } from '../sample'
 import { getClipDurationMs } from '../timeline'
 import { createTrack, type Track } from '../track'
 
-const SEMITONES_PER_OCTAVE = 12
-const MIDI_NOTE_RANGE = { min: 0, max: 127 }
-
 /** Keeps notes near the new root note. Between pitched samples the shift is whole octaves, which keeps the key. */
 function getTransposition(oldSample: Sample | undefined, newSample: Sample): number {
   const oldRootNote = oldSample?.rootNote ?? null
@@ -21,13 +19,14 @@ function getTransposition(oldSample: Sample | undefined, newSample: Sample): num
   return Math.round(semitones / SEMITONES_PER_OCTAVE) * SEMITONES_PER_OCTAVE
 }
 
-function replacePatternSample(clip: PatternClip, oldSample: Sample | undefined, newSample: Sample): Clip {
+export function retunePattern(clip: PatternClip, oldSample: Sample | undefined, newSample: Sample): PatternClip {
   const semitones = getTransposition(oldSample, newSample)
+  if (semitones === 0) return clip
   const notes = clip.pattern.notes.map((note) => ({
     ...note,
     pitch: clampToRange(note.pitch + semitones, MIDI_NOTE_RANGE),
   }))
-  return { ...clip, sampleId: newSample.id, pattern: { ...clip.pattern, notes } }
+  return { ...clip, pattern: { ...clip.pattern, notes } }
 }
 
 /** A loop that replaces a loop fills the same beats. Any other sample plays untrimmed. */
@@ -59,7 +58,7 @@ export function replaceTrackSample(
     const clips = track.clips.map((clip) => {
       if (clip.sampleId !== oldSampleId) return clip
       return clip.kind === 'pattern'
-        ? replacePatternSample(clip, oldSample, newSample)
+        ? { ...retunePattern(clip, oldSample, newSample), sampleId: newSample.id, sampleRegion: null }
         : replaceAudioSample(clip, oldSample, newSample)
     })
     const hasDefaultName = [track.name, track.name.replace(/ \d+$/, '')].some((name) => name === oldSample?.name)

@@ -16,12 +16,10 @@ export interface PatternHit extends FrameRange {
   bufferIndex: number
 }
 
-/** Swing delays sixteenths, so it does not apply to a triplet grid. */
 function listTrimmedHits(clip: PatternClip, swing: number): NoteHit[] {
-  const { notes, stepsPerBeat } = clip.pattern
   const trimRange = getTrimRange(clip)
-  return notes
-    .flatMap((note) => listNoteHits(note, stepsPerBeat === 4 ? swing : 0))
+  return clip.pattern.notes
+    .flatMap((note) => listNoteHits(note, swing))
     .filter((hit) => containsBeat(trimRange, hit.gridBeat))
 }
 

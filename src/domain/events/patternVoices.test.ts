@@ -51,6 +51,12 @@ test('moves every second sixteenth to the triplet position at full swing', () =>
   expect(listStartBeats(compileClips([{ notes }], { song: { swing: 1 } }))).toEqual([0, 1 / 3, 1 / 2, 5 / 6])
 })
 
+test('keeps triplets even at full swing', () => {
+  const notes = [0, 1 / 3, 2 / 3].map((startBeat) => ({ startBeat }))
+
+  expect(listStartBeats(compileClips([{ notes }], { song: { swing: 1 } }))).toEqual([0, 1 / 3, 2 / 3])
+})
+
 test("raises the volume of a roll evenly to the note's velocity", () => {
   const events = compileClips([{ notes: [{ velocity: 0.5, roll: { hitCount: 4, ramp: 'volumeUp' } }] }])
 
@@ -120,4 +126,12 @@ test('triggers the sample again for a glide from a note that has decayed', () =>
 
 test('plays each hit of a reversed pattern backwards', () => {
   expect(compileClips([{ notes: [{}], reversed: true }])).toMatchObject([{ offsetFrames: 44_099, rate: -1 }])
+})
+
+test("plays only the clip's region of the sample, with its fades", () => {
+  const sampleRegion = { startMs: 100, endMs: 500, startFadeMs: 20, endFadeMs: 40 }
+
+  expect(compileClips([{ notes: [{ pitch: 72 }], sampleRegion }])).toMatchObject([
+    { offsetFrames: 4410, rate: 2, lengthFrames: 8820, fadeInFrames: 441, fadeOutFrames: 882 },
+  ])
 })

@@ -1,3 +1,4 @@
+import type { SampleRegion } from '../clip'
 import { convertSemitonesToRate } from '../key'
 import { DEFAULT_ROOT_NOTE } from '../pattern/pattern'
 import { convertMsToFrames } from '../time'
@@ -25,6 +26,10 @@ interface HitVoice {
   isLegato: boolean
 }
 
+function getRegion({ clip, sample }: PatternHit): SampleRegion {
+  return clip.sampleRegion ?? { startMs: 0, endMs: sample.durationMs, startFadeMs: 0, endFadeMs: 0 }
+}
+
 /** A drum rings out, a bass note ends at the next one at the latest, and any other note has a release. */
 function getGate(hit: PatternHit, nextHit: PatternHit | undefined, { category }: Track): Gate {
   if (category === 'bass' || hit.noteHit.isCutByRoll) {
@@ -41,51 +46,59 @@ function getLegatoOffset(hit: PatternHit, { event, hit: previousHit }: HitVoice)
   const isHeld = event.startFrame + event.lengthFrames === hit.startFrame
   if (!isHeld || hit.clip.reversed || !canJoinClips(previousHit.clip, hit.clip)) return null
   const offsetFrames = getBufferPosition(event, event.lengthFrames)
-  return offsetFrames < convertMsToFrames(hit.sample.durationMs) * MAX_LEGATO_POSITION ? offsetFrames : null
+  const { startMs, endMs } = getRegion(hit)
+  return offsetFrames < convertMsToFrames(startMs + (endMs - startMs) * MAX_LEGATO_POSITION) ? offsetFrames : null
 }
 
-/** Ends `event` with its buffer or with `gate`, whichever comes first. */
-function applyGate(event: SampleEvent, gate: Gate, bufferFrames: number): SampleEvent {
-  const framesAfterGlide = (bufferFrames - getBufferPosition(event, event.glideFrames)) / event.rate
+/** Ends `event` at `bufferEndFrame` or with `gate`, whichever comes first. */
+function applyGate(event: SampleEvent, gate: Gate, bufferEndFrame: number): SampleEvent {
+  const framesAfterGlide = (bufferEndFrame - getBufferPosition(event, event.glideFrames)) / event.rate
   const lengthFrames = event.glideFrames + Math.max(0, Math.ceil(framesAfterGlide))
   return gate.lengthFrames < lengthFrames ? { ...event, ...gate } : { ...event, lengthFrames }
 }
 
 /** Plays the same part of the buffer backwards, so that the note ends on the sample's attack. */
-function reverseEvent(event: SampleEvent, bufferFrames: number): SampleEvent {
+function reverseEvent(event: SampleEvent, bufferEndFrame: number): SampleEvent {
   return {
     ...event,
-    offsetFrames: Math.min(getBufferPosition(event, event.lengthFrames - 1), bufferFrames - 1),
+    offsetFrames: Math.min(getBufferPosition(event, event.lengthFrames - 1), bufferEndFrame - 1),
     rate: -event.rate,
     glideStartRate: -event.glideStartRate,
     fadeInFrames: event.fadeOutFrames,
-    fadeOutFrames: 0,
+    fadeOutFrames: event.fadeInFrames,
   }
 }
 
 function createHitVoice(hit: PatternHit, gate: Gate, previous: HitVoice | undefined, track: Track): HitVoice {
   const { noteHit, sample } = hit
-  const bufferFrames = convertMsToFrames(sample.durationMs)
+  const region = getRegion(hit)
+  const offsetFrames = convertMsToFrames(region.startMs)
+  const bufferEndFrame = convertMsToFrames(region.endMs)
+  const lengthFrames = bufferEndFrame - offsetFrames
+  const rate = convertSemitonesToRate(noteHit.pitch + track.pitchSemitones - (sample.rootNote ?? DEFAULT_ROOT_NOTE))
   const event = createSampleEvent({
     startFrame: hit.startFrame,
-    lengthFrames: bufferFrames,
+    lengthFrames,
     bufferIndex: hit.bufferIndex,
-    rate: convertSemitonesToRate(noteHit.pitch + track.pitchSemitones - (sample.rootNote ?? DEFAULT_ROOT_NOTE)),
+    offsetFrames,
+    rate,
     startGain: noteHit.gain,
     endGain: noteHit.gain,
-    ringsAcrossLoop: track.category !== 'bass' && Math.min(gate.lengthFrames, bufferFrames) <= MAX_RINGING_FRAMES,
+    fadeInFrames: convertMsToFrames(region.startFadeMs / rate),
+    fadeOutFrames: convertMsToFrames(region.endFadeMs / rate),
+    ringsAcrossLoop: track.category !== 'bass' && Math.min(gate.lengthFrames, lengthFrames) <= MAX_RINGING_FRAMES,
   })
   if (noteHit.glide && previous !== undefined) {
     event.glideStartRate = Math.abs(previous.event.rate)
     event.glideFrames = Math.min(GLIDE_FRAMES, Math.floor(gate.lengthFrames / 2))
     const legatoOffset = getLegatoOffset(hit, previous)
     if (legatoOffset !== null) {
-      const legatoEvent = { ...event, offsetFrames: legatoOffset, startGain: previous.event.endGain }
-      return { hit, event: applyGate(legatoEvent, gate, bufferFrames), isLegato: true }
+      const legatoEvent = { ...event, offsetFrames: legatoOffset, startGain: previous.event.endGain, fadeInFrames: 0 }
+      return { hit, event: applyGate(legatoEvent, gate, bufferEndFrame), isLegato: true }
     }
   }
-  const gatedEvent = applyGate(event, gate, bufferFrames)
-  return { hit, event: hit.clip.reversed ? reverseEvent(gatedEvent, bufferFrames) : gatedEvent, isLegato: false }
+  const gatedEvent = applyGate(event, gate, bufferEndFrame)
+  return { hit, event: hit.clip.reversed ? reverseEvent(gatedEvent, bufferEndFrame) : gatedEvent, isLegato: false }
 }
 
 /** `hits` are those of all the pattern clips of `track`, because a bass note also cuts one of another clip. */

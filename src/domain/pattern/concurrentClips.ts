@@ -8,7 +8,7 @@ import type { Track } from '../track'
 import type { BeatRange } from '../transport'
 import { containsBeat } from './barEdits'
 import { BEAT_TOLERANCE } from './pattern'
-import { getFirstRepeatRange, getPatternOriginBeat, getTrimRange } from './patternClips'
+import { getFirstRepeatRange, getTrimRange } from './patternClips'
 
 export interface TrackPattern {
   track: Track
@@ -30,15 +30,31 @@ export function listOnsetBeats(clip: Clip, sample: Sample | undefined, bpm: numb
     .map((beat) => Math.max(0, beat - range.startBeat))
 }
 
-/** Returns, in track order, `clip` and one pattern of each other track that plays during its first repeat. */
-export function listConcurrentPatterns(project: Project, clip: PatternClip): TrackPattern[] {
-  const { startBeat, endBeat } = getFirstRepeatRange(clip)
-  const isConcurrent = (other: PatternClip): boolean =>
-    other.startBeat < endBeat - BEAT_TOLERANCE &&
-    getClipEndBeat(other, undefined, project.bpm) > startBeat + BEAT_TOLERANCE
-  return project.tracks.flatMap((track) => {
+function playsDuring(clip: PatternClip, { startBeat, endBeat }: BeatRange, bpm: number): boolean {
+  return clip.startBeat < endBeat - BEAT_TOLERANCE && getClipEndBeat(clip, undefined, bpm) > startBeat + BEAT_TOLERANCE
+}
+
+/** Whether another pattern of `track` plays at the same time as `clip`. */
+export function overlapsOtherPattern({ track, clip }: TrackPattern, bpm: number): boolean {
+  const range = { startBeat: clip.startBeat, endBeat: getClipEndBeat(clip, undefined, bpm) }
+  return track.clips.some((other) => other.id !== clip.id && other.kind === 'pattern' && playsDuring(other, range, bpm))
+}
+
+/**
+ * Returns, in track order, `clip` and one pattern of each other track that plays during its first repeat.
+ * A pattern that plays during `preferredRange` takes precedence.
+ */
+export function listConcurrentPatterns(
+  { tracks, bpm }: Project,
+  clip: PatternClip,
+  preferredRange = getFirstRepeatRange(clip),
+): TrackPattern[] {
+  return tracks.flatMap((track) => {
     const clips = track.clips.filter((other) => other.kind === 'pattern')
-    const concurrentClip = clips.includes(clip) ? clip : clips.find(isConcurrent)
+    const concurrentClip =
+      clips.find((other) => other.id === clip.id) ??
+      clips.find((other) => playsDuring(other, preferredRange, bpm)) ??
+      clips.find((other) => playsDuring(other, getFirstRepeatRange(clip), bpm))
     return concurrentClip === undefined ? [] : { track, clip: concurrentClip }
   })
 }
@@ -48,12 +64,16 @@ function isKick(sample: Sample | undefined): boolean {
   return sample?.role === 'kick' || (sample?.role === 'other' && /kick/i.test(sample.name))
 }
 
-/** Returns the beats of the pattern of `clip` on which another clip plays a kick. */
-export function listKickBeats(project: Project, clip: PatternClip, samples: SamplesById): number[] {
-  const startBeat = getPatternOriginBeat(clip)
-  const range = { startBeat, endBeat: startBeat + clip.pattern.lengthBeats }
-  return project.tracks
+/** Returns the beats of the pattern of `clip` on which another clip plays a kick, in the first repeat that has any. */
+export function listKickBeats({ tracks, bpm }: Project, clip: PatternClip, samples: SamplesById): number[] {
+  const kickClips = tracks
     .flatMap((track) => track.clips)
-    .filter((other) => other !== clip && isKick(samples[other.sampleId]))
-    .flatMap((kickClip) => listOnsetBeats(kickClip, samples[kickClip.sampleId], project.bpm, range))
+    .filter((other) => other.id !== clip.id && isKick(samples[other.sampleId]))
+  for (const repeat of listClipRepeats([clip], undefined, bpm)) {
+    const startBeat = repeat.startBeat - clip.trimStartBeat
+    const range = { startBeat, endBeat: startBeat + clip.pattern.lengthBeats }
+    const kickBeats = kickClips.flatMap((kickClip) => listOnsetBeats(kickClip, samples[kickClip.sampleId], bpm, range))
+    if (kickBeats.length > 0) return kickBeats
+  }
+  return []
 }

@@ -1,7 +1,9 @@
 // Expands a note into the hits that it plays, with its roll and the song's swing applied.
-import type { Note, Roll } from './pattern'
+import { isOnGrid, type Note, type Roll } from './pattern'
 
 const SWING_PERIOD_BEATS = 0.5
+/** Thirty-second notes, the finest straight grid of the editors. */
+const STRAIGHT_STEPS_PER_BEAT = 8
 const ROLL_MIN_GAIN = 0.25
 const ROLL_PITCH_SEMITONES = 7
 
@@ -18,8 +20,12 @@ export interface NoteHit {
   isCutByRoll: boolean
 }
 
-/** Moves the middle of each eighth note towards its last third, and the positions around it in proportion. */
+/**
+ * Moves the middle of each eighth note towards its last third, and the straight positions around it in proportion.
+ * Triplet positions do not move.
+ */
 function applySwing(beat: number, swing: number): number {
+  if (!isOnGrid(beat, STRAIGHT_STEPS_PER_BEAT)) return beat
   const phase = (beat % SWING_PERIOD_BEATS) / SWING_PERIOD_BEATS
   const maxDelayBeats = SWING_PERIOD_BEATS * (2 / 3 - 1 / 2)
   return beat + swing * maxDelayBeats * (1 - Math.abs(2 * phase - 1))

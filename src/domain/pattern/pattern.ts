@@ -32,7 +32,7 @@ export type Note = z.infer<typeof noteSchema>
 export const patternSchema = z.object({
   name: nameSchema,
   lengthBeats: z.number().positive(),
-  /** The step editor's grid: 4 for sixteenths, 3 for triplets. */
+  /** The step editor's grid: 4 for sixteenths, 3 for triplets. It does not affect the sound. */
   stepsPerBeat: z.literal([3, 4]),
   notes: z.array(noteSchema),
 })
@@ -40,4 +40,8 @@ export type Pattern = z.infer<typeof patternSchema>
 
 export function createNote(fields: Pick<Note, 'startBeat' | 'lengthBeats' | 'pitch'> & Partial<Note>): Note {
   return { velocity: 1, glide: false, roll: null, ...fields }
+}
+
+export function isOnGrid(beat: number, stepsPerBeat: number): boolean {
+  return Math.abs(beat - Math.round(beat * stepsPerBeat) / stepsPerBeat) < BEAT_TOLERANCE
 }

@@ -1,18 +1,14 @@
 import { LOOP_COUNT_RANGE, PATTERN_BAR_COUNT_RANGE } from '@/config/limits'
 
-import { type AudioClip, type Clip, createPatternClip, type PatternClip } from '../clip'
+import { type Clip, createPatternClip, type PatternClip } from '../clip'
 import type { Project } from '../project'
 import { type ClipAddress, updateClip } from '../projectTree'
 import { clampToRange } from '../range'
 import type { Sample } from '../sample'
-import { getRepeatLengthBeats, roundUpToBars } from '../timeline'
 import type { BeatRange } from '../transport'
-import { setNotes } from './noteEdits'
-import type { Pattern } from './pattern'
-import { createStepNote } from './stepEdits'
-import type { Voicing } from './voicing'
+import { BEAT_TOLERANCE, type Pattern } from './pattern'
 
-const STEPS_PER_BEAT = 4
+export const DEFAULT_STEPS_PER_BEAT = 4
 /** A longer sample without a tempo is a recording, such as a vocal, and not a one-shot. */
 const MAX_ONE_SHOT_DURATION_MS = 15_000
 
@@ -30,22 +26,7 @@ export function createEmptyPatternClip(
 ): PatternClip {
   const startBeat = Math.floor(beat / beatsPerBar) * beatsPerBar
   const lengthBeats = clampToRange(barCount, PATTERN_BAR_COUNT_RANGE) * beatsPerBar
-  return createPatternClip(sampleId, startBeat, { name, lengthBeats, stepsPerBeat: STEPS_PER_BEAT, notes: [] })
-}
-
-/** Returns a pattern clip over the bars in which `clip` is triggered, with a note on the step nearest each repeat. */
-export function convertToPatternClip(project: Project, clip: AudioClip, name: string, voicing: Voicing): PatternClip {
-  const { id, sampleId, gainDb, reversed } = clip
-  const repeatBeats = getRepeatLengthBeats(clip, undefined, project.bpm)
-  const stepIndices = Array.from({ length: clip.loopCount }, (_, index) =>
-    Math.round(((clip.startBeat % project.beatsPerBar) + index * repeatBeats) * STEPS_PER_BEAT),
-  )
-  const barCount = roundUpToBars((Math.max(...stepIndices) + 1) / STEPS_PER_BEAT, project)
-  const emptyClip = createEmptyPatternClip(project, sampleId, clip.startBeat, name, barCount)
-  const notes = [...new Set(stepIndices)]
-    .map((stepIndex) => createStepNote(emptyClip.pattern, stepIndex, voicing))
-    .filter((note) => note.startBeat < emptyClip.pattern.lengthBeats)
-  return { ...emptyClip, id, gainDb, reversed, pattern: setNotes(emptyClip.pattern, notes, voicing) }
+  return createPatternClip(sampleId, startBeat, { name, lengthBeats, stepsPerBeat: DEFAULT_STEPS_PER_BEAT, notes: [] })
 }
 
 /** A pattern of a new length plays untrimmed, and a looped clip keeps about the same length in the song. */
@@ -62,6 +43,14 @@ export function updatePattern(project: Project, address: ClipAddress, edit: (pat
   return updateClip(project, address, (clip) =>
     clip.kind === 'pattern' ? setClipPattern(clip, edit(clip.pattern)) : clip,
   )
+}
+
+/** Returns `clip` from the repeat that is nearest to `beat` of the song. */
+export function skipRepeatsBefore(clip: PatternClip, beat: number): PatternClip {
+  const repeatBeats = clip.trimEndBeat - clip.trimStartBeat
+  const repeatIndex = Math.min(clip.loopCount - 1, Math.floor((beat - clip.startBeat + BEAT_TOLERANCE) / repeatBeats))
+  if (repeatIndex <= 0) return clip
+  return { ...clip, startBeat: clip.startBeat + repeatIndex * repeatBeats, loopCount: clip.loopCount - repeatIndex }
 }
 
 /** Returns the song beat at which beat 0 of the pattern would play in the clip's first repeat. */

@@ -1,4 +1,5 @@
 import { snapBeatUp } from '../edits/snap'
+import type { BeatRange } from '../transport'
 import { clearRange, containsBeat } from './barEdits'
 import { addNote, replaceNote, setNotes } from './noteEdits'
 import { BEAT_TOLERANCE, createNote, type Note, type Pattern, type Roll } from './pattern'
@@ -12,6 +13,7 @@ export function getStepIndex(beat: number, stepsPerBeat: number): number {
   return Math.floor((beat + BEAT_TOLERANCE) * stepsPerBeat)
 }
 
+/** Returns the first note within a step, which is off the grid if it was written on another one. */
 export function findStepNote(pattern: Pattern, stepIndex: number): Note | undefined {
   return pattern.notes.find((note) => getStepIndex(note.startBeat, pattern.stepsPerBeat) === stepIndex)
 }
@@ -32,9 +34,26 @@ export function createStepNote(pattern: Pattern, stepIndex: number, voicing: Voi
   return createNote({ startBeat, lengthBeats: getStepLengthBeats(pattern, voicing), pitch: voicing.pitch })
 }
 
-export function clearStep(pattern: Pattern, stepIndex: number): Pattern {
-  const { stepsPerBeat } = pattern
-  return clearRange(pattern, { startBeat: stepIndex / stepsPerBeat, endBeat: (stepIndex + 1) / stepsPerBeat })
+function getStepRange({ stepsPerBeat }: Pattern, stepIndex: number): BeatRange {
+  return { startBeat: stepIndex / stepsPerBeat, endBeat: (stepIndex + 1) / stepsPerBeat }
+}
+
+/** Replaces the notes within the step of `note`. */
+export function setStepNote(pattern: Pattern, note: Note, voicing: Voicing): Pattern {
+  const stepRange = getStepRange(pattern, getStepIndex(note.startBeat, pattern.stepsPerBeat))
+  return addNote(clearRange(pattern, stepRange), note, voicing)
+}
+
+/** A bass note that the step had cut is held again, because the pads cannot change a length. */
+export function clearStep(pattern: Pattern, stepIndex: number, voicing: Voicing): Pattern {
+  const stepRange = getStepRange(pattern, stepIndex)
+  const holdBeats = getStepLengthBeats(pattern, voicing)
+  const notes = clearRange(pattern, stepRange).notes.map((note) => {
+    const wasCut =
+      voicing.isMonophonic && note.roll === null && containsBeat(stepRange, note.startBeat + note.lengthBeats)
+    return wasCut ? { ...note, lengthBeats: Math.max(note.lengthBeats, holdBeats) } : note
+  })
+  return setNotes(pattern, notes, voicing)
 }
 
 /** Replaces the notes with one on every `interval`-th step. */
@@ -58,16 +77,4 @@ export function setRollLength(pattern: Pattern, note: Note, stepCount: number, v
   const lengthBeats = stepCount / pattern.stepsPerBeat
   const coveredRange = { startBeat: note.startBeat + 1 / pattern.stepsPerBeat, endBeat: note.startBeat + lengthBeats }
   return replaceNote(clearRange(pattern, coveredRange), note, { ...note, lengthBeats }, voicing)
-}
-
-/** Moves each note to the nearest step of the new grid. */
-export function setStepsPerBeat(pattern: Pattern, stepsPerBeat: Pattern['stepsPerBeat'], voicing: Voicing): Pattern {
-  const lastStepIndex = getStepIndex(pattern.lengthBeats, stepsPerBeat) - 1
-  let result: Pattern = { ...pattern, stepsPerBeat, notes: [] }
-  for (const note of pattern.notes) {
-    const startBeat = Math.min(lastStepIndex, Math.round(note.startBeat * stepsPerBeat)) / stepsPerBeat
-    const lengthBeats = Math.max(1, Math.round(note.lengthBeats * stepsPerBeat)) / stepsPerBeat
-    result = addNote(result, { ...note, startBeat, lengthBeats }, voicing)
-  }
-  return result
 }

@@ -22,7 +22,10 @@ export function PatternActions(props: EditorProps & { playDiameter: number }): R
   const { openPattern, view, updateView, playDiameter } = props
   const app = useApp()
   const isPlaying = useStoreState('playback', (state) => state.isPlaying)
-  const canUndo = useStoreState('editor', (state) => state.undoStack.length > 0)
+  const canUndo = useStoreState(
+    'editor',
+    ({ undoStack }) => undoStack.length > 0 && undoStack.at(-1) !== view.undoLimit,
+  )
   return (
     <>
       <IconButton label={commonText.undo} icon={Undo2} tone="plain" disabled={!canUndo} onPress={() => undoEdit(app)} />

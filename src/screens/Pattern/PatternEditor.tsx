@@ -14,6 +14,7 @@ import type { OpenPattern } from '@/core/pattern/editPattern'
 import { stopAudition } from '@/core/playback/audition'
 import { useFocusedLoop } from '@/core/playback/useFocusedLoop'
 import { getBarCount } from '@/domain/pattern/barEdits'
+import { overlapsOtherPattern } from '@/domain/pattern/concurrentClips'
 import { getFirstRepeatRange } from '@/domain/pattern/patternClips'
 import { isTrackAudible } from '@/domain/track'
 import { formatCount, joinDetails } from '@/lang/format'
@@ -36,6 +37,7 @@ function getNotice({ project, track, clip, sample }: OpenPattern): string | null
   if (sample?.downloaded !== true) return patternText.missingSound
   const isAnyTrackSoloed = project.tracks.some(({ solo }) => solo)
   if (!isTrackAudible(track, isAnyTrackSoloed)) return patternText.silentTrack
+  if (overlapsOtherPattern({ track, clip }, project.bpm)) return patternText.overlapping
   return clip.trimStartBeat > 0 || clip.trimEndBeat < clip.pattern.lengthBeats ? patternText.trimmed : null
 }
 

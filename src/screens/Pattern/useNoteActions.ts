@@ -23,7 +23,7 @@ export function useNoteActions({ openPattern, updateView }: EditorProps): NoteAc
   const { track, clip, voicing } = openPattern
 
   function playNote(note: Note): void {
-    void auditionNote(app, track, clip.sampleId, note)
+    void auditionNote(app, track, clip, note)
   }
 
   function selectNote(note: Note): void {

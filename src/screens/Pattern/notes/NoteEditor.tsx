@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native'
 
 import { useContentStyle } from '@/components/useContentStyle'
 
-import type { EditorProps } from '../editorView'
+import { BarPicker } from '../BarPicker'
+import { type EditorProps, getSelectedNote } from '../editorView'
 import { NoteGrid } from './NoteGrid'
 import { NoteInspector } from './NoteInspector'
 import { NoteToolbar } from './NoteToolbar'
@@ -12,24 +13,29 @@ import type { GridSize } from './useGridViewport'
 export function NoteEditor({ isLandscape, ...props }: EditorProps & { isLandscape: boolean }): ReactElement {
   const { paddingHorizontal } = useContentStyle()
   const [size, setSize] = useState<GridSize | null>(null)
+  const [barPressCount, setBarPressCount] = useState(0)
   // Other rows need another scroll position, so the grid starts anew.
   const gridKey = `${String(props.view.isScaleLocked)}:${props.openPattern.voicing.pitch}`
+  const barPicker = <BarPicker {...props} onSelect={() => setBarPressCount(barPressCount + 1)} />
   const inspector = <NoteInspector {...props} />
+  const rowStyle = [styles.controls, { paddingHorizontal }]
   return (
     <>
-      <View style={[styles.controls, { paddingHorizontal }]}>
+      <View style={rowStyle}>
         <NoteToolbar {...props} />
-        {isLandscape && inspector}
+        {isLandscape && (getSelectedNote(props) === undefined ? barPicker : inspector)}
       </View>
+      {!isLandscape && <View style={[rowStyle, styles.bars]}>{barPicker}</View>}
       <View onLayout={(event) => setSize(event.nativeEvent.layout)} style={styles.grid}>
-        {size !== null && <NoteGrid key={gridKey} {...props} size={size} />}
+        {size !== null && <NoteGrid key={gridKey} {...props} size={size} barPressCount={barPressCount} />}
       </View>
-      {!isLandscape && <View style={[styles.controls, { paddingHorizontal }]}>{inspector}</View>}
+      {!isLandscape && <View style={rowStyle}>{inspector}</View>}
     </>
   )
 }
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', gap: 12, marginVertical: 2 },
+  bars: { marginTop: -4 },
   grid: { flex: 1 },
 })

@@ -14,9 +14,16 @@ import { GridLines, RULER_HEIGHT } from './GridLines'
 import { convertBeatsToPercent, type GridModel, listRowPitches, ROW_HEIGHT } from './noteGeometry'
 import { NoteView } from './NoteView'
 import { PITCH_LABEL_WIDTH, PitchRows } from './PitchRows'
+import { useBarTracking } from './useBarTracking'
 import { useGridEditing } from './useGridEditing'
 import { useGridGesture } from './useGridGesture'
 import { type GridSize, useGridViewport } from './useGridViewport'
+
+interface NoteGridProps extends EditorProps {
+  size: GridSize
+  /** Each change scrolls to the selected bar. */
+  barPressCount: number
+}
 
 function createGridModel(props: EditorProps): GridModel {
   const { project, clip, voicing } = props.openPattern
@@ -25,19 +32,20 @@ function createGridModel(props: EditorProps): GridModel {
     notes,
     lengthBeats,
     selectedNote: getSelectedNote(props),
-    pitches: listRowPitches(voicing.pitch, notes, props.view.isScaleLocked ? project.key : null),
+    pitches: listRowPitches(voicing.pitch, notes, voicing.isPitched && props.view.isScaleLocked ? project.key : null),
     gridBeats: 1 / props.view.noteGrid,
   }
 }
 
 /** Three layers: the rows scroll vertically, the lines horizontally and the notes both ways. */
-export function NoteGrid({ size, ...props }: EditorProps & { size: GridSize }): ReactElement {
+export function NoteGrid({ size, barPressCount, ...props }: NoteGridProps): ReactElement {
   const { project, track, clip, voicing } = props.openPattern
   const styles = useStyles()
   const actions = useNoteActions(props)
   const model = createGridModel(props)
   const viewportSize = { width: size.width - PITCH_LABEL_WIDTH, height: size.height - RULER_HEIGHT }
-  const viewport = useGridViewport(model, viewportSize, voicing.pitch)
+  const viewport = useGridViewport(model, viewportSize, voicing)
+  useBarTracking(props, viewport, barPressCount)
   const { handlers, shownModel } = useGridEditing(props, model)
   const gesture = useGridGesture(model, viewport, handlers)
   const playheadBeat = usePlayheadBeat()

@@ -30,14 +30,16 @@ export function NoteToolbar({ openPattern, view, updateView }: EditorProps): Rea
       contentContainerStyle={styles.content}
       style={styles.toolbar}
     >
-      <Chip
-        role="switch"
-        label={keyName}
-        aria-label={notesText.getScaleLockLabel(keyName)}
-        icon={view.isScaleLocked ? Lock : LockOpen}
-        isSelected={view.isScaleLocked}
-        onPress={() => updateView({ isScaleLocked: !view.isScaleLocked })}
-      />
+      {openPattern.voicing.isPitched && (
+        <Chip
+          role="switch"
+          label={keyName}
+          aria-label={notesText.getScaleLockLabel(keyName)}
+          icon={view.isScaleLocked ? Lock : LockOpen}
+          isSelected={view.isScaleLocked}
+          onPress={() => updateView({ isScaleLocked: !view.isScaleLocked })}
+        />
+      )}
       <Chip
         label={gridName}
         aria-label={notesText.getSnapLabel(gridName)}

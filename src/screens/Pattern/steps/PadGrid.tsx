@@ -6,8 +6,17 @@ import { useScreenHost } from '@/components/screenHost'
 import { useApp, useStoreState } from '@/core/appContext'
 import { editPattern } from '@/core/pattern/editPattern'
 import { containsBeat, getBarRange } from '@/domain/pattern/barEdits'
+import { isOnGrid } from '@/domain/pattern/pattern'
 import { getPatternOriginBeat, getTrimRange } from '@/domain/pattern/patternClips'
-import { clearStep, createStepNote, findStepNote, getStepIndex, isStepInsideRoll } from '@/domain/pattern/stepEdits'
+import {
+  clearStep,
+  createStepNote,
+  findStepNote,
+  getStepIndex,
+  isStepInsideRoll,
+  setStepNote,
+} from '@/domain/pattern/stepEdits'
+import { TOUCH_TARGET_SIZE } from '@/theme/metrics'
 
 import { usePlayheadBeat } from '../../shared/usePlayheadBeat'
 import { type EditorProps, getSelectedNote, getShownBarIndex } from '../editorView'
@@ -30,13 +39,20 @@ export function PadGrid(props: EditorProps): ReactElement {
   const bar = getBarRange(clip.pattern, getShownBarIndex(props), project.beatsPerBar)
   const selectedNote = getSelectedNote(props)
 
+  function turnStepOn(stepIndex: number): void {
+    const note = createStepNote(clip.pattern, stepIndex, voicing)
+    actions.selectNote(note)
+    editPattern(app, props.openPattern, (pattern) => setStepNote(pattern, note, voicing))
+  }
+
   function renderPad(indexInBar: number): ReactElement {
     const stepIndex = bar.startBeat * stepsPerBeat + indexInBar
     const note = findStepNote(clip.pattern, stepIndex)
+    const isOffGrid = note !== undefined && !isOnGrid(note.startBeat, stepsPerBeat)
 
     function toggleStep(): void {
-      if (note === undefined) actions.insertNote(createStepNote(clip.pattern, stepIndex, voicing))
-      else editPattern(app, props.openPattern, (pattern) => clearStep(pattern, stepIndex))
+      if (note === undefined || isOffGrid) turnStepOn(stepIndex)
+      else editPattern(app, props.openPattern, (pattern) => clearStep(pattern, stepIndex, voicing))
     }
 
     function selectStep(): void {
@@ -54,6 +70,7 @@ export function PadGrid(props: EditorProps): ReactElement {
         note={note}
         category={track.category}
         isSelected={selectedNote !== undefined && getStepIndex(selectedNote.startBeat, stepsPerBeat) === stepIndex}
+        isOffGrid={isOffGrid}
         isInsideRoll={isStepInsideRoll(clip.pattern, stepIndex)}
         isTrimmedOff={!containsBeat(getTrimRange(clip), stepIndex / stepsPerBeat)}
         onToggle={toggleStep}
@@ -75,5 +92,5 @@ export function PadGrid(props: EditorProps): ReactElement {
 
 const styles = StyleSheet.create({
   grid: { flexGrow: 1, marginHorizontal: -PAD_MARGIN },
-  row: { flexGrow: 1, flexDirection: 'row', minHeight: 54 },
+  row: { flexGrow: 1, flexDirection: 'row', height: TOUCH_TARGET_SIZE },
 })

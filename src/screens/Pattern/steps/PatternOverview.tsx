@@ -5,7 +5,7 @@ import { Card } from '@/components/Card'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
 import { listConcurrentPatterns, listOnsetBeats, type TrackPattern } from '@/domain/pattern/concurrentClips'
-import { getPatternOriginBeat } from '@/domain/pattern/patternClips'
+import { getPatternOriginBeat, skipRepeatsBefore } from '@/domain/pattern/patternClips'
 import { getStepIndex } from '@/domain/pattern/stepEdits'
 import type { Project } from '@/domain/project'
 import { stepsText } from '@/lang/pattern'
@@ -72,18 +72,27 @@ export function PatternOverview(props: EditorProps): ReactElement {
   const styles = useStyles()
   const { project, clip: openClip } = props.openPattern
   const startBeat = getPatternOriginBeat(openClip) + getShownBarIndex(props) * project.beatsPerBar
+  const barRange = { startBeat, endBeat: startBeat + project.beatsPerBar }
+
+  function switchPattern({ track, clip }: TrackPattern): void {
+    const songBeat = Math.max(startBeat, openClip.startBeat, clip.startBeat)
+    const patternBeat = songBeat - getPatternOriginBeat(skipRepeatsBefore(clip, songBeat))
+    const barIndex = Math.floor(patternBeat / project.beatsPerBar)
+    props.updateView({ address: { trackId: track.id, clipId: clip.id }, songBeat, barIndex, selection: null })
+  }
+
   return (
     <Card role="radiogroup" aria-label={stepsText.overview} style={styles.card}>
       <ScrollView nestedScrollEnabled alwaysBounceVertical={false} style={styles.list}>
-        {listConcurrentPatterns(project, openClip).map(({ track, clip }) => (
+        {listConcurrentPatterns(project, openClip, barRange).map(({ track, clip }) => (
           <OverviewRow
             key={track.id}
             project={project}
             track={track}
             clip={clip}
             startBeat={startBeat}
-            isSelected={clip === openClip}
-            onPress={() => props.updateView({ address: { trackId: track.id, clipId: clip.id }, selection: null })}
+            isSelected={clip.id === openClip.id}
+            onPress={() => switchPattern({ track, clip })}
           />
         ))}
       </ScrollView>

@@ -30,13 +30,17 @@ export function StepEditor({ isLandscape, ...props }: EditorProps & { isLandscap
     )
   }
   return (
-    <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, { paddingHorizontal }]}>
-      {isOverviewFirst && <PatternOverview {...props} />}
-      <StepToolbar {...props} />
-      <PadGrid {...props} />
-      <StepInspector {...props} />
-      {!isOverviewFirst && <PatternOverview {...props} />}
-    </ScrollView>
+    <>
+      <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.content, { paddingHorizontal }]}>
+        {isOverviewFirst && <PatternOverview {...props} />}
+        <StepToolbar {...props} />
+        <PadGrid {...props} />
+        {!isOverviewFirst && <PatternOverview {...props} />}
+      </ScrollView>
+      <View style={{ paddingHorizontal }}>
+        <StepInspector {...props} />
+      </View>
+    </>
   )
 }
 

@@ -15,7 +15,7 @@ import { HitBars } from './HitBars'
 
 /** The space around a pad, which is part of its touch target and holds the selection ring. */
 export const PAD_MARGIN = 4
-const ROLL_TAIL_OPACITY = 0.22
+const TINT_OPACITY = 0.22
 const ACCESSIBILITY_ACTIONS = [{ name: 'select', label: stepsText.selectStep }]
 
 interface StepPadProps {
@@ -26,6 +26,8 @@ interface StepPadProps {
   note: Note | undefined
   category: SampleCategory
   isSelected: boolean
+  /** Whether `note` starts after the step does. */
+  isOffGrid: boolean
   isInsideRoll: boolean
   isTrimmedOff: boolean
   onToggle: () => void
@@ -33,17 +35,18 @@ interface StepPadProps {
 }
 
 export function StepPad(props: StepPadProps): ReactElement {
-  const { stepNumber, stepIndex, playingStep, note, category, isSelected, isTrimmedOff, onToggle, onSelect } = props
+  const { stepNumber, stepIndex, playingStep, note, category, isSelected, isOffGrid, onToggle, onSelect } = props
   const styles = useStyles()
   const { colors } = useTheme()
-  const isOn = note !== undefined
-  const backgroundColor = applyOpacity(colors[category], isOn ? 1 : ROLL_TAIL_OPACITY)
+  const isOn = note !== undefined && !isOffGrid
+  const isColored = note !== undefined || props.isInsideRoll
+  const backgroundColor = applyOpacity(colors[category], isOn ? 1 : TINT_OPACITY)
   const playheadStyle = useAnimatedStyle(() => ({ opacity: playingStep.get() === stepIndex ? 1 : 0 }))
   return (
     <Touchable
       role="checkbox"
       aria-label={stepsText.getStepLabel(stepNumber, note?.roll ?? null)}
-      aria-checked={isOn}
+      aria-checked={isOffGrid ? 'mixed' : isOn}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={onSelect}
       onPress={onToggle}
@@ -51,14 +54,12 @@ export function StepPad(props: StepPadProps): ReactElement {
       style={styles.target}
     >
       {isSelected && <View style={styles.selectionRing} />}
-      <View
-        style={[styles.pad, (isOn || props.isInsideRoll) && { backgroundColor }, isTrimmedOff && styles.trimmedOff]}
-      >
+      <View style={[styles.pad, isColored && { backgroundColor }, props.isTrimmedOff && styles.trimmedOff]}>
         <Animated.View style={[styles.playhead, playheadStyle]} />
         <Text variant="caption" color={isOn ? 'background' : 'textSecondary'} maxFontScale={1.2} style={styles.number}>
           {stepNumber}
         </Text>
-        {isOn && <HitBars roll={note.roll} velocity={note.velocity} color="background" />}
+        {note && <HitBars roll={note.roll} velocity={note.velocity} color={isOn ? 'background' : category} />}
       </View>
     </Touchable>
   )
