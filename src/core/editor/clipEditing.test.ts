@@ -4,7 +4,7 @@ import { startTestApp } from '../../../tests/support/testApp'
 import { seekToBeat } from '../playback/transport'
 import { putProject } from '../projects/projects'
 import { changeLoopCount, duplicateSelectedClip, moveClipToAdjacentTrack, splitClipAtPlayhead } from './clipEditing'
-import { closeProject, getOpenProject, openProject, setSelection } from './editor'
+import { closeProject, getOpenProject, openProject } from './editor'
 import { addSampleToProject } from './sampleEditing'
 import { showUndoToast } from './undoToast'
 
@@ -26,11 +26,10 @@ beforeEach(async () => {
 
 afterEach(() => closeProject(app))
 
-test('a sample is added to the selected track at the grid line nearest to the playhead', () => {
-  setSelection(app, address)
+test('a sample is added to the target track at the grid line nearest to the playhead', () => {
   seekToBeat(app, 6.2)
 
-  addSampleToProject(app, getBundledSample('Clap Dry'))
+  addSampleToProject(app, getBundledSample('Clap Dry'), { trackId: address.trackId })
 
   expect(getOpenProject(app).tracks).toMatchObject([{ clips: [{ startBeat: 0 }, { startBeat: 6 }] }])
 })

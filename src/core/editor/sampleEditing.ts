@@ -9,9 +9,9 @@ import { editProject } from './editor'
 import { editWithSamples } from './editWithSamples'
 import { getCurrentGridBeats } from './snapping'
 
-/** `target` defaults to the selected track, or a new one, and to the playhead. The position is snapped to the grid. */
+/** `target` defaults to a new track and to the playhead. The position is snapped to the grid. */
 export function addSampleToProject(app: App, sample: Sample, target: Partial<SampleTarget> = {}): void {
-  const { trackId = app.stores.editor.getState().selection?.trackId ?? null, startBeat = getPlayheadBeat(app) } = target
+  const { trackId = null, startBeat = getPlayheadBeat(app) } = target
   editProject(app, (project) =>
     addSampleClip(project, sample, { trackId, startBeat: snapBeat(startBeat, getCurrentGridBeats(app, project)) }),
   )

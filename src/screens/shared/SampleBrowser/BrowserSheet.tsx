@@ -35,30 +35,25 @@ export function BrowserSheet({
   const [browserOverlay, setBrowserOverlay] = useState<BrowserOverlayState | null>(null)
   return (
     <>
-      <View
-        collapsable={false}
-        aria-hidden={browserOverlay !== null || Boolean(overlay)}
-        style={StyleSheet.absoluteFill}
+      <Sheet
+        title={title}
+        subtitle={subtitle}
+        helpTopicId="library"
+        layout="fill"
+        isCovered={browserOverlay !== null || Boolean(overlay)}
+        isRetracted={browserProps.drag?.isActive}
+        onClose={onClose}
       >
-        <Sheet
-          title={title}
-          subtitle={subtitle}
-          helpTopicId="library"
-          layout="fill"
-          isRetracted={browserProps.drag?.isActive}
-          onClose={onClose}
-        >
-          <SampleBrowser
-            {...browserProps}
-            filter={filter}
-            onFilterChange={setFilter}
-            onOpenOverlay={setBrowserOverlay}
-            cardTone="inset"
-            paddingBottom={SCREEN_MARGIN}
-          />
-          <View style={styles.buttons}>{buttons}</View>
-        </Sheet>
-      </View>
+        <SampleBrowser
+          {...browserProps}
+          filter={filter}
+          onFilterChange={setFilter}
+          onOpenOverlay={setBrowserOverlay}
+          cardTone="inset"
+          paddingBottom={SCREEN_MARGIN}
+        />
+        <View style={styles.buttons}>{buttons}</View>
+      </Sheet>
       {browserOverlay && <BrowserOverlay overlay={browserOverlay} onChange={setBrowserOverlay} />}
       {overlay}
     </>
