@@ -19,9 +19,13 @@ async function runSteps(app: App, steps: StartupStep[]): Promise<void> {
   }
 }
 
+function watchNetwork({ services, stores }: App): void {
+  services.network.subscribeToConnection((isOnline) => stores.network.setState({ isOnline }))
+}
+
 /** Loads the stored data into the stores. Decodes no audio. */
 export async function initializeApp(app: App): Promise<void> {
-  await runSteps(app, [restoreSettings, ({ services }) => deleteTemporaryFiles(services.fileSystem)])
+  await runSteps(app, [restoreSettings, watchNetwork, ({ services }) => deleteTemporaryFiles(services.fileSystem)])
   await runSteps(app, [initializeLibrary, initializePlayback])
   // Projects follow the library, whose samples determine their lengths.
   await runSteps(app, [restoreProjects, initializeExports, initializeConnections, initializeSynth])

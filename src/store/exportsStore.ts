@@ -36,7 +36,6 @@ export interface ExportsState {
   outcome: ExportOutcome | null
   /** By export id. */
   uploads: Readonly<Record<string, RunningTask>>
-  isOnline: boolean
 }
 
 export function createExportsStore(): StoreApi<ExportsState> {
@@ -49,6 +48,5 @@ export function createExportsStore(): StoreApi<ExportsState> {
     watchedProjectId: null,
     outcome: null,
     uploads: {},
-    isOnline: true,
   }))
 }

@@ -15,11 +15,10 @@ export interface PacksState {
   index: readonly PackIndexEntry[]
   /** The running and the failed downloads, by pack id. */
   downloads: Readonly<Record<string, PackDownload>>
-  isOnline: boolean
   /** The running downloads, by pack id. Changes without notifying subscribers. */
   tasks: Map<string, DownloadTask>
 }
 
 export function createPacksStore(): StoreApi<PacksState> {
-  return createStore<PacksState>(() => ({ localPacks: [], index: [], downloads: {}, isOnline: true, tasks: new Map() }))
+  return createStore<PacksState>(() => ({ localPacks: [], index: [], downloads: {}, tasks: new Map() }))
 }

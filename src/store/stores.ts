@@ -8,6 +8,7 @@ import { createEditorStore, type EditorState } from './editorStore'
 import { createExportsStore, type ExportsState } from './exportsStore'
 import { createImportsStore, type ImportsState } from './importsStore'
 import { createLibraryStore, type LibraryState } from './libraryStore'
+import { createNetworkStore, type NetworkState } from './networkStore'
 import { createPacksStore, type PacksState } from './packsStore'
 import { createPlaybackStore, type PlaybackState } from './playbackStore'
 import { createProjectsStore, type ProjectsState } from './projectsStore'
@@ -22,6 +23,7 @@ export interface Stores {
   exports: StoreApi<ExportsState>
   imports: StoreApi<ImportsState>
   library: StoreApi<LibraryState>
+  network: StoreApi<NetworkState>
   packs: StoreApi<PacksState>
   playback: StoreApi<PlaybackState>
   projects: StoreApi<ProjectsState>
@@ -38,6 +40,7 @@ export function createStores(): Stores {
     exports: createExportsStore(),
     imports: createImportsStore(),
     library: createLibraryStore(),
+    network: createNetworkStore(),
     packs: createPacksStore(),
     playback: createPlaybackStore(),
     projects: createProjectsStore(),

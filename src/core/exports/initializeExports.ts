@@ -5,6 +5,5 @@ import { restoreExports, saveUnsavedExports } from './exportRecords'
 
 export async function initializeExports(app: App): Promise<void> {
   app.services.lifecycle.subscribeToBackground(() => void saveUnsavedExports(app))
-  app.services.network.subscribeToConnection((isOnline) => app.stores.exports.setState({ isOnline }))
   await Promise.all([restoreExports(app), deleteOrphanedExportFiles(app.services)])
 }

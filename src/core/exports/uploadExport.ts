@@ -62,7 +62,7 @@ export async function uploadExport(app: App, exportId: string, details: UploadDe
     showErrorToast(app, sharingText.uploadUnavailable)
     return
   }
-  if (!app.stores.exports.getState().isOnline) {
+  if (!app.stores.network.getState().isOnline) {
     showErrorToast(app, sharingText.uploadOffline)
     return
   }

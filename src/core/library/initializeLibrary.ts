@@ -3,7 +3,7 @@ import { loadFavoriteIds, loadUserSamples } from '@/services/library/sampleRepos
 import { loadDownloadedPacks, loadIncludedPacks } from '@/services/packs/packRepository'
 
 import type { App } from '../app'
-import { restorePackDownloads, watchConnection } from '../packs/packDownloads'
+import { pauseDownloadsWhenOffline, restorePackDownloads } from '../packs/packDownloads'
 import { restorePackIndex } from '../packs/packIndex'
 
 /** Loads the records of all samples. Reads no audio or peaks. */
@@ -34,7 +34,7 @@ export async function restoreLibrary(app: App): Promise<void> {
 }
 
 export async function initializeLibrary(app: App): Promise<void> {
-  watchConnection(app)
+  pauseDownloadsWhenOffline(app)
   await restoreLibrary(app)
   await Promise.all([restorePackIndex(app), restorePackDownloads(app)])
 }

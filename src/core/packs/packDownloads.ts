@@ -70,9 +70,9 @@ async function runDownload(app: App, packId: string, signal: AbortSignal): Promi
 
 /** Starts or resumes the download. Never rejects: a failure sets the pack's state to `failed`. */
 export async function downloadPack(app: App, packId: string): Promise<void> {
-  const { isOnline, tasks } = app.stores.packs.getState()
+  const { tasks } = app.stores.packs.getState()
   if (tasks.has(packId) || isPackInstalled(app, packId)) return
-  if (!isOnline) {
+  if (!app.stores.network.getState().isOnline) {
     showErrorToast(app, packsText.offline)
     return
   }
@@ -95,10 +95,8 @@ export async function cancelPackDownload(app: App, packId: string): Promise<void
   await discardDownload(app, packId)
 }
 
-/** Tracks the connection, and pauses the running downloads when it is lost. */
-export function watchConnection(app: App): void {
-  app.services.network.subscribeToConnection((isOnline) => {
-    app.stores.packs.setState({ isOnline })
+export function pauseDownloadsWhenOffline(app: App): void {
+  app.stores.network.subscribe(({ isOnline }) => {
     if (!isOnline) app.stores.packs.getState().tasks.forEach((task) => task.controller.abort())
   })
 }

@@ -24,7 +24,7 @@ import { useFolderBrowser } from './useFolderBrowser'
 function AvailableImportScreen({ cloudFiles }: { cloudFiles: CloudFiles }): ReactElement {
   const app = useApp()
   const connection = useStoreState('connections', (state) => state.cloudFiles)
-  const isOnline = useStoreState('packs', (state) => state.isOnline)
+  const isOnline = useStoreState('network', (state) => state.isOnline)
   const hasTasks = useStoreState('imports', (state) => state.tasks.length > 0)
   const isConnected = connection.status === 'connected'
   const browser = useFolderBrowser(cloudFiles, isOnline && isConnected)

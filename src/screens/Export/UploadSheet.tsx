@@ -29,7 +29,7 @@ interface UploadSheetProps {
 export function UploadSheet({ record, serviceName, onClose }: UploadSheetProps): ReactElement {
   const app = useApp()
   const connection = useStoreState('connections', (state) => state.audioShare)
-  const isOnline = useStoreState('exports', (state) => state.isOnline)
+  const isOnline = useStoreState('network', (state) => state.isOnline)
   const songName = useStoreState('projects', (state) => state.projects[record.projectId]?.name)
   const initialTitle = record.upload?.title ?? songName ?? truncateName(record.name)
   const titleInput = useNameInput(initialTitle)

@@ -18,7 +18,7 @@ interface PackAction {
 
 /** Returns whether the pack needs a download while the device is offline. */
 export function useIsPackUnreachable({ status }: SamplePack): boolean {
-  const isOnline = useStoreState('packs', (state) => state.isOnline)
+  const isOnline = useStoreState('network', (state) => state.isOnline)
   return !isOnline && (status.state === 'remote' || status.state === 'failed')
 }
 

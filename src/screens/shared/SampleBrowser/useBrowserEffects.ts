@@ -9,7 +9,7 @@ import { stopAudition } from '@/core/playback/audition'
 export function useBrowserEffects(): void {
   const app = useApp()
   const { isVisible } = useScreenHost()
-  const isOnline = useStoreState('packs', (state) => state.isOnline)
+  const isOnline = useStoreState('network', (state) => state.isOnline)
 
   useEffect(() => {
     if (isOnline) void refreshPackIndex(app)

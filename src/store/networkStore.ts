@@ -1,0 +1,9 @@
+import { createStore, type StoreApi } from 'zustand'
+
+export interface NetworkState {
+  isOnline: boolean
+}
+
+export function createNetworkStore(): StoreApi<NetworkState> {
+  return createStore<NetworkState>(() => ({ isOnline: true }))
+}
