@@ -20,7 +20,7 @@ export const exportsText = {
   progress: 'Export progress',
   phases: {
     rendering: (progress: number): string => `Rendering… ${formatPercent(progress)}`,
-    encoding: (): string => 'Making the M4A…',
+    encoding: (progress: number): string => `Making the M4A… ${formatPercent(progress)}`,
     cancelling: (): string => 'Canceling…',
   },
   blockers: {

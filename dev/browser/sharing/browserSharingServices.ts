@@ -1,4 +1,4 @@
-import { wrap } from 'comlink'
+import { proxy, wrap } from 'comlink'
 
 import type { FileSystem } from '@/services/fileSystem'
 import type { DeviceServices } from '@/services/services'
@@ -19,9 +19,9 @@ async function downloadFile({ fileName, mimeType, bytes }: ReceivedFile): Promis
   URL.revokeObjectURL(link.href)
 }
 
-function encodeInWorker(wavBytes: Uint8Array): Promise<Uint8Array> {
+function encodeInWorker(wavBytes: Uint8Array, onProgress?: (progress: number) => void): Promise<Uint8Array> {
   const worker = new Worker(new URL('./m4aWorker.ts', import.meta.url), { type: 'module' })
-  return wrap<EncodeM4a>(worker)(wavBytes).finally(() => worker.terminate())
+  return wrap<EncodeM4a>(worker)(wavBytes, onProgress && proxy(onProgress)).finally(() => worker.terminate())
 }
 
 /** A shared file becomes a download, and a shared link goes to the clipboard. */
@@ -31,8 +31,8 @@ export function createBrowserSharingServices(
 ): Pick<DeviceServices, 'm4aEncoder' | 'systemShare'> {
   return {
     m4aEncoder: {
-      encodeWav: async (wavFile, m4aFile) => {
-        await fileSystem.writeBytes(m4aFile, await encodeInWorker(await fileSystem.readBytes(wavFile)))
+      encodeWav: async (wavFile, m4aFile, onProgress) => {
+        await fileSystem.writeBytes(m4aFile, await encodeInWorker(await fileSystem.readBytes(wavFile), onProgress))
       },
     },
     systemShare: createFakeSystemShare(fileSystem, faults, {

@@ -110,6 +110,47 @@ test('leaves nothing behind when cancelled during encoding', async () => {
   expect(await listStoredItems(app)).toEqual([])
 })
 
+describe('while the encoder runs', () => {
+  /** Resolves when an M4A export has reached its encoder, which runs until `finishEncoding` is called. */
+  async function startEncoding() {
+    const app = await startTestApp()
+    return new Promise((resolve) => {
+      app.services.m4aEncoder.encodeWav = (_wavFile, m4aFile, onProgress) =>
+        new Promise((finishEncoding) => resolve({ app, completion, m4aFile, onProgress, finishEncoding }))
+      const completion = exportProject(app, { format: 'm4a' })
+    })
+  }
+
+  test("reports its progress as the second half of the job's", async () => {
+    const { app, onProgress } = await startEncoding()
+
+    onProgress(0.5)
+
+    expect(app.stores.exports.getState().job).toMatchObject({ phase: 'encoding', progress: 0.75 })
+  })
+
+  test('ends a cancelled job without waiting for the encoder', async () => {
+    const { app, completion } = await startEncoding()
+
+    cancelExportJob(app)
+    await completion
+
+    expect(app.stores.exports.getState().job).toBeNull()
+  })
+
+  test('deletes a file that the encoder writes after the job was cancelled', async () => {
+    const { app, completion, m4aFile, finishEncoding } = await startEncoding()
+    cancelExportJob(app)
+    await completion
+
+    await app.services.fileSystem.writeBytes(m4aFile, new Uint8Array(1))
+    finishEncoding()
+    await new Promise(setImmediate)
+
+    expect(await listStoredItems(app)).toEqual([])
+  })
+})
+
 test('leaves nothing behind when the encoder fails', async () => {
   const app = await startTestApp(
     createTestServices({ m4aEncoder: { encodeWav: () => Promise.reject(new Error('E_ENCODE')) } }),

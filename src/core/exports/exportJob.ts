@@ -73,7 +73,7 @@ export async function runExportJob(app: App, project: Project, options: ExportOp
     const record = await renderExport(app, project, options, {
       signal: controller.signal,
       onProgress: (progress) => updateJob(app, { progress }),
-      onEncodingStart: () => updateJob(app, { phase: 'encoding', progress: 1 }),
+      onEncodingStart: () => updateJob(app, { phase: 'encoding' }),
     })
     reportOutcome(app, project.id, { status: 'completed', record })
   } catch (error) {

@@ -6,10 +6,14 @@ import { createTemporaryLocation } from '@/services/temporaryFiles'
 import type { App } from '../app'
 import { renderMix, renderStems } from '../playback/render'
 import { addExport } from './addExport'
+import { encodeM4a } from './encodeM4a'
+
+/** The fraction of an M4A export's progress that rendering covers. Encoding covers the rest. */
+const M4A_RENDER_FRACTION = 0.5
 
 interface RenderObserver {
   signal: AbortSignal
-  /** Receives the rendered fraction, in [0, 1]. */
+  /** Receives the completed fraction, in [0, 1]. */
   onProgress: (progress: number) => void
   onEncodingStart?: () => void
 }
@@ -21,7 +25,7 @@ export async function renderExport(
   options: ExportOptions,
   { signal, onProgress, onEncodingStart }: RenderObserver,
 ): Promise<ExportRecord> {
-  const { fileSystem, m4aEncoder } = app.services
+  const { fileSystem } = app.services
   const { format, stemTracks } = createExportPlan(project, app.stores.library.getState().samples, options)
   const mixFiles = { wav: createTemporaryLocation('.wav'), m4a: createTemporaryLocation('.m4a') }
   const stems = stemTracks.map(({ id, name }) => ({
@@ -29,7 +33,11 @@ export async function renderExport(
     trackName: name,
     file: createTemporaryLocation('.wav'),
   }))
-  const renderOptions = { exactLength: options.exactLength, signal, onProgress }
+  const renderFraction = format === 'm4a' ? M4A_RENDER_FRACTION : 1
+  const reportRenderProgress = (progress: number): void => onProgress(renderFraction * progress)
+  const reportEncodingProgress = (progress: number): void =>
+    onProgress(renderFraction + (1 - renderFraction) * progress)
+  const renderOptions = { exactLength: options.exactLength, signal, onProgress: reportRenderProgress }
   try {
     const { durationMs } =
       options.kind === 'stems'
@@ -37,7 +45,7 @@ export async function renderExport(
         : await renderMix(app, project, mixFiles.wav, renderOptions)
     if (format === 'm4a' && !signal.aborted) {
       onEncodingStart?.()
-      await m4aEncoder.encodeWav(mixFiles.wav, mixFiles.m4a)
+      await encodeM4a(app.services, mixFiles, { signal, onProgress: reportEncodingProgress })
     }
     if (signal.aborted) throw new Error(`The export of project ${project.id} was aborted`)
     return await addExport(app, { project, kind: options.kind, format, durationMs, mixFile: mixFiles[format], stems })
