@@ -6,6 +6,7 @@ import { editSound } from '@/core/synth/patches'
 import { setTouchedKeys, startSynth } from '@/core/synth/playing'
 import { BASIC_SOUND } from '@/domain/synth/patch'
 import { convertFramesToMs } from '@/domain/time'
+import { saveProject } from '@/services/projectRepository'
 
 import { createEngine } from './engine'
 import { buildProject } from './factories'
@@ -21,7 +22,7 @@ export async function startSynthApp(soundChanges = {}, project = buildProject())
   jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] })
   const { backend, fileSystem } = createEngine()
   const services = createTestServices({ audioBackend: backend, fileSystem })
-  await services.keyValueStore.setItem(`project/${project.id}`, JSON.stringify(project))
+  await saveProject(services.keyValueStore, project)
   const app = await startTestApp(services)
   const changeSound = (changes) => editSound(app, (draft) => Object.assign(draft, changes))
   openProject(app, project.id)
