@@ -2,8 +2,8 @@ import { createPreset } from './createPreset'
 
 export const ARP_PRESETS = [
   createPreset('Glass Stairs', {
-    osc1: { wave: 'triangle', octave: 0, detuneCents: 0, level: 1 },
-    osc2: { wave: 'sine', octave: 2, detuneCents: 6, level: 0.5 },
+    osc1: { wave: 'triangle', octave: 0, detuneCents: 0, level: 0.85 },
+    osc2: { wave: 'sine', octave: 2, detuneCents: 6, level: 0.42 },
     oscMix: 0.3,
     filter: { type: 'lowpass', cutoffHz: 5000, resonance: 0.1 },
     ampEnv: { a: 0.001, d: 0.7, s: 0, r: 0.6 },
@@ -29,8 +29,8 @@ export const ARP_PRESETS = [
     arp: { mode: 'down', octaves: 3, rate: '1/32' },
   }),
   createPreset('Star Dust', {
-    osc1: { wave: 'sine', octave: 0, detuneCents: 0, level: 1 },
-    osc2: { wave: 'triangle', octave: 1, detuneCents: 8, level: 0.6 },
+    osc1: { wave: 'sine', octave: 0, detuneCents: 0, level: 0.75 },
+    osc2: { wave: 'triangle', octave: 1, detuneCents: 8, level: 0.45 },
     oscMix: 0.4,
     filter: { type: 'lowpass', cutoffHz: 7000, resonance: 0 },
     ampEnv: { a: 0.001, d: 1.2, s: 0, r: 1.2 },

@@ -2,8 +2,8 @@ import { createPreset } from './createPreset'
 
 export const BASS_PRESETS = [
   createPreset('Sub 808', {
-    osc1: { wave: 'sine', octave: -2, detuneCents: 0, level: 1 },
-    osc2: { wave: 'triangle', octave: -2, detuneCents: 0, level: 1 },
+    osc1: { wave: 'sine', octave: -2, detuneCents: 0, level: 0.95 },
+    osc2: { wave: 'triangle', octave: -2, detuneCents: 0, level: 0.95 },
     oscMix: 0.15,
     filter: { type: 'lowpass', cutoffHz: 400, resonance: 0 },
     ampEnv: { a: 0.002, d: 5, s: 0, r: 0.2 },
@@ -13,8 +13,8 @@ export const BASS_PRESETS = [
     glideSeconds: 0.18,
   }),
   createPreset('Slide 808', {
-    osc1: { wave: 'sine', octave: -2, detuneCents: 0, level: 1 },
-    osc2: { wave: 'square', octave: -2, detuneCents: 0, level: 0.8 },
+    osc1: { wave: 'sine', octave: -2, detuneCents: 0, level: 0.8 },
+    osc2: { wave: 'square', octave: -2, detuneCents: 0, level: 0.64 },
     oscMix: 0.25,
     filter: { type: 'lowpass', cutoffHz: 260, resonance: 0.1 },
     ampEnv: { a: 0.002, d: 3, s: 0.6, r: 0.15 },
@@ -24,8 +24,8 @@ export const BASS_PRESETS = [
     glideSeconds: 0.35,
   }),
   createPreset('Grit 808', {
-    osc1: { wave: 'sine', octave: -2, detuneCents: 0, level: 1 },
-    osc2: { wave: 'saw', octave: -2, detuneCents: 0, level: 1 },
+    osc1: { wave: 'sine', octave: -2, detuneCents: 0, level: 0.9 },
+    osc2: { wave: 'saw', octave: -2, detuneCents: 0, level: 0.9 },
     oscMix: 0.45,
     filter: { type: 'lowpass', cutoffHz: 520, resonance: 0.3 },
     ampEnv: { a: 0.002, d: 4, s: 0.2, r: 0.15 },
@@ -44,8 +44,8 @@ export const BASS_PRESETS = [
     glideSeconds: 0.25,
   }),
   createPreset('Rubber Bass', {
-    osc1: { wave: 'square', octave: -2, detuneCents: 0, level: 1 },
-    osc2: { wave: 'saw', octave: -1, detuneCents: 4, level: 0.6 },
+    osc1: { wave: 'square', octave: -2, detuneCents: 0, level: 0.85 },
+    osc2: { wave: 'saw', octave: -1, detuneCents: 4, level: 0.51 },
     oscMix: 0.35,
     filter: { type: 'lowpass', cutoffHz: 160, resonance: 0.5 },
     ampEnv: { a: 0.002, d: 1.2, s: 0.5, r: 0.1 },
@@ -55,8 +55,8 @@ export const BASS_PRESETS = [
     glideSeconds: 0.06,
   }),
   createPreset('Wobble Bass', {
-    osc1: { wave: 'saw', octave: -2, detuneCents: -7, level: 0.65 },
-    osc2: { wave: 'square', octave: -2, detuneCents: 7, level: 0.52 },
+    osc1: { wave: 'saw', octave: -2, detuneCents: -7, level: 0.72 },
+    osc2: { wave: 'square', octave: -2, detuneCents: 7, level: 0.57 },
     oscMix: 0.5,
     filter: { type: 'lowpass', cutoffHz: 420, resonance: 0.45 },
     ampEnv: { a: 0.005, d: 0.5, s: 0.9, r: 0.12 },

@@ -30,8 +30,8 @@ export const LEAD_PRESETS = [
     glideSeconds: 0.3,
   }),
   createPreset('Arcade Lead', {
-    osc1: { wave: 'square', octave: 0, detuneCents: 0, level: 0.55 },
-    osc2: { wave: 'square', octave: 1, detuneCents: 6, level: 0.45 },
+    osc1: { wave: 'square', octave: 0, detuneCents: 0, level: 0.63 },
+    osc2: { wave: 'square', octave: 1, detuneCents: 6, level: 0.52 },
     oscMix: 0.3,
     filter: { type: 'lowpass', cutoffHz: 9000, resonance: 0 },
     ampEnv: { a: 0.001, d: 0.4, s: 0.7, r: 0.06 },
