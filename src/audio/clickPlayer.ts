@@ -9,8 +9,8 @@ import { MONITOR_GAIN, SCHEDULING_LEAD_FRAMES } from './liveOutput'
 
 /** Plays the click straight to the speaker, so that no recording contains it. */
 export interface ClickPlayer {
-  /** Starts on an accent and continues indefinitely. */
-  playMeter: (meter: Meter) => SongTransport
+  /** Starts on an accent at `originFrame`, by default as soon as possible, and continues indefinitely. */
+  playMeter: (meter: Meter, originFrame?: number) => SongTransport
   /** Clicks on the beats of a song, and on those of the `countInFrames` (at most a bar) before it starts. */
   followSong: (transport: SongTransport, beatsPerBar: number, countInFrames: number) => void
   setGain: (gain: number) => void
@@ -25,11 +25,11 @@ export function createClickPlayer(graph: LiveGraph, backend: AudioBackend, initi
     node.setGain(gain * (1 - MONITOR_GAIN))
   }
 
-  function playMeter(meter: Meter): SongTransport {
+  function playMeter(meter: Meter, originFrame = graph.getCurrentFrame() + SCHEDULING_LEAD_FRAMES): SongTransport {
     // `bpm` bars last a whole number of minutes, hence of frames, so the loop does not drift.
     const loop = { startBeat: 0, endBeat: meter.bpm * meter.beatsPerBar }
     node.setSequence({ events: compileClickEvents(meter, loop), buffers: [buffer] })
-    const transport = createTransport(graph.getCurrentFrame() + SCHEDULING_LEAD_FRAMES, 0, meter.bpm, loop)
+    const transport = createTransport(originFrame, 0, meter.bpm, loop)
     node.setTransport(transport)
     return transport
   }

@@ -8,7 +8,7 @@ import type { LiveOutput, OutputLease } from './liveOutput'
 /** The free-running click. */
 export interface Metronome {
   /** Replaces a running click. Resolves with null if it was stopped or replaced before it could start. */
-  startClick: (meter: Meter, gain: number) => Promise<SongTransport | null>
+  startClick: (meter: Meter, gain: number, originFrame?: number) => Promise<SongTransport | null>
   setGain: (gain: number) => void
   stopClick: () => void
 }
@@ -28,7 +28,7 @@ export function createMetronome(liveOutput: LiveOutput, backend: AudioBackend): 
     session = null
   }
 
-  async function startClick(meter: Meter, gain: number): Promise<SongTransport | null> {
+  async function startClick(meter: Meter, gain: number, originFrame?: number): Promise<SongTransport | null> {
     stopClick()
     const newSession: Session = { gain }
     session = newSession
@@ -39,7 +39,7 @@ export function createMetronome(liveOutput: LiveOutput, backend: AudioBackend): 
     }
     session.output = output
     session.click = createClickPlayer(output.graph, backend, session.gain)
-    return session.click.playMeter(meter)
+    return session.click.playMeter(meter, originFrame)
   }
 
   function setGain(gain: number): void {

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand'
 
+import type { Key } from '@/domain/key'
 import { type HeldKeys, NO_HELD_KEYS } from '@/domain/synth/heldKeys'
 import type { SynthPatch } from '@/domain/synth/patch'
 import { DEFAULT_PRESET } from '@/domain/synth/presets/plucks'
@@ -17,6 +18,7 @@ export interface RecordedTake {
   durationMs: number
   peaks: Uint8Array
   bpm: number
+  key: Key
   /** The position in the song at which the recording began. */
   startBeat: number
 }

@@ -2,10 +2,14 @@ import { setImmediate } from 'node:timers/promises'
 
 import { SAMPLE_RATE } from '@/config/limits'
 import { getOpenProject } from '@/core/editor/editor'
-import { getContextFrame } from '@/core/playback/transport'
+import { getSample } from '@/core/library/samples'
+import { getContextFrame, seekToBeat } from '@/core/playback/transport'
+import { setTouchedKeys } from '@/core/synth/playing'
 import { cancelTake, recordTake, setTakeOptions } from '@/core/synth/recordTake'
 import { saveTake } from '@/core/synth/reviewTake'
 import { addSampleClip } from '@/domain/edits/addSampleClip'
+import { convertMsToBeats } from '@/domain/time'
+import { getTransportBeat } from '@/domain/transport'
 
 import { getBundledSample } from '../support/bundledSamples'
 import { buildProject } from '../support/factories'
@@ -19,10 +23,11 @@ const SHORT_SOUND = { ampEnv: { a: 0.001, d: 0.02, s: 0, r: 0.02 } }
 const TEMPORARY_DIRECTORY = { root: 'documents', path: 'temporary' }
 
 /** Starts a one-bar take and returns during its count-in. */
-async function startTake({ sound, options, project = buildProject({ bpm: BPM }) } = {}) {
+async function startTake({ sound, options, project = buildProject({ bpm: BPM }), playheadBeat = 0 } = {}) {
   const { app, playKeys, renderSeconds } = await startSynthApp(sound, project)
   const { fileSystem } = app.services
   const startRecorder = jest.spyOn(app.audio.synth, 'recordTake')
+  seekToBeat(app, playheadBeat)
   setTakeOptions(app, { barCount: 1, ...options })
   const completion = recordTake(app)
   while ((await fileSystem.listDirectory(TEMPORARY_DIRECTORY)).length === 0) await setImmediate()
@@ -89,6 +94,19 @@ test('early and late notes snap to the nearest sixteenth', async () => {
   expect(listOnsetBeats(await finishTake())).toEqual(expectBeats(0, 1.25))
 })
 
+test('a note keeps its onset when JavaScript stalls for 150 ms after reading the clock', async () => {
+  const { app, holdKeysUntilBeat, finishTake } = await startTake({ sound: SHORT_SOUND })
+  const { graph } = app.audio.output.getOutputGraph()
+  holdKeysUntilBeat([], 1.1)
+  const pressFrame = graph.getCurrentFrame()
+  holdKeysUntilBeat([], 1.1 + convertMsToBeats(150, BPM))
+
+  jest.spyOn(graph, 'getCurrentFrame').mockReturnValueOnce(pressFrame)
+  setTouchedKeys(app, [84])
+
+  expect(listOnsetBeats(await finishTake())).toEqual(expectBeats(1))
+})
+
 test('without snapping, a note stays where it was played', async () => {
   const { holdKeysUntilBeat, finishTake } = await startTake({ sound: SHORT_SOUND, options: { snapsToGrid: false } })
 
@@ -119,6 +137,26 @@ test('a note that is held past the end does not click when the take loops', asyn
   expect(measureMaxStep(Float32Array.of(...take.subarray(-2000), ...take.subarray(0, 2000)))).toBeLessThan(0.01)
 })
 
+test('the beat display counts through the count-in and the take', async () => {
+  const { app, holdKeysUntilBeat } = await startTake()
+
+  holdKeysUntilBeat([], 2)
+
+  expect(getTransportBeat(app.stores.playback.getState().metronomeTransport, getContextFrame(app))).toBeCloseTo(
+    4 + 2,
+    1,
+  )
+})
+
+test('a take starts with the loop region if the playhead is beyond it', async () => {
+  const project = buildProject({ bpm: BPM, loopEnabled: true, loopRegion: { startBar: 1, endBar: 2 } })
+  const { app, finishTake } = await startTake({ project, playheadBeat: 13 })
+
+  await finishTake()
+
+  expect(app.stores.synth.getState().take.recording.startBeat).toBe(4)
+})
+
 test('a canceled take leaves no file', async () => {
   const { app, completion, holdKeysUntilBeat } = await startTake()
   holdKeysUntilBeat([60], 2)
@@ -140,6 +178,8 @@ test('a phone call keeps the take so far', async () => {
 })
 
 describe('saving a take', () => {
+  const SAVE_OPTIONS = { name: 'Cold lead', category: 'synth', addsToSong: true }
+
   async function recordForReview() {
     const { app, finishTake } = await startTake()
     await finishTake()
@@ -149,16 +189,41 @@ describe('saving a take', () => {
   test('adds a sample with the tempo of the project', async () => {
     const app = await recordForReview()
 
-    await saveTake(app, 'Cold lead', false)
+    await saveTake(app, { ...SAVE_OPTIONS, addsToSong: false })
 
     const samples = Object.values(app.stores.library.getState().samples)
     expect(samples).toContainEqual(expect.objectContaining({ name: 'Cold lead', source: 'synth', originalBpm: BPM }))
   })
 
+  test('gives the sample the key of the project, so that it follows a key change', async () => {
+    const app = await recordForReview()
+
+    await saveTake(app, SAVE_OPTIONS)
+
+    const { key, tracks } = getOpenProject(app)
+    expect(getSample(app, tracks[0].sampleId).key).toEqual(key)
+  })
+
+  test('gives a drum sample no key', async () => {
+    const app = await recordForReview()
+
+    await saveTake(app, { ...SAVE_OPTIONS, category: 'drums' })
+
+    expect(getSample(app, getOpenProject(app).tracks[0].sampleId).key).toBeNull()
+  })
+
+  test('gives the track the selected category', async () => {
+    const app = await recordForReview()
+
+    await saveTake(app, { ...SAVE_OPTIONS, category: 'bass' })
+
+    expect(getOpenProject(app).tracks).toMatchObject([{ kind: 'synth', category: 'bass' }])
+  })
+
   test('can place it on a new synth track', async () => {
     const app = await recordForReview()
 
-    await saveTake(app, 'Cold lead', true)
+    await saveTake(app, SAVE_OPTIONS)
 
     expect(getOpenProject(app).tracks).toMatchObject([{ kind: 'synth', name: 'Cold lead', clips: [{ startBeat: 0 }] }])
   })
@@ -166,10 +231,10 @@ describe('saving a take', () => {
   test('succeeds on a retry after storage was full', async () => {
     const app = await recordForReview()
     app.services.controls.faults.setState({ isStorageFull: true })
-    await saveTake(app, 'Cold lead', true)
+    await saveTake(app, SAVE_OPTIONS)
 
     app.services.controls.faults.setState({ isStorageFull: false })
-    await saveTake(app, 'Cold lead', true)
+    await saveTake(app, SAVE_OPTIONS)
 
     expect(getOpenProject(app).tracks).toHaveLength(1)
   })

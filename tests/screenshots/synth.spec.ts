@@ -1,7 +1,14 @@
 import { getButton, tapButton } from '../support/preview/actions'
-import { seedStorage, setFaults, test } from '../support/preview/fixtures'
+import { expect, seedStorage, setFaults, test } from '../support/preview/fixtures'
 import { saveScreenshot } from '../support/preview/screenshot'
-import { getKeyPoint, openSynth, selectOneBarTake, tapOption, tapTab } from '../support/preview/synth'
+import {
+  getKeyPoint,
+  openSynth,
+  openSynthFromArranger,
+  selectOneBarTake,
+  tapOption,
+  tapTab,
+} from '../support/preview/synth'
 
 test('synth tabs @main', async ({ page, topScreen, touch }) => {
   await openSynth(topScreen)
@@ -56,14 +63,28 @@ test('synth take @main', async ({ page, topScreen, touch }) => {
   await saveScreenshot(page, 'synth-take-recording')
   await getButton(topScreen, 'Retake').waitFor()
   await touch.releaseTouches()
+  await expect(getButton(topScreen, 'Save')).toBeEnabled()
   await saveScreenshot(page, 'synth-take-review')
+  await tapButton(topScreen, 'Save')
+  await openSynthFromArranger(topScreen)
+  await topScreen.getByRole('switch', { name: 'Play along with the song' }).tap()
+  await saveScreenshot(page, 'synth-backing-loop')
 })
 
-test('synth take that is silent or cannot be saved', async ({ page, topScreen }) => {
+test('synth take that is silent', async ({ page, topScreen }) => {
   await openSynth(topScreen)
   await selectOneBarTake(topScreen)
   await tapButton(topScreen, 'Record sample')
   await getButton(topScreen, 'Retake').waitFor()
+  await saveScreenshot(page, 'synth-take-silent')
+})
+
+test('synth take that cannot be saved', async ({ page, topScreen, touch }) => {
+  await openSynth(topScreen)
+  await tapButton(topScreen, 'Record sample')
+  await touch.pressAt(await getKeyPoint(topScreen, 'C4'))
+  await getButton(topScreen, 'Retake').waitFor()
+  await touch.releaseTouches()
   await setFaults(page, { isStorageFull: true })
   await tapButton(topScreen, 'Save')
   await saveScreenshot(page, 'synth-take-save-failed')

@@ -1,16 +1,18 @@
 // A note that is played late must snap backwards in time, which the audible instrument cannot do. A take is therefore
-// played by a second, muted instrument that runs behind the keys by half a grid step.
+// played by a second, muted instrument that runs behind the keys by more than half a grid step.
 import { type BeatGrid, getNearestStep, getStepFrame } from '@/domain/synth/beatGrid'
 import type { SynthSound } from '@/domain/synth/patch'
-import { convertBeatToFrame } from '@/domain/time'
+import { convertBeatToFrame, convertMsToFrames } from '@/domain/time'
 import type { Recording } from '@/services/audio/audioGraph'
 import type { FileLocation } from '@/services/fileSystem'
 
-import { type OutputLease, SCHEDULING_LEAD_FRAMES } from '../liveOutput'
+import type { OutputLease } from '../liveOutput'
 import { getSilenceFrame } from './automation'
 import { createInstrument, type Instrument } from './instrument'
 
 const SNAP_BEATS = 0.25
+/** A voice that is built after its start frame misses its attack and clicks. */
+const STALL_MARGIN_FRAMES = convertMsToFrames(250)
 /** Removes the click of a note that still sounds at the end of the take. */
 const END_FADE_SECONDS = 0.008
 
@@ -30,7 +32,7 @@ export interface TakeRecorder extends Pick<
 
 export function createTakeRecorder(output: OutputLease, sound: SynthSound, settings: TakeSettings): TakeRecorder {
   const { grid, lengthBeats, snapsToGrid } = settings
-  const delayFrames = convertBeatToFrame(SNAP_BEATS / 2, grid.bpm) + SCHEDULING_LEAD_FRAMES
+  const delayFrames = convertBeatToFrame(SNAP_BEATS / 2, grid.bpm) + STALL_MARGIN_FRAMES
   const startFrame = grid.originFrame + delayFrames
   const endFrame = startFrame + convertBeatToFrame(lengthBeats, grid.bpm)
   const instrument = createInstrument(output, sound, { ...grid, originFrame: startFrame })

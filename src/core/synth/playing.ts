@@ -6,11 +6,13 @@ import { playbackText } from '@/lang/playback'
 import type { App } from '../app'
 import { getOpenProject } from '../editor/editor'
 import { stopAudition } from '../playback/audition'
+import { stopFocusedLoop } from '../playback/focusedLoop'
 import { setMetronomeGain, startMetronome, stopMetronome } from '../playback/metronome'
 import { pausePlayback } from '../playback/transport'
 import { reportFailure } from '../toast'
 
-const SHORT_NOTE_MS = 700
+/** How long a short note is held after its attack. */
+const SHORT_NOTE_HOLD_MS = 700
 
 function getClickGain(app: App): number {
   const metronome = getOpenProject(app)?.metronome
@@ -26,9 +28,12 @@ export async function restartClick(app: App): Promise<void> {
   const project = getOpenProject(app)
   const { isRunning, take } = app.stores.synth.getState()
   if (project === undefined || !isRunning || take.status !== 'idle') return
-  const meter = getMetronomeMeter(project)
-  const originFrame = await startMetronome(app, { ...meter, gain: getClickGain(app) })
-  if (originFrame !== null) app.audio.synth.setGrid({ originFrame, bpm: meter.bpm })
+  // The backing loop starts on a bar line, so its first frame is an accent.
+  const { transport } = app.stores.playback.getState()
+  const { bpm, beatsPerBar } = transport === null ? getMetronomeMeter(project) : project
+  const gain = getClickGain(app)
+  const originFrame = await startMetronome(app, { bpm, beatsPerBar, gain, originFrame: transport?.contextFrame })
+  if (originFrame !== null) app.audio.synth.setGrid({ originFrame, bpm })
 }
 
 /** Releases every key, and ends a take in progress, which keeps what it has recorded. */
@@ -39,6 +44,7 @@ export function stopSynth(app: App): void {
   app.stores.synth.setState({ isRunning: false, keys: NO_HELD_KEYS })
   app.audio.synth.stopOutput()
   stopMetronome(app)
+  stopFocusedLoop(app)
 }
 
 export async function startSynth(app: App): Promise<void> {
@@ -66,11 +72,12 @@ export function setTouchedKeys(app: App, touchedPitches: readonly number[]): voi
 /** Plays a note that no finger holds, to audition a patch or for a screen reader. */
 export function playShortNote(app: App, pitch: number): void {
   const pitches = [pitch]
+  const attackMs = app.stores.synth.getState().workingPatch.sound.ampEnv.a * 1000
   setTouchedKeys(app, [])
   setTouchedKeys(app, pitches)
   setTimeout(() => {
     if (app.stores.synth.getState().keys.touchedPitches === pitches) setTouchedKeys(app, [])
-  }, SHORT_NOTE_MS)
+  }, attackMs + SHORT_NOTE_HOLD_MS)
 }
 
 /** Releases the latched keys if the latch or the arpeggiator has been switched off. */

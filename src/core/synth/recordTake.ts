@@ -1,11 +1,9 @@
-import { createClickPlayer } from '@/audio/clickPlayer'
 import { CLOCK_POLL_INTERVAL_MS, SCHEDULING_LEAD_FRAMES } from '@/audio/liveOutput'
 import { MIN_TRIMMED_DURATION_MS } from '@/config/limits'
 import type { Project } from '@/domain/project'
 import type { BeatGrid } from '@/domain/synth/beatGrid'
 import { NO_HELD_KEYS } from '@/domain/synth/heldKeys'
 import { convertBeatToFrame, convertFrameToBeat, convertMsToFrames } from '@/domain/time'
-import { createTransport, type SongTransport } from '@/domain/transport'
 import { takeText } from '@/lang/synth'
 import type { FileLocation } from '@/services/fileSystem'
 import { analyzeWav } from '@/services/library/sampleFiles'
@@ -15,9 +13,11 @@ import type { RecordedTake, TakeOptions } from '@/store/synthStore'
 import type { App } from '../app'
 import { getOpenProject } from '../editor/editor'
 import { auditionFile } from '../playback/audition'
-import { stopMetronome } from '../playback/metronome'
-import { getContextFrame, getPlayheadBeat, pausePlayback, seekToBeat } from '../playback/transport'
+import { stopFocusedLoop } from '../playback/focusedLoop'
+import { startMetronome, stopMetronome } from '../playback/metronome'
+import { getContextFrame, pausePlayback, seekToBeat } from '../playback/transport'
 import { reportFailure } from '../toast'
+import { getTakeStartBeat, startBackingLoop } from './backingLoop'
 import { restartClick, startSynth } from './playing'
 
 interface TakeJob {
@@ -34,14 +34,19 @@ function isCurrentTake(app: App, { controller }: TakeJob): boolean {
   return take.status === 'recording' && take.controller === controller
 }
 
-/** Returns a transport that starts after a one-bar count-in, with the song if the options ask for it. */
-async function scheduleDownbeat(app: App, { project, options, startBeat }: TakeJob): Promise<SongTransport> {
+/** Returns the context frame that follows a one-bar count-in. The song starts there if `options.playsSong` is set. */
+async function scheduleDownbeat(app: App, { project, options, startBeat }: TakeJob): Promise<number> {
   const delayFrames = convertBeatToFrame(project.beatsPerBar, project.bpm) + 2 * SCHEDULING_LEAD_FRAMES
   if (options.playsSong && project.tracks.some((track) => track.clips.length > 0)) {
     await app.audio.songPlayer.startPlayback({ delayFrames, getStartBeat: () => startBeat })
   }
   const { transport } = app.audio.songPlayer.store.getState()
-  return transport ?? createTransport(getContextFrame(app) + delayFrames, startBeat, project.bpm, null)
+  return transport?.contextFrame ?? getContextFrame(app) + delayFrames
+}
+
+async function startCountIn(app: App, { bpm, beatsPerBar, metronome }: Project, downbeatFrame: number): Promise<void> {
+  const originFrame = downbeatFrame - convertBeatToFrame(beatsPerBar, bpm)
+  await startMetronome(app, { bpm, beatsPerBar, originFrame, gain: metronome.onRecord ? metronome.volume : 0 })
 }
 
 function reportProgress(app: App, job: TakeJob, grid: BeatGrid): void {
@@ -52,24 +57,21 @@ function reportProgress(app: App, job: TakeJob, grid: BeatGrid): void {
 
 /** Resolves with the number of frames written. */
 async function captureTake(app: App, job: TakeJob): Promise<number> {
-  const { bpm, beatsPerBar, metronome } = job.project
+  const { bpm, beatsPerBar } = job.project
   const { signal } = job.controller
   const output = await app.audio.synth.startOutput()
   if (output === null || !isCurrentTake(app, job)) return 0
-  const transport = await scheduleDownbeat(app, job)
+  const grid = { originFrame: await scheduleDownbeat(app, job), bpm }
+  if (!signal.aborted) await startCountIn(app, job.project, grid.originFrame)
   if (signal.aborted) return 0
 
-  const grid = { originFrame: transport.contextFrame, bpm }
-  const click = createClickPlayer(output.graph, app.audio.backend, metronome.onRecord ? metronome.volume : 0)
   const progressTimer = setInterval(() => reportProgress(app, job, grid), CLOCK_POLL_INTERVAL_MS)
   try {
-    click.followSong(transport, beatsPerBar, convertBeatToFrame(beatsPerBar, bpm))
     app.audio.synth.setGrid(grid)
     const settings = { grid, lengthBeats: job.options.barCount * beatsPerBar, snapsToGrid: job.options.snapsToGrid }
     return await app.audio.synth.recordTake(settings, job.file, signal)
   } finally {
     clearInterval(progressTimer)
-    click.dispose()
   }
 }
 
@@ -84,7 +86,7 @@ async function recordForReview(app: App, job: TakeJob): Promise<boolean> {
   if (frameCount < convertMsToFrames(MIN_TRIMMED_DURATION_MS)) return false
   const { durationMs, peaks } = await analyzeWav(app.audio.backend, file)
   if (!isCurrentTake(app, job)) return false
-  const recording = { file, durationMs, peaks, bpm: project.bpm, startBeat }
+  const recording = { file, durationMs, peaks, bpm: project.bpm, key: project.key, startBeat }
   app.stores.synth.setState({ take: { status: 'review', recording }, keys: NO_HELD_KEYS })
   if (app.stores.synth.getState().isRunning) auditionTake(app, recording)
   return true
@@ -92,6 +94,7 @@ async function recordForReview(app: App, job: TakeJob): Promise<boolean> {
 
 export function setTakeOptions(app: App, changes: Partial<TakeOptions>): void {
   app.stores.synth.setState(({ takeOptions }) => ({ takeOptions: { ...takeOptions, ...changes } }))
+  if (changes.barCount !== undefined && app.stores.playback.getState().focus !== null) void startBackingLoop(app)
 }
 
 /** Discards a take in progress. */
@@ -108,13 +111,15 @@ export async function recordTake(app: App): Promise<void> {
   const project = getOpenProject(app)
   const { take, takeOptions: options } = app.stores.synth.getState()
   if (project === undefined || take.status !== 'idle') return
-  const startBeat = Math.floor(getPlayheadBeat(app) / project.beatsPerBar) * project.beatsPerBar
+  stopFocusedLoop(app)
+  const startBeat = getTakeStartBeat(app, project)
   const controller = new AbortController()
   const job: TakeJob = { project, options, startBeat, controller, file: createTemporaryLocation('.wav') }
 
   app.stores.synth.setState({ take: { status: 'recording', controller, elapsedBeats: -project.beatsPerBar } })
   // The controller aborts however the take ends.
   controller.signal.addEventListener('abort', () => {
+    stopMetronome(app)
     pausePlayback(app)
     seekToBeat(app, startBeat)
   })

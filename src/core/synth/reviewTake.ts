@@ -1,13 +1,21 @@
+import type { SampleCategory } from '@/domain/sample'
 import { commonText } from '@/lang/common'
 import { takeText } from '@/lang/synth'
 
 import type { App } from '../app'
 import { addSampleToProject } from '../editor/sampleEditing'
-import { addUserSample } from '../library/userSamples'
+import { addUserSample, type SampleDetails } from '../library/userSamples'
 import { stopAudition } from '../playback/audition'
 import { reportFailure, showToast } from '../toast'
 import { restartClick, stopSynth } from './playing'
 import { cancelTake, recordTake } from './recordTake'
+
+/** A take of these categories is transposed when the song's key changes. */
+const TONAL_CATEGORIES: readonly SampleCategory[] = ['bass', 'synth']
+
+interface SaveOptions extends Pick<SampleDetails, 'name' | 'category'> {
+  addsToSong: boolean
+}
 
 function endReview(app: App): void {
   stopAudition(app)
@@ -28,19 +36,20 @@ export function recordTakeAgain(app: App): Promise<void> {
 }
 
 /** Saves the take to My samples. After a failure it stays in review, so that the user can try again. */
-export async function saveTake(app: App, name: string, addsToSong: boolean): Promise<void> {
+export async function saveTake(app: App, { name, category, addsToSong }: SaveOptions): Promise<void> {
   const { take } = app.stores.synth.getState()
   if (take.status !== 'review') return
-  const { file, bpm, startBeat } = take.recording
+  const { file, bpm, key, startBeat } = take.recording
   stopAudition(app)
   app.stores.synth.setState({ take: { ...take, status: 'saving' } })
   try {
     const sample = await addUserSample(app, file, {
       name,
       source: 'synth',
-      category: 'synth',
+      category,
       originalBpm: bpm,
       rootNote: null,
+      key: TONAL_CATEGORIES.includes(category) ? key : null,
     })
     if (addsToSong) {
       addSampleToProject(app, sample, { trackId: null, startBeat })

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { IconButton } from '@/components/IconButton'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
-import { useApp } from '@/core/appContext'
+import { useApp, useStoreState } from '@/core/appContext'
 import { editProject } from '@/core/editor/editor'
 import { useOpenProject } from '@/core/editor/useOpenProject'
 import { startSynth } from '@/core/synth/playing'
@@ -19,8 +19,9 @@ import { BeatDisplay } from '../shared/BeatDisplay'
 export function MetronomeControls({ onOpenSettings }: { onOpenSettings: () => void }): ReactElement | null {
   const app = useApp()
   const project = useOpenProject()
+  const isSongPlaying = useStoreState('playback', (state) => state.isPlaying)
   if (project === undefined) return null
-  const { bpm, beatsPerBar } = getMetronomeMeter(project)
+  const { bpm, beatsPerBar } = isSongPlaying ? project : getMetronomeMeter(project)
   const isOn = project.metronome.onSynth
 
   function toggleClick(): void {

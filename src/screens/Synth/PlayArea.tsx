@@ -6,6 +6,7 @@ import { useSafeBounds } from '@/components/useSafeBounds'
 import { useStoreState } from '@/core/appContext'
 import { createThemedStyles } from '@/theme/theme'
 
+import { BackingLoopButton } from './BackingLoopButton'
 import { Keyboard } from './keyboard/Keyboard'
 import { getKeyRange, MIDDLE_C_WHITE_INDEX } from './keyboard/keyboardGeometry'
 import { KeyboardOverview } from './keyboard/KeyboardOverview'
@@ -30,7 +31,12 @@ export function PlayArea({ onOpenTakeOptions, onOpenMetronome }: PlayAreaProps):
   const isRecording = useStoreState('synth', (state) => state.take.status === 'recording')
   const [firstWhiteIndex, setFirstWhiteIndex] = useState(MIDDLE_C_WHITE_INDEX)
   const range = getKeyRange(firstWhiteIndex, width)
-  const overview = <KeyboardOverview range={range} onScroll={setFirstWhiteIndex} />
+  const overview = (
+    <View style={styles.overviewRow}>
+      <BackingLoopButton disabled={isRecording} />
+      <KeyboardOverview range={range} onScroll={setFirstWhiteIndex} />
+    </View>
+  )
 
   return (
     <View style={[styles.area, { paddingBottom: Math.max(bottom, 8) }]}>
@@ -53,5 +59,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     borderColor: colors.border,
   },
   bar: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  overviewRow: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   inlineOverview: { flex: 1, marginLeft: SIDE_MARGIN },
 }))

@@ -1,11 +1,15 @@
 import { createBlankSong, getButton, tapButton } from './actions'
 import { getPoint } from './touch'
 
-export async function openSynth(topScreen) {
-  await createBlankSong(topScreen)
+export async function openSynthFromArranger(topScreen) {
   await tapButton(topScreen, 'Add track')
   await tapButton(topScreen.getByRole('dialog'), 'Synth')
   await getButton(topScreen, 'Record sample').waitFor()
+}
+
+export async function openSynth(topScreen) {
+  await createBlankSong(topScreen)
+  await openSynthFromArranger(topScreen)
 }
 
 export function tapTab(topScreen, name) {

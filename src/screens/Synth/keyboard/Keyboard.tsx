@@ -4,9 +4,11 @@ import { GestureDetector } from 'react-native-gesture-handler'
 
 import { Text } from '@/components/Text'
 import { useApp, useStoreState } from '@/core/appContext'
+import { useOpenProject } from '@/core/editor/useOpenProject'
 import { playShortNote } from '@/core/synth/playing'
-import { SEMITONES_PER_OCTAVE } from '@/domain/key'
+import { isInKey, SEMITONES_PER_OCTAVE } from '@/domain/key'
 import { formatNote } from '@/lang/music'
+import { synthText } from '@/lang/synth'
 import { createThemedStyles } from '@/theme/theme'
 
 import { BLACK_KEY_HEIGHT_FRACTION, type KeyRange, type KeyShape, listKeys } from './keyboardGeometry'
@@ -20,17 +22,25 @@ interface KeyboardProps {
   height: number
 }
 
-function Key({ pitch, isBlack, left, width, whiteKeyWidth }: KeyShape & { whiteKeyWidth: number }): ReactElement {
+interface KeyProps extends KeyShape {
+  whiteKeyWidth: number
+  isInSongKey: boolean
+  isTonic: boolean
+}
+
+function Key({ pitch, isBlack, left, width, whiteKeyWidth, isInSongKey, isTonic }: KeyProps): ReactElement {
   const app = useApp()
   const styles = useStyles()
   const isActive = useStoreState('synth', (state) => state.keys.activePitches.includes(pitch))
   const position = { left: left * whiteKeyWidth + KEY_GAP / 2, width: width * whiteKeyWidth - KEY_GAP }
+  const markStyle = [isBlack ? styles.lightMark : styles.darkMark, isActive && styles.activeMark]
 
   return (
     <View
       accessible
       role="button"
       aria-label={formatNote(pitch)}
+      accessibilityHint={isInSongKey ? synthText.inKey : undefined}
       aria-selected={isActive}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={() => playShortNote(app, pitch)}
@@ -41,16 +51,24 @@ function Key({ pitch, isBlack, left, width, whiteKeyWidth }: KeyShape & { whiteK
           {formatNote(pitch)}
         </Text>
       )}
+      <View style={[styles.mark, isTonic && styles.tonicMark, isInSongKey && markStyle]} />
     </View>
   )
 }
 
 export function Keyboard({ range, width, height }: KeyboardProps): ReactElement {
+  const songKey = useOpenProject()?.key
   return (
     <GestureDetector gesture={useKeyboardGesture(range, width, height)}>
       <View collapsable={false} style={{ width, height }}>
         {listKeys(range).map((key) => (
-          <Key key={key.left} {...key} whiteKeyWidth={width / range.whiteKeyCount} />
+          <Key
+            key={key.left}
+            {...key}
+            whiteKeyWidth={width / range.whiteKeyCount}
+            isInSongKey={songKey !== undefined && isInKey(key.pitch, songKey)}
+            isTonic={key.pitch % SEMITONES_PER_OCTAVE === songKey?.tonic}
+          />
         ))}
       </View>
     </GestureDetector>
@@ -84,6 +102,11 @@ const useStyles = createThemedStyles(({ colors, isDark }) => {
       backgroundColor: darkColor,
     },
     activeKey: { backgroundColor: colors.synth },
+    mark: { width: 6, height: 6, marginTop: 3, borderRadius: 3, opacity: 0.6 },
+    tonicMark: { width: 16 },
+    lightMark: { backgroundColor: lightColor },
+    darkMark: { backgroundColor: darkColor },
+    activeMark: { backgroundColor: colors.onAccent },
     label: { color: darkColor, opacity: 0.75 },
     activeLabel: { color: colors.onAccent },
   }

@@ -61,7 +61,7 @@ export function KeyboardOverview({ range, onScroll }: KeyboardOverviewProps): Re
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  target: { height: TARGET_HEIGHT, justifyContent: 'center' },
+  target: { flex: 1, height: TARGET_HEIGHT, justifyContent: 'center' },
   strip: { height: STRIP_HEIGHT, borderRadius: 6, overflow: 'hidden' },
   window: {
     position: 'absolute',

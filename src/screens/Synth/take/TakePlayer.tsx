@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native'
 
 import { Card } from '@/components/Card'
 import { IconButton } from '@/components/IconButton'
-import { Text } from '@/components/Text'
 import { Waveform } from '@/components/Waveform'
 import { useApp, useStoreState } from '@/core/appContext'
 import { stopAudition } from '@/core/playback/audition'
@@ -19,13 +18,6 @@ export function TakePlayer({ recording }: { recording: RecordedTake }): ReactEle
   const app = useApp()
   const [width, setWidth] = useState(0)
   const isPlaying = useStoreState('playback', (state) => state.auditionId === recording.file.path)
-  if (recording.peaks.every((peak) => peak === 0)) {
-    return (
-      <Card tone="inset">
-        <Text color="textSecondary">{takeText.silent}</Text>
-      </Card>
-    )
-  }
   return (
     <Card tone="inset" style={styles.card}>
       <IconButton

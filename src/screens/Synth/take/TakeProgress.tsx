@@ -11,6 +11,8 @@ import { clampToRange, UNIT_RANGE } from '@/domain/range'
 import { commonText } from '@/lang/common'
 import { takeText } from '@/lang/synth'
 
+import { BeatDisplay } from '../../shared/BeatDisplay'
+
 export function TakeProgress(): ReactElement | null {
   const app = useApp()
   const project = useOpenProject()
@@ -23,17 +25,21 @@ export function TakeProgress(): ReactElement | null {
   return (
     <View style={styles.row}>
       <View style={styles.status}>
-        <Text
-          variant="label"
-          color={isCountIn ? 'textPrimary' : 'error'}
-          isTabular
-          numberOfLines={1}
-          maxFontScale={1.2}
-        >
-          {isCountIn
-            ? takeText.getCountInText(Math.min(project.beatsPerBar, Math.ceil(-take.elapsedBeats)))
-            : takeText.getProgressText(Math.min(barCount, Math.floor(elapsedBars) + 1), barCount)}
-        </Text>
+        <View style={styles.heading}>
+          <Text
+            variant="label"
+            color={isCountIn ? 'textPrimary' : 'error'}
+            isTabular
+            numberOfLines={1}
+            maxFontScale={1.2}
+            style={styles.label}
+          >
+            {isCountIn
+              ? takeText.getCountInText(Math.min(project.beatsPerBar, Math.ceil(-take.elapsedBeats)))
+              : takeText.getProgressText(Math.min(barCount, Math.floor(elapsedBars) + 1), barCount)}
+          </Text>
+          <BeatDisplay beatsPerBar={project.beatsPerBar} dotSize={6} />
+        </View>
         <ProgressBar label={takeText.progress} progress={clampToRange(elapsedBars / barCount, UNIT_RANGE)} />
       </View>
       <Button label={commonText.cancel} tone="neutral" size="small" onPress={() => cancelTake(app)} />
@@ -44,4 +50,6 @@ export function TakeProgress(): ReactElement | null {
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14 },
   status: { flex: 1, gap: 5, paddingLeft: 4 },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 8 },
+  label: { flex: 1 },
 })
