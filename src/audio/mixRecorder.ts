@@ -1,4 +1,3 @@
-import { MAX_RENDER_DURATION_MS } from '@/config/limits'
 import type { Meter } from '@/domain/metronome'
 import { convertBeatToFrame, convertMsToFrames } from '@/domain/time'
 import type { AudioBackend } from '@/services/audio/audioBackend'
@@ -20,13 +19,23 @@ const CLICK_SETUP_FRAMES = convertMsToFrames(200)
 interface TakeRequest {
   file: FileLocation
   meter: Meter
+  /** Called during the count-in. */
+  getMaxDurationMs: () => Promise<number>
   onStatusChange: (status: 'recording' | 'saving') => void
 }
 
+export interface TakeResult {
+  /** 0 if the take ended during the count-in. */
+  frameCount: number
+  hasReachedLimit: boolean
+}
+
+const EMPTY_RESULT: TakeResult = { frameCount: 0, hasReachedLimit: false }
+
 /** Records the master output while the song plays. Whatever pauses the song also ends the take. */
 export interface MixRecorder {
-  /** Plays after a one-bar count-in. Resolves with the number of frames written, 0 if it ended during the count-in. */
-  recordTake: (request: TakeRequest) => Promise<number>
+  /** Plays after a one-bar count-in. Resolves when the file is closed. */
+  recordTake: (request: TakeRequest) => Promise<TakeResult>
   /** Ends the take at once, for when the output is about to be suspended. */
   stopTake: () => void
   setClickGain: (gain: number) => void
@@ -80,25 +89,26 @@ export function createMixRecorder(player: ProjectPlayer, liveOutput: LiveOutput,
     }
   }
 
-  async function captureTake(take: Take, request: TakeRequest): Promise<number> {
+  async function captureTake(take: Take, request: TakeRequest): Promise<TakeResult> {
     const { bpm, beatsPerBar } = request.meter
     const countInFrames = convertBeatToFrame(beatsPerBar, bpm)
     const subscriptions = [followTransport(take, beatsPerBar, countInFrames)]
     try {
       await player.startPlayback({ delayFrames: CLICK_SETUP_FRAMES + countInFrames })
       const startFrame = player.store.getState().transport?.contextFrame
-      if (startFrame === undefined) return 0
+      if (startFrame === undefined) return EMPTY_RESULT
       take.startFrame = startFrame
-      const range = { startFrame, endFrame: startFrame + convertMsToFrames(MAX_RENDER_DURATION_MS) }
+      const range = { startFrame, endFrame: startFrame + convertMsToFrames(await request.getMaxDurationMs()) }
       take.recording = await take.output.master.startRecording(request.file, range)
       subscriptions.push(watchTake(take, request))
-      return await take.recording.completion
+      const frameCount = await take.recording.completion
+      return { frameCount, hasReachedLimit: startFrame + frameCount === range.endFrame }
     } finally {
       for (const unsubscribe of subscriptions) unsubscribe()
     }
   }
 
-  async function recordTake(request: TakeRequest): Promise<number> {
+  async function recordTake(request: TakeRequest): Promise<TakeResult> {
     controller = new AbortController()
     const { signal } = controller
     player.pausePlayback()
@@ -106,7 +116,7 @@ export function createMixRecorder(player: ProjectPlayer, liveOutput: LiveOutput,
     const click = createClickPlayer(output.graph, backend, clickGain)
     currentTake = { output, click, startFrame: Infinity }
     try {
-      return signal.aborted ? 0 : await captureTake(currentTake, request)
+      return signal.aborted ? EMPTY_RESULT : await captureTake(currentTake, request)
     } finally {
       currentTake = null
       click.dispose()

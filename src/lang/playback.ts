@@ -19,6 +19,7 @@ export const recordingText = {
   saving: 'Saving your take…',
   saved: 'Take saved to your exports',
   savedAtLimit: `Take saved at the ${MAX_RENDER_DURATION_MS / 60_000}-minute limit`,
+  savedAtLowSpace: 'Take saved early: storage is almost full',
   show: 'Show',
   failed: "Couldn't save the take — storage full?",
 }

@@ -1,8 +1,9 @@
 import { buildProject } from '../support/factories'
 import { getButton, tapButton } from '../support/preview/actions'
-import { buildSampleTrack, openSeededProject } from '../support/preview/arranger'
+import { openSeededProject } from '../support/preview/arranger'
 import { readAudioCapture, startAudioCapture } from '../support/preview/audio'
 import { expect, test } from '../support/preview/fixtures'
+import { buildSampleTrack } from '../support/sampleTrack'
 import { findOnsetFrames, measurePeak } from '../support/signal/measure'
 import { parseWav } from '../support/signal/wav'
 
@@ -74,6 +75,16 @@ test('keeps the take when a phone call interrupts it', async ({ page, topScreen 
   await interruptAudio(page)
 
   expect(measurePeak(await readTake(page, topScreen))).toBeGreaterThan(0.05)
+})
+
+test('ends and saves the take when the export screen opens', async ({ page, topScreen }) => {
+  await openLoopingSong(page, topScreen)
+  await tapButton(topScreen, 'Record')
+  await waitForOnsets(page, 6)
+
+  await topScreen.getByRole('button', { name: /^Export/ }).tap()
+
+  await expect(topScreen.getByText('Take saved to your exports')).toBeVisible()
 })
 
 test('pauses for an interruption and sounds again on Play', async ({ page, topScreen }) => {

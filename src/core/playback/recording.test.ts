@@ -16,10 +16,12 @@ import { getTakeElapsedMs, recordMix } from './recording'
 import { getContextFrame, seekToBeat, stopPlayback } from './transport'
 
 const BEAT_FRAMES = 22_050
+const WAV_BYTES_PER_SECOND = 176_400
 
 /** Starts recording a 400 Hz tone of 16 beats at 120 BPM, and returns before the count-in. */
-async function startTake({ startBeat = 0, ...overrides } = {}) {
+async function startTake({ startBeat = 0, freeBytes = 2 ** 30, ...overrides } = {}) {
   const app = await startAudioApp()
+  jest.spyOn(app.services.fileSystem, 'getFreeBytes').mockResolvedValue(freeBytes)
   openNewProject(app, { bpm: 120, tracks: [await addToneTrack(app, 400)], ...overrides })
   seekToBeat(app, startBeat)
   const completion = recordMix(app)
@@ -156,4 +158,25 @@ test('saves a take that reaches 15 minutes and says why it ended', async () => {
 
   expect(listExports(app)).toMatchObject([{ durationMs: 15 * 60_000 }])
   expect(app.stores.toast.getState().message.text).toBe('Take saved at the 15-minute limit')
+})
+
+test('saves a take that has used half of the free space and says why it ended', async () => {
+  const { app, completion } = await startTake({ freeBytes: 2 * WAV_BYTES_PER_SECOND })
+  renderCountIn(app)
+
+  renderSpeaker(app, 60_000)
+  await completion
+
+  expect(listExports(app)).toMatchObject([{ durationMs: 1000 }])
+  expect(app.stores.toast.getState().message.text).toBe('Take saved early: storage is almost full')
+})
+
+test('refuses a take during the count-in when storage is full', async () => {
+  const app = await startAudioApp()
+  jest.spyOn(app.services.fileSystem, 'getFreeBytes').mockResolvedValue(0)
+  openNewProject(app, { tracks: [await addToneTrack(app, 400)] })
+
+  await recordMix(app)
+
+  expect(app.stores.toast.getState().message.text).toBe("Couldn't save the take — storage full?")
 })
