@@ -13,3 +13,11 @@ jest.mock('react-native-webview', () => ({ WebView: 'WebView' }))
 configure({ asyncUtilTimeout: 15_000 })
 setUpReanimated()
 mockNativeComponents()
+
+// Gesture Handler only logs a callback that is not a worklet, and the browser preview works either way.
+beforeEach(() => {
+  jest.spyOn(console, 'error').mockClear()
+})
+afterEach(() => {
+  expect(console.error).not.toHaveBeenCalledWith(expect.stringContaining('[react-native-gesture-handler]'))
+})

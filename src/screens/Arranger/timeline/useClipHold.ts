@@ -64,7 +64,10 @@ export function useClipHold(findTarget: (point: Point) => Selection | null, scro
   const holdPress = Gesture.LongPress()
     .minDuration(HOLD_DURATION_MS)
     .maxDistance(MAX_HOLD_DISTANCE)
-    .onBegin(() => isClipHeld.set(false))
+    .onBegin(() => {
+      isClipHeld.set(false)
+      move.set(null)
+    })
     .onStart(({ x, y }) => {
       holdPoint.set({ x, y })
       scheduleOnRN(holdClip, { x, y })
@@ -93,7 +96,10 @@ export function useClipHold(findTarget: (point: Point) => Selection | null, scro
   })
     .minDistance(MAX_HOLD_DISTANCE)
     .simultaneousWithExternalGesture(holdPress, menuPress)
-    .onFinalize(() => isClipHeld.set(false))
+    .onFinalize(() => {
+      'worklet'
+      isClipHeld.set(false)
+    })
 
   // The clip is found on the JavaScript thread, so these also activate on an empty lane, where scrolling must go on.
   for (const gesture of [holdPress, menuPress, drag]) {
