@@ -5,8 +5,6 @@ import { expect, readOpenProject } from './fixtures'
 import { addSound } from './library'
 import { getPoint } from './touch'
 
-export { buildSampleTrack } from '../sampleTrack'
-
 /** Stores `project`, without the restart that `seedProjects` costs, and opens it from the songs screen. */
 export async function openSeededProject(page, topScreen, project) {
   await page.evaluate((addedProject) => {
