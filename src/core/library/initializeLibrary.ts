@@ -2,6 +2,7 @@ import { indexSamplesById, listPackSamples } from '@/domain/library/packSamples'
 import { loadFavoriteIds, loadUserSamples } from '@/services/library/sampleRepository'
 import { loadDownloadedPacks, loadIncludedPacks } from '@/services/packs/packRepository'
 
+import { deleteOrphanedLibraryFiles } from './orphanedFiles'
 import type { App } from '../app'
 import { pauseDownloadsWhenOffline, restorePackDownloads } from '../packs/packDownloads'
 import { restorePackIndex } from '../packs/packIndex'
@@ -36,5 +37,5 @@ export async function restoreLibrary(app: App): Promise<void> {
 export async function initializeLibrary(app: App): Promise<void> {
   pauseDownloadsWhenOffline(app)
   await restoreLibrary(app)
-  await Promise.all([restorePackIndex(app), restorePackDownloads(app)])
+  await Promise.all([restorePackIndex(app), restorePackDownloads(app), deleteOrphanedLibraryFiles(app)])
 }

@@ -19,6 +19,11 @@ export function getSampleIdOfKey(key: string): string {
   return key.slice(SAMPLE_KEY_PREFIX.length)
 }
 
+/** Includes the ids of unreadable records. */
+export async function listStoredSampleIds(store: KeyValueStore): Promise<string[]> {
+  return (await store.getAllKeys()).filter((key) => key.startsWith(SAMPLE_KEY_PREFIX)).map(getSampleIdOfKey)
+}
+
 /** Returns the samples from oldest to newest. */
 export async function loadUserSamples(store: KeyValueStore): Promise<DocumentList<Sample>> {
   const { documents, unreadableDocuments } = await loadDocuments(store, SAMPLE_KEY_PREFIX, sampleRecordSchema)
