@@ -21,7 +21,7 @@ const baseClipSchema = z.object({
 })
 type BaseClip = z.infer<typeof baseClipSchema>
 
-const audioClipSchema = baseClipSchema
+export const audioClipSchema = baseClipSchema
   .extend({
     kind: z.literal('audio'),
     /** Both trims are positions in the unstretched, unreversed sample. */
@@ -42,10 +42,10 @@ const sampleRegionSchema = z
   .refine((region) => region.startMs < region.endMs)
 export type SampleRegion = z.infer<typeof sampleRegionSchema>
 
-const patternClipSchema = baseClipSchema
+/** A pattern clip without its pattern. */
+export const patternClipFieldsSchema = baseClipSchema
   .extend({
     kind: z.literal('pattern'),
-    pattern: patternSchema,
     /** The part of the sample that each note plays, or null for all of it. */
     sampleRegion: sampleRegionSchema.nullable().default(null),
     /** Both trims are positions in the pattern. */
@@ -53,6 +53,7 @@ const patternClipSchema = baseClipSchema
     trimEndBeat: z.number().positive(),
   })
   .refine((clip) => clip.trimStartBeat < clip.trimEndBeat)
+const patternClipSchema = patternClipFieldsSchema.safeExtend({ pattern: patternSchema })
 export type PatternClip = z.infer<typeof patternClipSchema>
 
 export const clipSchema = z.discriminatedUnion('kind', [audioClipSchema, patternClipSchema])

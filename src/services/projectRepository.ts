@@ -3,6 +3,7 @@ import type { Track } from '@/domain/track'
 
 import { type DocumentList, loadDocuments, saveDocument } from './documents'
 import type { KeyValueStore } from './keyValueStore'
+import { encodeProject, projectRecordSchema } from './storedProject'
 
 const KEY_PREFIX = 'project/'
 
@@ -13,12 +14,12 @@ function markTracksValidated(project: Project): void {
   project.tracks.forEach((track) => validatedTracks.add(track))
 }
 
-export function getProjectKey(projectId: string): string {
+function getProjectKey(projectId: string): string {
   return KEY_PREFIX + projectId
 }
 
 export async function loadProjects(store: KeyValueStore): Promise<DocumentList<Project>> {
-  const list = await loadDocuments(store, KEY_PREFIX, projectSchema)
+  const list = await loadDocuments(store, KEY_PREFIX, projectRecordSchema)
   list.documents.forEach(markTracksValidated)
   return list
 }
@@ -27,7 +28,7 @@ export async function loadProjects(store: KeyValueStore): Promise<DocumentList<P
 export async function saveProject(store: KeyValueStore, project: Project): Promise<void> {
   projectSchema.parse({ ...project, tracks: project.tracks.filter((track) => !validatedTracks.has(track)) })
   markTracksValidated(project)
-  await saveDocument(store, getProjectKey(project.id), project)
+  await saveDocument(store, getProjectKey(project.id), encodeProject(project))
 }
 
 export function removeProject(store: KeyValueStore, projectId: string): Promise<void> {

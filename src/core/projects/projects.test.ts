@@ -1,3 +1,4 @@
+import { encodeProject } from '@/services/storedProject'
 import { buildAudioClip, buildProject, buildTrack } from '../../../tests/support/factories'
 import { createTestServices, startTestApp } from '../../../tests/support/testApp'
 import { addProject, deleteProject, duplicateProject, getProject, listProjectNames, restoreProjects } from './projects'
@@ -6,7 +7,7 @@ const project = buildProject({ id: 'valid', tracks: [buildTrack({ clips: [buildA
 
 async function startWithRecords(textsById) {
   const services = createTestServices()
-  for (const [id, text] of Object.entries({ valid: JSON.stringify(project), ...textsById })) {
+  for (const [id, text] of Object.entries({ valid: JSON.stringify(encodeProject(project)), ...textsById })) {
     await services.keyValueStore.setItem(`project/${id}`, text)
   }
   return startTestApp(services)
@@ -20,12 +21,12 @@ describe.each([
   ['truncated JSON', '{"formatVersion":1,"na', { reason: 'corrupt', name: null }],
   [
     'an out-of-range value',
-    JSON.stringify(buildProject({ name: 'Fast', bpm: 999 })),
+    JSON.stringify(encodeProject(buildProject({ name: 'Fast', bpm: 999 }))),
     { reason: 'corrupt', name: 'Fast' },
   ],
   [
     'a newer formatVersion',
-    JSON.stringify(buildProject({ name: 'Next', formatVersion: 2 })),
+    JSON.stringify(encodeProject(buildProject({ name: 'Next', formatVersion: 2 }))),
     { reason: 'newerVersion', name: 'Next' },
   ],
 ])('a record with %s', (_description, text, expected) => {

@@ -1,5 +1,7 @@
 import { expect, test as baseTest } from '@playwright/test'
 
+import { encodeProject } from '@/services/storedProject'
+
 import { createTouch } from './touch'
 
 export const test = baseTest.extend({
@@ -57,7 +59,7 @@ export async function seedStorage(page, textsByKey) {
 export function seedProjects(page, projects) {
   return seedStorage(
     page,
-    Object.fromEntries(projects.map((project) => [`project/${project.id}`, JSON.stringify(project)])),
+    Object.fromEntries(projects.map((project) => [`project/${project.id}`, JSON.stringify(encodeProject(project))])),
   )
 }
 
