@@ -2,7 +2,9 @@ import { buildAudioClip, buildNote, buildPatternClip, buildProject, buildTrack }
 import { encodeProject, projectRecordSchema } from './storedProject'
 
 const clip = buildPatternClip({ notes: [buildNote()] })
-const project = buildProject({ tracks: [buildTrack({ clips: [clip, buildAudioClip(), buildPatternClip(), { ...clip, id: 'copy' }] })] })
+const project = buildProject({
+  tracks: [buildTrack({ clips: [clip, buildAudioClip(), buildPatternClip(), { ...clip, id: 'copy' }] })],
+})
 
 test('decodes an encoded project unchanged', () => {
   expect(projectRecordSchema.parse(encodeProject(project))).toEqual(project)

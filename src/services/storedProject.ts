@@ -7,7 +7,10 @@ import { type Pattern, patternSchema } from '@/domain/pattern/pattern'
 import { type Project, projectSchema } from '@/domain/project'
 import { trackSchema } from '@/domain/track'
 
-const storedClipSchema = z.discriminatedUnion('kind', [audioClipSchema, patternClipFieldsSchema.safeExtend({ patternIndex: z.number() })])
+const storedClipSchema = z.discriminatedUnion('kind', [
+  audioClipSchema,
+  patternClipFieldsSchema.safeExtend({ patternIndex: z.number() }),
+])
 type StoredClip = z.infer<typeof storedClipSchema>
 
 const storedProjectSchema = projectSchema.extend({
@@ -32,16 +35,22 @@ export function encodeProject(project: Project): StoredProject {
 }
 
 function decodeProject({ patterns, ...project }: StoredProject, context: z.RefinementCtx): Project {
-  function decodeClip(clip: StoredClip): Clip {
+  function decodeClip(clip: StoredClip): Clip | null {
     if (clip.kind === 'audio') return clip
     const { patternIndex, ...fields } = clip
     const pattern = patterns[patternIndex]
     if (pattern !== undefined) return { ...fields, pattern }
     context.addIssue(`patternIndex must be in [0, ${patterns.length}), received ${patternIndex}`)
-    return z.NEVER
+    return null
   }
 
-  return { ...project, tracks: project.tracks.map((track) => ({ ...track, clips: track.clips.map(decodeClip) })) }
+  return {
+    ...project,
+    tracks: project.tracks.map((track) => ({
+      ...track,
+      clips: track.clips.map(decodeClip).filter((clip) => clip !== null),
+    })),
+  }
 }
 
 /** Validates a stored project and yields the `Project`. */

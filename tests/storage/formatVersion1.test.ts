@@ -1,9 +1,9 @@
 // formatVersion1.json holds every kind of record as format version 1 stores it. It must open in every later release,
 // so a change to a schema adds a migration and a new fixture, and never edits this one.
-import { encodeProject } from '@/services/storedProject'
 import { getProject } from '@/core/projects/projects'
 import { createCredentialStore } from '@/services/accounts/oauth/credentialStore'
 import { getExportFileLocation } from '@/services/exportRepository'
+import { encodeProject } from '@/services/storedProject'
 
 import { listDocumentFiles } from '../support/documentFiles'
 import { exportProject, listExportRecords } from '../support/exportApp'

@@ -2,10 +2,10 @@ import { indexSamplesById, listPackSamples } from '@/domain/library/packSamples'
 import { loadFavoriteIds, loadUserSamples } from '@/services/library/sampleRepository'
 import { loadDownloadedPacks, loadIncludedPacks } from '@/services/packs/packRepository'
 
-import { deleteOrphanedLibraryFiles } from './orphanedFiles'
 import type { App } from '../app'
 import { pauseDownloadsWhenOffline, restorePackDownloads } from '../packs/packDownloads'
 import { restorePackIndex } from '../packs/packIndex'
+import { deleteOrphanedLibraryFiles } from './orphanedFiles'
 
 /** Loads the records of all samples. Reads no audio or peaks. */
 export async function restoreLibrary(app: App): Promise<void> {

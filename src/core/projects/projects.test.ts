@@ -1,4 +1,5 @@
 import { encodeProject } from '@/services/storedProject'
+
 import { buildAudioClip, buildProject, buildTrack } from '../../../tests/support/factories'
 import { createTestServices, startTestApp } from '../../../tests/support/testApp'
 import { addProject, deleteProject, duplicateProject, getProject, listProjectNames, restoreProjects } from './projects'
