@@ -9,6 +9,13 @@ import { importDirectionRule } from './eslint.layers.mjs'
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'tests/**', 'playwright*.config.ts']
 
+/** React Native 0.85's hermesc does not keep such a literal across the await, and evaluates it to another value. */
+const MISCOMPILED_AWAIT = {
+  selector:
+    ':matches(ConditionalExpression, LogicalExpression) > :matches(ArrayExpression, ObjectExpression) AwaitExpression',
+  message: 'Hermes miscompiles an await inside a conditional array or object literal. Await into a variable first.',
+}
+
 export default defineConfig(
   globalIgnores(['android', 'ios', 'build', 'vendor']),
   {
@@ -39,7 +46,11 @@ export default defineConfig(
     files: ['src/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     plugins: { layers: { rules: { 'import-direction': importDirectionRule } } },
-    rules: { 'layers/import-direction': 'error', 'no-restricted-globals': ['error', '__DEV__'] },
+    rules: {
+      'layers/import-direction': 'error',
+      'no-restricted-globals': ['error', '__DEV__'],
+      'no-restricted-syntax': ['error', MISCOMPILED_AWAIT],
+    },
   },
   { rules: { '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }] } },
   // Jest mock factories and the tools' configuration files are CommonJS.
