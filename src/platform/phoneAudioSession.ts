@@ -29,15 +29,22 @@ export function createPhoneAudioSession(): AudioSession {
  * Returns `backend` with an output that requests audio focus whenever it resumes. Android reports a call only to the
  * app that holds the focus, and does not return the focus after another music app took it. A single request at
  * launch would also stop the user's music before the app has anything to play.
+ *
+ * The running output also keeps the screen awake, because an automatic lock would pause playback and end a take.
  */
-export function addAudioFocus(backend: AudioBackend): AudioBackend {
+export function bindOutputToSystem(backend: AudioBackend): AudioBackend {
   async function createLiveGraph(): Promise<LiveGraph> {
     const graph = await backend.createLiveGraph()
     return {
       ...graph,
-      resumeOutput: () => {
+      resumeOutput: async () => {
         AudioManager.observeAudioInterruptions('gain')
-        return graph.resumeOutput()
+        await graph.resumeOutput()
+        mediaModule.setKeepAwake(true)
+      },
+      suspendOutput: () => {
+        mediaModule.setKeepAwake(false)
+        return graph.suspendOutput()
       },
     }
   }

@@ -11,7 +11,7 @@ import type { DeviceServices } from '@/services/services'
 import { createNativeAudioBackend } from './audio/nativeAudioBackend'
 import { createChunkedKeyValueStore } from './chunkedKeyValueStore'
 import { createKeychainStore } from './keychainStore'
-import { addAudioFocus, createPhoneAudioSession } from './phoneAudioSession'
+import { bindOutputToSystem, createPhoneAudioSession } from './phoneAudioSession'
 import { createPhoneNetworkMonitor, phoneDisplay, phoneHaptics, phoneLifecycle, phoneLinks } from './phoneDevice'
 import { phoneFileSystem } from './phoneFileSystem'
 import { createPhoneM4aEncoder } from './phoneM4aEncoder'
@@ -26,7 +26,7 @@ export function createPhoneDeviceServices(navigator: Navigator): DeviceServices 
     keyValueStore,
     secureStore: createKeychainStore(keyValueStore, logError),
     fileSystem: phoneFileSystem,
-    audioBackend: addAudioFocus(createNativeAudioBackend(phoneFileSystem)),
+    audioBackend: bindOutputToSystem(createNativeAudioBackend(phoneFileSystem)),
     audioSession: createPhoneAudioSession(),
     m4aEncoder: createPhoneM4aEncoder(phoneFileSystem),
     systemShare: createPhoneSystemShare(phoneFileSystem, logError),

@@ -8,6 +8,11 @@ beforeEach(() => {
   audioSessionModule = require('@/platform/phoneAudioSession')
 })
 
+function createBoundGraph() {
+  const graph = { resumeOutput: async () => {}, suspendOutput: async () => {} }
+  return audioSessionModule.bindOutputToSystem({ createLiveGraph: async () => graph }).createLiveGraph()
+}
+
 test('selects the session category that has no microphone', () => {
   audioSessionModule.createPhoneAudioSession()
 
@@ -30,11 +35,19 @@ test.each([
 })
 
 test('requests audio focus each time the output resumes', async () => {
-  const backend = audioSessionModule.addAudioFocus({ createLiveGraph: async () => ({ resumeOutput: async () => {} }) })
-  const graph = await backend.createLiveGraph()
+  const graph = await createBoundGraph()
 
   await graph.resumeOutput()
   await graph.resumeOutput()
 
   expect(phone.audioManager.observeAudioInterruptions).toHaveBeenCalledTimes(2)
+})
+
+test('keeps the screen awake only while the output runs', async () => {
+  const graph = await createBoundGraph()
+
+  await graph.resumeOutput()
+  await graph.suspendOutput()
+
+  expect(phone.mediaModule.setKeepAwake.mock.calls).toEqual([[true], [false]])
 })

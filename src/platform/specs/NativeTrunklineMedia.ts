@@ -6,6 +6,8 @@ export interface Spec extends TurboModule {
   encodeM4a: (wavPath: string, m4aPath: string, bitRatePerChannel: number) => Promise<void>
   /** Android only. Copies the files to a destination that the user picks. Resolves with false if the user cancels. */
   saveDocuments: (paths: string[]) => Promise<boolean>
+  /** Prevents the screen from locking automatically while the app is in the foreground. */
+  setKeepAwake: (isEnabled: boolean) => void
   /** Android only. The output is about to switch from headphones to the speaker. */
   readonly onAudioBecomingNoisy: CodegenTypes.EventEmitter<void>
 }

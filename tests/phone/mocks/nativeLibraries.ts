@@ -39,6 +39,7 @@ export function mockNativeLibraries(platform) {
     mediaModule: {
       encodeM4a: jest.fn(async () => {}),
       saveDocuments: jest.fn(async () => true),
+      setKeepAwake: jest.fn(),
       onAudioBecomingNoisy: (listener) => ({ remove: audioEvents.becomingNoisy.subscribe(listener) }),
     },
   }
