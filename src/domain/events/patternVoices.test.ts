@@ -117,8 +117,8 @@ test('continues the sample through a glide from a held note', () => {
 
 test('triggers the sample again for a glide from a note that has decayed', () => {
   const notes = [
-    { pitch: 36, lengthBeats: 3 },
-    { pitch: 48, startBeat: 3, glide: true },
+    { pitch: 36, lengthBeats: 2.25 },
+    { pitch: 48, startBeat: 2.25, glide: true },
   ]
 
   expect(compileClips([{ notes }], BASS)[1]).toMatchObject({ offsetFrames: 0, glideStartRate: 1, rate: 2 })

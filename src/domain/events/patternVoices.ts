@@ -12,8 +12,8 @@ import type { Voice } from './trackEvents'
 const CUT_FADE_FRAMES = convertMsToFrames(5)
 const RELEASE_FRAMES = convertMsToFrames(80)
 const GLIDE_FRAMES = convertMsToFrames(110)
-/** Beyond this fraction of its length a sample has decayed, so a glide triggers it again. */
-const MAX_LEGATO_POSITION = 0.5
+/** Beyond this fraction of its length an 808 has decayed by about 10 dB, so a glide triggers it again. */
+const MAX_LEGATO_POSITION = 0.4
 
 interface Gate {
   lengthFrames: number
