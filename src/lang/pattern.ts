@@ -20,7 +20,7 @@ export const patternText = {
   clearPattern: 'Clear the pattern',
   missingSound: 'This sound is missing, so the pattern is silent. Download its pack or swap the track’s sound.',
   silentTrack: 'This track is off in the mix. The headphones button plays it.',
-  overlapping: 'This pattern overlaps another clip on its track, so you hear both.',
+  overlapping: 'This pattern overlaps another clip, so both play.',
   trimmed: 'The grayed-out part is trimmed off in the song.',
   getBarLabel: (barNumber: number): string => `Bar ${barNumber}`,
   getClearBarLabel: (barNumber: number): string => `Clear bar ${barNumber}`,

@@ -1,4 +1,4 @@
-import { buildProject } from '../support/factories'
+import { buildNote, buildProject } from '../support/factories'
 import { getButton, tapButton } from '../support/preview/actions'
 import { expect, test } from '../support/preview/fixtures'
 import { getStepPad, openPatternEditor } from '../support/preview/patterns'
@@ -44,6 +44,15 @@ test('straight hi-hats on the triplet grid', async ({ page, topScreen }) => {
   await openPatternEditor(page, topScreen, buildTrapBeat(), 2)
   await topScreen.getByRole('switch', { name: 'Triplets' }).tap()
   await saveScreenshot(page, 'pattern-steps-triplets')
+})
+
+test('chord pattern that overlaps the next clip', async ({ page, topScreen }) => {
+  const notes = [65, 68, 72].map((pitch) => buildNote({ pitch, lengthBeats: 2 }))
+  const track = buildPatternTrack('Piano Grand', notes, { lengthBeats: 32 })
+  const clips = [...track.clips, { ...track.clips[0], id: 'next', startBeat: 28 }]
+  await openPatternEditor(page, topScreen, buildProject({ tracks: [{ ...track, clips }] }))
+  await expect(topScreen.getByText('This pattern overlaps another clip')).toBeVisible()
+  await saveScreenshot(page, 'pattern-overlapping')
 })
 
 test('pattern whose sound is missing', async ({ page, topScreen }) => {

@@ -19,13 +19,17 @@ export function NoteEditor({ isLandscape, ...props }: EditorProps & { isLandscap
   const barPicker = <BarPicker {...props} onSelect={() => setBarPressCount(barPressCount + 1)} />
   const inspector = <NoteInspector {...props} />
   const rowStyle = [styles.controls, { paddingHorizontal }]
+  // On a bass track "Follow the kick" takes the toolbar's space for the bar picker.
+  const isToolbarFull = props.openPattern.voicing.isMonophonic
+  const landscapeControls = isToolbarFull && getSelectedNote(props) === undefined ? barPicker : inspector
   return (
     <>
       <View style={rowStyle}>
+        {!isToolbarFull && barPicker}
         <NoteToolbar {...props} />
-        {isLandscape && (getSelectedNote(props) === undefined ? barPicker : inspector)}
+        {isLandscape && landscapeControls}
       </View>
-      {!isLandscape && <View style={[rowStyle, styles.bars]}>{barPicker}</View>}
+      {isToolbarFull && !isLandscape && <View style={[rowStyle, styles.bars]}>{barPicker}</View>}
       <View onLayout={(event) => setSize(event.nativeEvent.layout)} style={styles.grid}>
         {size !== null && <NoteGrid key={gridKey} {...props} size={size} barPressCount={barPressCount} />}
       </View>

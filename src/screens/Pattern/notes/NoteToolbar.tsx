@@ -28,7 +28,7 @@ export function NoteToolbar({ openPattern, view, updateView }: EditorProps): Rea
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.content}
-      style={styles.toolbar}
+      style={openPattern.voicing.isMonophonic ? styles.fullToolbar : styles.compactToolbar}
     >
       {openPattern.voicing.isPitched && (
         <Chip
@@ -59,7 +59,8 @@ export function NoteToolbar({ openPattern, view, updateView }: EditorProps): Rea
 }
 
 const styles = StyleSheet.create({
-  toolbar: { flex: 1 },
+  fullToolbar: { flex: 1 },
+  compactToolbar: { flexGrow: 0, maxWidth: '60%' },
   content: { flexGrow: 1, gap: 6 },
   trailingChip: { marginLeft: 'auto' },
 })
