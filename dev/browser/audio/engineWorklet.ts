@@ -21,6 +21,7 @@ class EngineProcessor extends AudioWorkletProcessor {
   private readonly renderer: WasmRenderer
   private inputBusIds: (number | null)[] = []
   private capturedChannels: number[][] = []
+  private nextFrame = 0
 
   constructor({ processorOptions }: { processorOptions: { module: WebAssembly.Module } }) {
     super()
@@ -39,7 +40,10 @@ class EngineProcessor extends AudioWorkletProcessor {
     this.inputBusIds.forEach((nodeId, index) => {
       if (nodeId !== null) this.renderer.setInputBlock(nodeId, inputs[index] ?? [])
     })
-    this.renderer.renderFrames(currentFrame, output)
+    // Chromium leaves `currentFrame` stale for a block that is rendered while the main thread connects a node.
+    const frame = Math.max(currentFrame, this.nextFrame)
+    this.nextFrame = frame + (output[0]?.length ?? 0)
+    this.renderer.renderFrames(frame, output)
     output.forEach((channel, index) => this.capturedChannels[index]?.push(...channel))
     return true
   }
