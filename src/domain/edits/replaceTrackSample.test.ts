@@ -29,6 +29,17 @@ test('a shorter loop repeats to fill the same beats', () => {
   expect(track.clips).toMatchObject([{ trimEndMs: 2000, loopCount: 2 }])
 })
 
+test('a longer loop ends with a partial repeat where the old clip ended', () => {
+  const clips = [buildAudioClip({ trimEndMs: 2000, loopCount: 3 })]
+
+  const track = swapSample({ clips }, { originalBpm: 120, durationMs: 4000 }, { originalBpm: 120, durationMs: 2000 })
+
+  expect(track.clips).toMatchObject([
+    { startBeat: 0, trimEndMs: 4000, loopCount: 1 },
+    { startBeat: 8, trimEndMs: 2000, loopCount: 1 },
+  ])
+})
+
 test('clips of other samples on the track are kept', () => {
   const otherClip = buildAudioClip({ sampleId: 'other' })
 

@@ -1,6 +1,7 @@
 import { LOOP_COUNT_RANGE, MIN_TRIMMED_DURATION_MS } from '@/config/limits'
 
 import type { AudioClip, Clip, PatternClip } from '../clip'
+import { createId } from '../id'
 import { MIDI_NOTE_RANGE, SEMITONES_PER_OCTAVE } from '../key'
 import { createUniqueName } from '../name'
 import { DEFAULT_ROOT_NOTE } from '../pattern/pattern'
@@ -8,7 +9,7 @@ import type { Project } from '../project'
 import { updateTrack } from '../projectTree'
 import { clampToRange } from '../range'
 import type { Sample, SamplesById } from '../sample'
-import { getClipDurationMs } from '../timeline'
+import { getClipDurationMs, getClipEndBeat } from '../timeline'
 import { createTrack, type Track } from '../track'
 
 /** Keeps notes near the new root note. Between pitched samples the shift is whole octaves, which keeps the key. */
@@ -29,13 +30,29 @@ export function retunePattern(clip: PatternClip, oldSample: Sample | undefined, 
   return { ...clip, pattern: { ...clip.pattern, notes } }
 }
 
-/** A loop that replaces a loop fills the same beats. Any other sample plays untrimmed. */
-function replaceAudioSample(clip: AudioClip, oldSample: Sample | undefined, newSample: Sample): Clip {
-  const untrimmedClip = { ...clip, sampleId: newSample.id, trimStartMs: 0, trimEndMs: newSample.durationMs }
-  if (newSample.originalBpm === null || (oldSample?.originalBpm ?? null) === null) return untrimmedClip
-  const spanMs = getClipDurationMs(clip, oldSample, newSample.originalBpm)
-  const trimEndMs = clampToRange(spanMs, { min: MIN_TRIMMED_DURATION_MS, max: newSample.durationMs })
-  return { ...untrimmedClip, trimEndMs, loopCount: clampToRange(Math.round(spanMs / trimEndMs), LOOP_COUNT_RANGE) }
+/**
+ * A loop that replaces a loop fills the same beats, with a second clip for a partial last repeat. Any other sample plays
+ * untrimmed.
+ */
+function replaceAudioSample(clip: AudioClip, oldSample: Sample | undefined, newSample: Sample): Clip[] {
+  const { id: sampleId, durationMs, originalBpm } = newSample
+  const untrimmedClip = { ...clip, sampleId, trimStartMs: 0, trimEndMs: durationMs }
+  if (originalBpm === null || (oldSample?.originalBpm ?? null) === null) return [untrimmedClip]
+  const spanMs = getClipDurationMs(clip, oldSample, originalBpm)
+  const loopCount = clampToRange(Math.floor((spanMs + MIN_TRIMMED_DURATION_MS) / durationMs), LOOP_COUNT_RANGE)
+  const trimRange = { min: MIN_TRIMMED_DURATION_MS, max: durationMs }
+  const repeatedClip = { ...untrimmedClip, trimEndMs: clampToRange(spanMs, trimRange), loopCount }
+  const remainderMs = spanMs - loopCount * durationMs
+  if (remainderMs < MIN_TRIMMED_DURATION_MS) return [repeatedClip]
+  const lastRepeat = {
+    ...untrimmedClip,
+    id: createId(),
+    startBeat: getClipEndBeat(repeatedClip, newSample, originalBpm),
+    trimEndMs: clampToRange(remainderMs, trimRange),
+    loopCount: 1,
+    fadeInBeats: 0,
+  }
+  return [{ ...repeatedClip, fadeOutBeats: 0 }, lastRepeat]
 }
 
 /** Returns the track's own sample, or that of its first clip if no clip plays the track's own. */
@@ -55,7 +72,7 @@ export function replaceTrackSample(
     const oldSampleId = getMainSampleId(track)
     if (oldSampleId === newSample.id) return track
     const oldSample = samples[oldSampleId]
-    const clips = track.clips.map((clip) => {
+    const clips = track.clips.flatMap((clip) => {
       if (clip.sampleId !== oldSampleId) return clip
       return clip.kind === 'pattern'
         ? { ...retunePattern(clip, oldSample, newSample), sampleId: newSample.id, sampleRegion: null }
