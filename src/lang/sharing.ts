@@ -11,7 +11,7 @@ export const sharingText = {
   saveToPhone: 'Save to phone',
   saved: 'Saved to your phone',
   noMailAccount: 'No email account is set up on this phone.',
-  largeEmailTitle: 'Too big for most inboxes',
+  largeEmailTitle: 'Too big to email',
   shareInstead: 'Share instead',
   shareInsteadHint: 'Pick a cloud drive, then email its link',
   emailAnyway: 'Email anyway',
@@ -33,7 +33,7 @@ export const sharingText = {
   cancelUpload: 'Cancel upload',
   uploadFailed: 'Upload failed',
   getLargeEmailDetails: (record: ExportRecord): string =>
-    `${formatBytes(getExportSizeBytes(record))}, and email takes about ${formatBytes(MAX_EMAIL_SIZE_BYTES)}`,
+    `This is ${formatBytes(getExportSizeBytes(record))}. Most inboxes stop at ${formatBytes(MAX_EMAIL_SIZE_BYTES)}.`,
   getUploadLabel: (serviceName: string): string => `Upload to ${serviceName}`,
   getAccountStatus: (serviceName: string, accountLabel: string | null): string =>
     joinDetails(serviceName, accountLabel ?? 'Not connected'),

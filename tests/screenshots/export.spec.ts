@@ -56,6 +56,7 @@ test('options and past exports @main', async ({ page, topScreen }) => {
 test('an export that is too large for email @main', async ({ page, topScreen }) => {
   await seedStorage(page, buildStoredExports())
   await openAllExports(page)
+  await tapButton(topScreen, 'More for Night Shift stems')
   await tapButton(topScreen, 'Email')
   await saveScreenshot(page, 'export-large-email')
 })

@@ -4,7 +4,7 @@ import { idSchema } from '../id'
 import { AUDIO_FORMATS } from './audioFormat'
 
 /** The attachment limit of Gmail. Those of Outlook and iCloud Mail are a little lower. */
-export const MAX_EMAIL_SIZE_BYTES = 25_000_000
+export const MAX_EMAIL_SIZE_BYTES = 25 * 1024 * 1024
 
 const exportFileSchema = z.object({
   /** Relative to the documents directory. Contains none of the user's text. */
