@@ -5,8 +5,8 @@ import { RADII, TOUCH_TARGET_SIZE } from '@/theme/metrics'
 import type { ColorRole } from '@/theme/palette'
 import { createThemedStyles } from '@/theme/theme'
 
+import { MultiTouchTarget } from './MultiTouchTarget'
 import { Text } from './Text'
-import { Touchable } from './Touchable'
 
 export interface SegmentOption<Value> {
   value: Value
@@ -44,7 +44,7 @@ export function SegmentedControl<Value>({
         const isSelected = option.value === value
         const color = isSelected ? 'onAccent' : 'textSecondary'
         return (
-          <Touchable
+          <MultiTouchTarget
             key={option.label}
             role={isTabs ? 'tab' : 'radio'}
             aria-label={option.label}
@@ -61,7 +61,7 @@ export function SegmentedControl<Value>({
                 </Text>
               )}
             </View>
-          </Touchable>
+          </MultiTouchTarget>
         )
       })}
     </View>

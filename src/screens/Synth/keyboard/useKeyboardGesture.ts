@@ -7,7 +7,7 @@ import { setTouchedKeys } from '@/core/synth/playing'
 
 import { getPitchAt, type KeyRange } from './keyboardGeometry'
 
-/** Tracks every finger on the keyboard. It never activates, so the other hand can still operate any control. */
+/** Tracks every finger on the keyboard. It never activates, so the other hand can still change the sound. */
 export function useKeyboardGesture(
   { firstWhiteIndex, whiteKeyCount }: KeyRange,
   width: number,
