@@ -95,6 +95,15 @@ test('signs in again before retrying with an expired token', async () => {
   expect(audioShare.connect).toHaveBeenCalledTimes(2)
 })
 
+test('offers to reconnect when the token has expired', async () => {
+  const { app, audioShare } = await startWithExport()
+  audioShare.upload.mockRejectedValueOnce(new AccountError('reconnectRequired', 'status 401'))
+
+  await uploadExport(app, RECORD.id, DETAILS)
+
+  expect(app.stores.toast.getState().message.action.label).toBe('Reconnect')
+})
+
 test('reports the progress of an upload', async () => {
   const { app } = await startStalledUpload()
 

@@ -1,5 +1,7 @@
 import type { ExportRecord, UploadDetails } from '@/domain/exports/exportRecord'
+import { accountsText } from '@/lang/accounts'
 import { sharingText } from '@/lang/sharing'
+import { isAccountError } from '@/services/accounts/accountError'
 import type { AudioShare } from '@/services/accounts/audioShare'
 import { getExportFileLocation } from '@/services/exportRepository'
 import type { RunningTask } from '@/store/exportsStore'
@@ -23,6 +25,13 @@ async function updateExport(app: App, exportId: string, changes: Partial<ExportR
   if (record !== undefined) await putExport(app, { ...record, ...changes })
 }
 
+function reportUploadFailure(app: App, { serviceName }: AudioShare, exportId: string, error: unknown): void {
+  const message = describeAccountError(error, serviceName) ?? sharingText.uploadFailed
+  const reconnectAction = { label: accountsText.reconnect, onPress: () => void retryUpload(app, exportId) }
+  app.services.logError(error)
+  showErrorToast(app, message, isAccountError(error, 'reconnectRequired') ? reconnectAction : undefined)
+}
+
 async function runUpload(
   app: App,
   audioShare: AudioShare,
@@ -41,9 +50,7 @@ async function runUpload(
     showToast(app, sharingText.getUploadedMessage(details.title, audioShare.serviceName))
     await updateExport(app, record.id, { shareState: 'uploaded', remoteUrl })
   } catch (error) {
-    if (!controller.signal.aborted) {
-      reportFailure(app, error, describeAccountError(error, audioShare.serviceName) ?? sharingText.uploadFailed)
-    }
+    if (!controller.signal.aborted) reportUploadFailure(app, audioShare, record.id, error)
     await updateExport(app, record.id, { shareState: controller.signal.aborted ? 'none' : 'failed' })
   } finally {
     setUploadTask(app, record.id, null)
