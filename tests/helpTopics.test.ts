@@ -28,6 +28,10 @@ test.each([
   ['hi-hat rolls', 'steps'],
   ['how do I change the tempo?', 'tempo'],
   ['stems', 'stems'],
+  ['share', 'sharing'],
+  ['import', 'importing'],
+  ['delete a song', 'songs'],
+  ['no sound', 'questions'],
 ])('ranks the topic for "%s" first: %s', (query, expectedId) => {
   expect(createHelpSearch(topics)(query)[0].topic.id).toBe(expectedId)
 })

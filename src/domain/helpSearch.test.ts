@@ -20,6 +20,19 @@ test('matches a misspelled word', () => {
   expect(listTopicIds('metronom3')).toEqual(['tempo'])
 })
 
+test('matches another form of a word', () => {
+  expect(listTopicIds('looping')).toEqual(['trimming', 'tempo'])
+})
+
+test('ignores similar words when the word itself occurs', () => {
+  const searchSimilarWords = createHelpSearch([
+    parseHelpTopic('steps', '# Snare\n\nAdd a snare.'),
+    parseHelpTopic('sharing', '# Sending\n\nShare a song.'),
+  ])
+
+  expect(searchSimilarWords('share').map((match) => match.topic.id)).toEqual(['sharing'])
+})
+
 test('ignores letter case, punctuation and stop words', () => {
   expect(listTopicIds('  How do I SHORTEN it? ')).toEqual(['trimming'])
 })

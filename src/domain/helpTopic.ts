@@ -1,6 +1,6 @@
 /** In reading order. Each topic is the file `src/resources/help/<id>.md`. */
 export const HELP_TOPIC_GROUPS = [
-  { id: 'start', topicIds: ['first-beat', 'songs', 'styles'] },
+  { id: 'start', topicIds: ['first-beat', 'songs', 'styles', 'questions'] },
   { id: 'arrange', topicIds: ['arranger', 'tracks', 'trimming', 'clip-sound', 'tempo', 'sections'] },
   { id: 'patterns', topicIds: ['steps', 'notes', 'key-and-swing'] },
   { id: 'sounds', topicIds: ['library', 'packs', 'my-samples', 'importing', 'synth', 'synth-recording'] },
@@ -19,6 +19,8 @@ export interface HelpTopic {
   title: string
   /** The first paragraph, as plain text. */
   summary: string
+  /** The section headings, one on each line. */
+  headings: string
   /** Everything after the title, as plain text with one line for each block. */
   text: string
   markdown: string
@@ -40,5 +42,6 @@ function convertToPlainLines(markdown: string): string[] {
 /** `markdown` starts with the title as a heading, followed by a summary paragraph. */
 export function parseHelpTopic(id: HelpTopicId, markdown: string): HelpTopic {
   const [title = '', ...lines] = convertToPlainLines(markdown)
-  return { id, title, summary: lines[0] ?? '', text: lines.join('\n'), markdown }
+  const headings = [...markdown.matchAll(/^## (.*)/gm)].map((match) => match[1]).join('\n')
+  return { id, title, summary: lines[0] ?? '', headings, text: lines.join('\n'), markdown }
 }
