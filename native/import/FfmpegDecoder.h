@@ -5,9 +5,11 @@ extern "C" {
 #include <libswresample/swresample.h>
 }
 
+#include <algorithm>
 #include <memory>
 #include <utility>
 
+#include "AacPadding.h"
 #include "Decoder.h"
 #include "FfmpegDemuxer.h"
 
@@ -31,7 +33,9 @@ class FfmpegDecoder final : public Decoder {
     while (std::exchange(hasUnreadFrame_, false) || decodeFrame()) {
       if (!convertFrame() || convertedFrame_->nb_samples == 0) continue;
       const auto *samples = reinterpret_cast<const float *>(convertedFrame_->data[0]);
-      return {samples, static_cast<size_t>(convertedFrame_->nb_samples) * streamInfo_.channelCount};
+      const int64_t frameCount = std::min<int64_t>(convertedFrame_->nb_samples, remainingFrameCount_);
+      remainingFrameCount_ -= frameCount;
+      return {samples, static_cast<size_t>(frameCount) * streamInfo_.channelCount};
     }
     return {};
   }
@@ -59,10 +63,12 @@ class FfmpegDecoder final : public Decoder {
     if (stream == nullptr || !openCodec(*stream)) return false;
     streamIndex_ = stream->index;
     hasUnreadFrame_ = decodeFrame();
+    if (!hasUnreadFrame_) return false;
+    remainingFrameCount_ = findUnpaddedFrameCount(demuxer_, *codec_).value_or(INT64_MAX);
     const double declaredSeconds = std::max(0.0, static_cast<double>(stream->duration) * av_q2d(stream->time_base));
     streamInfo_ = {static_cast<double>(frame_->sample_rate), static_cast<size_t>(frame_->ch_layout.nb_channels),
                    declaredSeconds};
-    return hasUnreadFrame_;
+    return true;
   }
 
   // Returns false at the end of the stream. A packet that the codec rejects is skipped.
@@ -95,6 +101,7 @@ class FfmpegDecoder final : public Decoder {
   FfmpegPointer<SwrContext, swr_free> converter_{swr_alloc()};
   StreamInfo streamInfo_{};
   int streamIndex_ = 0;
+  int64_t remainingFrameCount_ = 0;
   bool hasUnreadFrame_ = false;
   bool isDraining_ = false;
 };

@@ -24,26 +24,39 @@ struct FfmpegDeleter {
 template <typename Object, void (*freeObject)(Object **)>
 using FfmpegPointer = std::unique_ptr<Object, FfmpegDeleter<freeObject>>;
 
+enum class EditList { APPLIED, IGNORED };
+
 // Reads the packets of an MP3, MPEG-4 or ADTS file. The format is detected from the content.
 class FfmpegDemuxer {
  public:
-  explicit FfmpegDemuxer(Bytes file) : file_(file) {
+  explicit FfmpegDemuxer(Bytes file, EditList editList = EditList::APPLIED) : file_(file) {
     auto *buffer = static_cast<unsigned char *>(av_malloc(IO_BUFFER_SIZE));
     io_.reset(avio_alloc_context(buffer, IO_BUFFER_SIZE, 0, this, readBytes, nullptr, seekToByte));
     AVFormatContext *format = avformat_alloc_context();
     format->pb = io_.get();
     // The phones' FFmpeg has these demuxers and HLS, whose playlists would make it open URLs.
     av_opt_set(format, "format_whitelist", "mov,mp3,aac", 0);
-    if (avformat_open_input(&format, "", nullptr, nullptr) == 0) format_.reset(format);
+    AVDictionary *options = nullptr;
+    av_dict_set_int(&options, "ignore_editlist", editList == EditList::IGNORED, 0);
+    if (avformat_open_input(&format, "", nullptr, &options) == 0) format_.reset(format);
+    av_dict_free(&options);
   }
 
   FfmpegDemuxer(const FfmpegDemuxer &) = delete;
   FfmpegDemuxer &operator=(const FfmpegDemuxer &) = delete;
 
+  Bytes getFile() const { return file_; }
+
+  // Returns an empty string if the file has no such tag.
+  const char *getMetadata(const char *key) const {
+    const AVDictionaryEntry *entry = av_dict_get(format_->metadata, key, nullptr, 0);
+    return entry == nullptr ? "" : entry->value;
+  }
+
   // Returns null if the file is invalid or has no audio.
-  const AVStream *findAudioStream() const {
+  AVStream *findAudioStream() const {
     if (!format_) return nullptr;
-    for (const AVStream *stream : std::span(format_->streams, format_->nb_streams)) {
+    for (AVStream *stream : std::span(format_->streams, format_->nb_streams)) {
       if (stream->codecpar->codec_type == AVMEDIA_TYPE_AUDIO) return stream;
     }
     return nullptr;

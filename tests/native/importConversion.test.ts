@@ -33,12 +33,12 @@ async function convertBytes(bytes) {
   return parseWav(await fileSystem.readBytes(WAV_FILE))
 }
 
-/** Returns `SINE` encoded by the ffmpeg command with `outputOptions`. */
-async function encodeSine(outputOptions) {
+/** Returns `sine` encoded by the ffmpeg command with `outputOptions`. */
+async function encodeSine(outputOptions, sine = SINE) {
   const file = { root: 'cache', path: 'encoded' }
   const outputPath = await fileSystem.getWritablePath(file)
   execFileSync('ffmpeg', ['-v', 'fatal', '-y', '-i', '-', ...outputOptions.split(' '), outputPath], {
-    input: encodeWav([SINE]),
+    input: encodeWav([sine]),
   })
   return fileSystem.readBytes(file)
 }
@@ -119,6 +119,61 @@ test('decodes big-endian WAV', async () => {
 
 test("removes an MP3 encoder's padding", async () => {
   expect((await convertBytes(await encodeSine('-f mp3'))).frameCount).toBe(SINE.length)
+})
+
+describe("an AAC encoder's padding", () => {
+  /** One bar at 140 BPM, which is neither whole packets nor whole milliseconds. */
+  const BAR = generateSine({ frequencyHz: 440, frameCount: 75_600 })
+
+  function createBox(type, ...contents) {
+    const box = Buffer.concat([Buffer.alloc(4), ...[type, ...contents].map((content) => Buffer.from(content))])
+    box.writeUInt32BE(box.length)
+    return box
+  }
+
+  /** ffmpeg writes the tag list last, so appending a tag only grows the boxes around it. */
+  function appendGaplessTag(m4aBytes, value) {
+    const tag = createBox(
+      '----',
+      createBox('mean', [0, 0, 0, 0], 'com.apple.iTunes'),
+      createBox('name', [0, 0, 0, 0], 'iTunSMPB'),
+      createBox('data', [0, 0, 0, 1, 0, 0, 0, 0], value),
+    )
+    const bytes = Buffer.concat([m4aBytes, tag])
+    for (const type of ['moov', 'udta', 'meta', 'ilst']) {
+      const sizeOffset = bytes.lastIndexOf(type) - 4
+      bytes.writeUInt32BE(bytes.readUInt32BE(sizeOffset) + tag.length, sizeOffset)
+    }
+    return bytes
+  }
+
+  test('is removed by the edit list and the sample table', async () => {
+    const wav = await convertBytes(await encodeSine('-f ipod', BAR))
+
+    expect(wav.frameCount).toBe(BAR.length)
+  })
+
+  test("is removed by Apple's gapless tag", async () => {
+    const bytes = await encodeSine('-f ipod -use_editlist 0', BAR)
+
+    const wav = await convertBytes(appendGaplessTag(bytes, ' 00000000 00000840 000003C0 0000000000012000'))
+
+    expect(wav.frameCount).toBe(0x12000)
+  })
+
+  test('is kept when the gapless tag would cut most of the audio', async () => {
+    const bytes = await encodeSine('-f ipod -use_editlist 0', BAR)
+
+    const wav = await convertBytes(appendGaplessTag(bytes, ' 00000000 00000400 00000000 0000000000001000'))
+
+    expect(wav.frameCount).toBeGreaterThan(BAR.length)
+  })
+
+  test('is kept in a fragmented file, whose sample table covers only the first fragment', async () => {
+    const wav = await convertBytes(await encodeSine('-f ipod -frag_duration 500000', BAR))
+
+    expect(wav.frameCount).toBeGreaterThan(BAR.length)
+  })
 })
 
 test('keeps left and right apart', async () => {
