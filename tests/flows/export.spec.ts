@@ -90,15 +90,18 @@ test('shares stems together, named with the song, BPM and key', async ({ page, t
   ])
 })
 
-test('plays a past export', async ({ page, topScreen }) => {
-  await openExportScreen(page, topScreen)
-  await exportSong(topScreen)
-  await startAudioCapture(page)
+for (const format of ['wav', 'm4a']) {
+  test(`plays a past ${format} export`, async ({ page, topScreen }) => {
+    await openExportScreen(page, topScreen)
+    await topScreen.getByRole('radio', { name: format }).tap()
+    await exportSong(topScreen)
+    await startAudioCapture(page)
 
-  await tapButton(topScreen, 'Play Beat 1.wav')
+    await tapButton(topScreen, `Play Beat 1.${format}`)
 
-  await expect.poll(async () => measurePeak((await readAudioCapture(page))[0])).toBeGreaterThan(0.1)
-})
+    await expect.poll(async () => measurePeak((await readAudioCapture(page))[0])).toBeGreaterThan(0.1)
+  })
+}
 
 test('exports after the user confirms the low-space warning', async ({ page, topScreen }) => {
   await openExportScreen(page, topScreen)
