@@ -8,6 +8,7 @@ import type { PresetId } from '@/domain/effects/effectPresets'
 import type { EffectType } from '@/domain/effects/effectSlot'
 import type { EqBandId } from '@/domain/effects/eqBands'
 import type { NoteValue } from '@/domain/effects/noteValue'
+import type { BarRange } from '@/domain/project'
 
 import { formatDecibels, formatFrequency, formatShortDuration } from './audioUnits'
 import { formatCount, formatPercent, formatSigned } from './format'
@@ -19,10 +20,10 @@ export const effectsText = {
   bypassed: 'Bypassed',
   emptyHint: 'No effects yet. Pick one to shape this track’s sound.',
   gainReduction: 'Reduction',
+  nextPassage: 'Loop the next part of this track',
   noClips: 'This track has no clips to play',
   paused: 'Solo loop paused',
   pauseLoop: 'Pause the solo loop',
-  playing: 'Playing solo in a loop',
   playLoop: 'Play the solo loop',
   presets: 'Presets',
   recording: 'Recording your moves',
@@ -32,8 +33,13 @@ export const effectsText = {
   volume: 'Volume',
   getAddLabel: (count: number, maxCount: number): string =>
     count < maxCount ? `Add effect · ${count} of ${maxCount}` : `All ${maxCount} slots in use`,
-  getEqSummary: (bandCount: number): string => (bandCount === 0 ? 'Flat' : `${formatCount(bandCount, 'band')} in use`),
+  getEqSummary: (bandCount: number, hasLowCut: boolean): string => {
+    if (bandCount === 0) return hasLowCut ? 'Low cut' : 'Flat'
+    return `${formatCount(bandCount, 'band')}${hasLowCut ? ' + low cut' : ''}`
+  },
   getHandleLabel: (bandName: string): string => `${bandName} point`,
+  getLoopStatus: ({ startBar, endBar }: BarRange): string =>
+    `Looping ${endBar - startBar === 1 ? `bar ${endBar}` : `bars ${startBar + 1}–${endBar}`} solo`,
   getPosition: (index: number, count: number): string => `${index + 1} of ${count}`,
   getPresetSummary: (name: string): string => `Preset: ${name}`,
   getRemovedMessage: (name: string): string => `${name} removed`,

@@ -1,5 +1,6 @@
 import { SAMPLE_RATE } from '@/config/limits'
 import { createEffectSlot } from '@/domain/effects/effectPresets'
+import { EFFECT_TYPES } from '@/domain/effects/effectSlot'
 
 import { getButton, tapButton } from '../support/preview/actions'
 import { closeSheet } from '../support/preview/arranger'
@@ -89,6 +90,32 @@ test('dragging a card by its handle reorders the chain', async ({ page, topScree
   )
 
   await expect.poll(async () => (await readEffects(page)).map(({ type }) => type)).toEqual(['reverb', 'chorus', 'echo'])
+})
+
+test('a card that is held at the bottom edge scrolls the chain', async ({ page, topScreen, touch }) => {
+  const effects = EFFECT_TYPES.map((type) => createEffectSlot(type))
+  const sheet = await openEffectsSheet(page, topScreen, [buildSnareTrack(effects)])
+  const startPoint = await getPoint(getSlider(sheet, 'Reorder Reverb'))
+
+  await touch.pressAt(startPoint)
+  await touch.moveTo({ ...startPoint, y: startPoint.y + 30 })
+  await touch.moveTo(await getPoint(getButton(sheet, 'Pause the solo loop')))
+  await expect(getSlider(sheet, 'Track pitch')).toBeInViewport()
+  await touch.releaseTouches()
+
+  await expect.poll(async () => (await readEffects(page)).at(-1).type).toBe('reverb')
+})
+
+test('the solo loop moves to the next passage', async ({ page, topScreen }) => {
+  const track = buildSampleTrack('Snare Brick', [{ startBeat: 0 }, { startBeat: 32 }, { startBeat: 36 }])
+  const sheet = await openEffectsSheet(page, topScreen, [track])
+
+  await tapButton(sheet, 'Loop the next part of this track')
+
+  await expect(sheet.getByText('Looping bars 9–10 solo')).toBeVisible()
+  await expect
+    .poll(() => page.evaluate(() => window.previewApp.stores.playback.getState().focus.loop))
+    .toMatchObject({ startBeat: 32, endBeat: 40 })
 })
 
 test('dragging a point of the EQ curve sets the frequency and gain of its band', async ({ page, topScreen, touch }) => {

@@ -27,7 +27,7 @@ const CHAIN = [
 ]
 
 function buildBellsTrack(effects) {
-  return buildSampleTrack('Glass Bells', [{}], { effects })
+  return buildSampleTrack('Glass Bells', [{}, { startBeat: 64 }], { effects })
 }
 
 test('effect chain and the effect picker @main', async ({ page, topScreen }) => {

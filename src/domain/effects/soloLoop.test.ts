@@ -1,28 +1,28 @@
 import { buildPatternClip, buildProject, buildTrack } from '../../../tests/support/factories'
-import { findSoloLoop } from './soloLoop'
+import { findPassageIndex, listPassages } from './soloLoop'
 
 /** Each clip is four beats long. */
-function findLoop(clipStartBeats, playheadBeat = 0) {
+function listClipPassages(clipStartBeats) {
   const track = buildTrack({ clips: clipStartBeats.map((startBeat) => buildPatternClip({ startBeat })) })
-  return findSoloLoop(buildProject(), track, {}, playheadBeat)
+  return listPassages(buildProject(), track, {})
 }
 
-test('a track without clips has no loop', () => {
-  expect(findLoop([])).toBeNull()
+test('a track without clips has no passage', () => {
+  expect(listClipPassages([])).toEqual([])
 })
 
-test('the loop covers whole bars', () => {
-  expect(findLoop([9])).toEqual({ startBeat: 8, endBeat: 16 })
+test('a passage covers whole bars', () => {
+  expect(listClipPassages([9])).toEqual([{ startBar: 2, endBar: 4 }])
 })
 
-test('the loop spans one empty bar', () => {
-  expect(findLoop([8, 0])).toEqual({ startBeat: 0, endBeat: 12 })
+test('a passage spans one empty bar', () => {
+  expect(listClipPassages([8, 0])).toEqual([{ startBar: 0, endBar: 3 }])
 })
 
 test.each([
-  [2, { startBeat: 0, endBeat: 4 }],
-  [10, { startBeat: 32, endBeat: 36 }],
-  [100, { startBeat: 32, endBeat: 36 }],
-])('of two distant passages, a playhead at beat %d selects %j', (playheadBeat, expectedLoop) => {
-  expect(findLoop([0, 32], playheadBeat)).toEqual(expectedLoop)
+  [0.5, 0],
+  [2.5, 1],
+  [25, 1],
+])('of two distant passages, a playhead at bar %d selects index %d', (bar, expectedIndex) => {
+  expect(findPassageIndex(listClipPassages([0, 32]), bar)).toBe(expectedIndex)
 })

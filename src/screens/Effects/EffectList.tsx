@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react'
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react'
 import { View } from 'react-native'
 import Animated from 'react-native-reanimated'
 
@@ -12,41 +12,44 @@ import type { Track } from '@/domain/track'
 import { effectNames } from '@/lang/effects'
 import { createThemedStyles } from '@/theme/theme'
 
-import { CARD_GAP, type CardDrag, COLLAPSED_CARD_HEIGHT, getCardOffset, getDropIndex } from './chainGeometry'
+import { CARD_GAP, COLLAPSED_CARD_HEIGHT, getCardOffset, getCardTop, getDropIndex } from './chainGeometry'
 import { EffectControls } from './EffectControls'
 import { EffectHeader } from './EffectHeader'
 import { ReorderHandle } from './ReorderHandle'
+import type { CardDragControl } from './useCardDrag'
 
 const SHIFT_TRANSITION = { transitionProperty: 'transform', transitionDuration: 140 } as const
 
 interface EffectListProps {
   track: Track
   expandedId: string | null
+  dragControl: CardDragControl
   onExpand: (effectId: string | null) => void
 }
 
-export function EffectList({ track, expandedId, onExpand }: EffectListProps): ReactElement {
+export function EffectList({ track, expandedId, dragControl, onExpand }: EffectListProps): ReactElement {
   const app = useApp()
   const styles = useStyles()
   const { playHaptic } = useScreenHost()
-  // React state rather than a shared value, so that the offsets reset in the same commit that reorders the cards.
-  const [drag, setDrag] = useState<CardDrag | null>(null)
+  const { drag, setTouch, scrollDistance } = dragControl
   const [controlsHeight, setControlsHeight] = useState(0)
   const heights = track.effects.map(({ id }) => COLLAPSED_CARD_HEIGHT + (id === expandedId ? controlsHeight : 0))
 
-  function handleDrag(nextDrag: CardDrag): void {
-    if (drag === null || getDropIndex(heights, drag) !== getDropIndex(heights, nextDrag)) playHaptic('selection')
-    setDrag(nextDrag)
-  }
+  const dropIndex = drag && getDropIndex(heights, drag)
+  const playSelectionHaptic = useEffectEvent(() => playHaptic('selection'))
+  useEffect(() => {
+    if (dropIndex !== null) playSelectionHaptic()
+  }, [dropIndex])
 
   function moveCard(slot: EffectSlot, targetIndex: number): void {
-    setDrag(null)
+    setTouch(null)
     editProject(app, (project) => moveEffect(project, { trackId: track.id, effectId: slot.id }, targetIndex))
   }
 
   function renderCard(slot: EffectSlot, index: number): ReactElement {
     const isExpanded = slot.id === expandedId
     const isDragged = drag?.index === index
+    const startY = getCardTop(heights, index) + COLLAPSED_CARD_HEIGHT / 2
     const offsetStyle = { transform: [{ translateY: drag ? getCardOffset(heights, drag, index) : 0 }] }
     return (
       <Animated.View key={slot.id} style={[offsetStyle, drag && (isDragged ? styles.front : SHIFT_TRANSITION)]}>
@@ -61,8 +64,11 @@ export function EffectList({ track, expandedId, onExpand }: EffectListProps): Re
               name={effectNames[slot.type]}
               index={index}
               count={heights.length}
-              onDrag={(translationY) => handleDrag({ index, translationY })}
-              onDrop={(translationY) => moveCard(slot, getDropIndex(heights, { index, translationY }))}
+              onDrag={(translationY) => setTouch({ index, startY, translationY })}
+              onDrop={(translationY) =>
+                moveCard(slot, getDropIndex(heights, { index, translationY: translationY + scrollDistance }))
+              }
+              onCancel={() => setTouch(null)}
               onMove={(targetIndex) => moveCard(slot, targetIndex)}
             />
             <EffectHeader

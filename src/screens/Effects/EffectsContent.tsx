@@ -11,6 +11,7 @@ import { CARD_GAP, COLLAPSED_CARD_HEIGHT } from './chainGeometry'
 import { EffectList } from './EffectList'
 import { EffectPicker } from './EffectPicker'
 import { TrackSoundCard } from './TrackSoundCard'
+import { useCardDrag } from './useCardDrag'
 
 interface EffectsContentProps {
   track: Track
@@ -21,6 +22,7 @@ interface EffectsContentProps {
 
 export function EffectsContent({ track, expandedId, onExpand, onPick }: EffectsContentProps): ReactElement {
   const scrollView = useRef<ScrollView>(null)
+  const { scrollViewProps, ...dragControl } = useCardDrag(scrollView)
   const scrollToEffect = useEffectEvent((effectId: string | null) => {
     const index = track.effects.findIndex((slot) => slot.id === effectId)
     if (index >= 0) scrollView.current?.scrollTo({ y: index * (COLLAPSED_CARD_HEIGHT + CARD_GAP) })
@@ -29,8 +31,13 @@ export function EffectsContent({ track, expandedId, onExpand, onPick }: EffectsC
 
   const isEmpty = track.effects.length === 0
   return (
-    <ScrollView ref={scrollView} alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-      {!isEmpty && <EffectList track={track} expandedId={expandedId} onExpand={onExpand} />}
+    <ScrollView
+      ref={scrollView}
+      {...scrollViewProps}
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.content}
+    >
+      {!isEmpty && <EffectList track={track} expandedId={expandedId} dragControl={dragControl} onExpand={onExpand} />}
       <TrackSoundCard track={track} />
       {isEmpty && (
         <>

@@ -1,16 +1,31 @@
 import Plus from 'lucide-react-native/icons/plus'
+import SkipForward from 'lucide-react-native/icons/skip-forward'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { Button } from '@/components/Button'
+import { IconButton } from '@/components/IconButton'
 import { MAX_EFFECT_SLOT_COUNT } from '@/config/limits'
+import { useStoreState } from '@/core/appContext'
 import type { Track } from '@/domain/track'
 import { effectsText } from '@/lang/effects'
 
 import { PlayPauseButton } from '../shared/PlayPauseButton'
 
-export function EffectsFooter({ track, onAdd }: { track: Track; onAdd: () => void }): ReactElement {
+/** In a narrower window the slot count would wrap beside two buttons. */
+const MIN_WINDOW_WIDTH_FOR_COUNT = 375
+
+interface EffectsFooterProps {
+  track: Track
+  onNextPassage: (() => void) | null
+  onAdd: () => void
+}
+
+export function EffectsFooter({ track, onNextPassage, onAdd }: EffectsFooterProps): ReactElement {
+  const isRecording = useStoreState('playback', (state) => state.recordingStatus !== 'idle')
   const isFull = track.effects.length >= MAX_EFFECT_SLOT_COUNT
+  const isWide = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_COUNT
+  const hasCount = isWide || isFull || onNextPassage === null
   return (
     <View style={styles.row}>
       <PlayPauseButton
@@ -18,8 +33,18 @@ export function EffectsFooter({ track, onAdd }: { track: Track; onAdd: () => voi
         pauseLabel={effectsText.pauseLoop}
         disabled={track.clips.length === 0}
       />
+      {onNextPassage && (
+        <IconButton
+          label={effectsText.nextPassage}
+          icon={SkipForward}
+          tone="tonal"
+          diameter={52}
+          disabled={isRecording}
+          onPress={onNextPassage}
+        />
+      )}
       <Button
-        label={effectsText.getAddLabel(track.effects.length, MAX_EFFECT_SLOT_COUNT)}
+        label={hasCount ? effectsText.getAddLabel(track.effects.length, MAX_EFFECT_SLOT_COUNT) : effectsText.addEffect}
         icon={isFull ? undefined : Plus}
         tone="tonal"
         disabled={isFull}

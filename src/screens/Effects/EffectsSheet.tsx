@@ -28,7 +28,7 @@ function TrackEffectsSheet({ project, track, onClose }: TrackEffectsSheetProps):
   const app = useApp()
   const [expandedId, setExpandedId] = useState(track.effects[0]?.id ?? null)
   const [isPickerOpen, setIsPickerOpen] = useState(false)
-  useSoloLoop(project, track)
+  const { passage, loopNextPassage } = useSoloLoop(project, track)
 
   function handlePick(type: EffectType): void {
     const slot = createEffectSlot(type)
@@ -41,11 +41,11 @@ function TrackEffectsSheet({ project, track, onClose }: TrackEffectsSheetProps):
     <>
       <Sheet
         title={track.name}
-        subtitle={<SoloLoopStatus hasClips={track.clips.length > 0} />}
+        subtitle={<SoloLoopStatus passage={passage} />}
         helpTopicId="effects"
         layout="fill"
         isCovered={isPickerOpen}
-        footer={<EffectsFooter track={track} onAdd={() => setIsPickerOpen(true)} />}
+        footer={<EffectsFooter track={track} onNextPassage={loopNextPassage} onAdd={() => setIsPickerOpen(true)} />}
         onClose={onClose}
       >
         <EffectsContent track={track} expandedId={expandedId} onExpand={setExpandedId} onPick={handlePick} />

@@ -13,17 +13,26 @@ interface ReorderHandleProps {
   count: number
   onDrag: (translationY: number) => void
   onDrop: (translationY: number) => void
+  onCancel: () => void
   /** Called for an accessibility action. */
   onMove: (targetIndex: number) => void
 }
 
-export function ReorderHandle({ name, index, count, onDrag, onDrop, onMove }: ReorderHandleProps): ReactElement {
+export function ReorderHandle({
+  name,
+  index,
+  count,
+  onDrag,
+  onDrop,
+  onCancel,
+  onMove,
+}: ReorderHandleProps): ReactElement {
   const gesture = Gesture.Pan()
     .runOnJS(true)
     // Activates before the sheet's scroll view can.
     .minDistance(3)
     .onUpdate((event) => onDrag(event.translationY))
-    .onEnd((event, isCompleted) => onDrop(isCompleted ? event.translationY : 0))
+    .onEnd((event, isCompleted) => (isCompleted ? onDrop(event.translationY) : onCancel()))
   const adjustableProps = getAdjustableProps({
     label: effectsText.getReorderLabel(name),
     value: index,

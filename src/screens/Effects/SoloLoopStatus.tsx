@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { Text } from '@/components/Text'
 import { useStoreState } from '@/core/appContext'
+import type { BarRange } from '@/domain/project'
 import { effectsText } from '@/lang/effects'
 import type { ColorRole } from '@/theme/palette'
 
@@ -19,9 +20,9 @@ const APPEARANCES = {
   paused: { icon: Pause, color: 'textSecondary' },
 } satisfies Record<string, { icon: LucideIcon; color: ColorRole }>
 
-export function SoloLoopStatus({ hasClips }: { hasClips: boolean }): ReactElement {
+export function SoloLoopStatus({ passage }: { passage: BarRange | undefined }): ReactElement {
   const status = useStoreState('playback', (state) => {
-    if (!hasClips) return 'noClips'
+    if (passage === undefined) return 'noClips'
     if (state.recordingStatus !== 'idle') return 'recording'
     return state.isPlaying ? 'playing' : 'paused'
   })
@@ -30,7 +31,7 @@ export function SoloLoopStatus({ hasClips }: { hasClips: boolean }): ReactElemen
     <View style={styles.row}>
       <Icon source={icon} color={color} size={14} />
       <Text variant="secondary" color={color} maxFontScale={1.2} style={styles.text}>
-        {effectsText[status]}
+        {status === 'playing' ? passage && effectsText.getLoopStatus(passage) : effectsText[status]}
       </Text>
     </View>
   )

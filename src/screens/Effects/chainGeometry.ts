@@ -9,7 +9,7 @@ export interface CardDrag {
   translationY: number
 }
 
-function getCardTop(heights: readonly number[], index: number): number {
+export function getCardTop(heights: readonly number[], index: number): number {
   return heights.slice(0, index).reduce((top, height) => top + height + CARD_GAP, 0)
 }
 

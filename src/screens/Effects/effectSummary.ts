@@ -20,8 +20,8 @@ export function getEffectSummary(slot: EffectSlot): string {
   const preset = findMatchingPreset(slot)
   if (preset) return effectsText.getPresetSummary(presetNames[preset.id])
   if (slot.type === 'paramEq') {
-    const activeFilters = getEqFilters(slot).filter((filter) => !('gainDb' in filter) || filter.gainDb !== 0)
-    return effectsText.getEqSummary(activeFilters.length)
+    const bandCount = getEqFilters(slot).filter((filter) => 'gainDb' in filter && filter.gainDb !== 0).length
+    return effectsText.getEqSummary(bandCount, getParameterValue(slot, 'lowCutEnabled') === 1)
   }
   const name = MAIN_PARAMETER_NAMES[slot.type]
   return `${parameterNames[name]} ${formatParameterValue(getParameter(slot.type, name), getParameterValue(slot, name))}`

@@ -3,15 +3,29 @@ import { useState } from 'react'
 import { useApp, useStoreState } from '@/core/appContext'
 import { getPlayheadBeat } from '@/core/playback/transport'
 import { useFocusedLoop } from '@/core/playback/useFocusedLoop'
-import { findSoloLoop } from '@/domain/effects/soloLoop'
-import type { Project } from '@/domain/project'
+import { findPassageIndex, listPassages } from '@/domain/effects/soloLoop'
+import type { BarRange, Project } from '@/domain/project'
 import type { Track } from '@/domain/track'
 
-/** Loops `track` solo while the component is mounted. */
-export function useSoloLoop(project: Project, track: Track): void {
+interface SoloLoop {
+  /** Undefined for a track without clips. */
+  passage: BarRange | undefined
+  /** Null unless the track has several passages. */
+  loopNextPassage: (() => void) | null
+}
+
+/** Loops a passage of `track` solo while the component is mounted, starting with the one at the playhead. */
+export function useSoloLoop(project: Project, track: Track): SoloLoop {
   const app = useApp()
   const samples = useStoreState('library', (state) => state.samples)
-  const [initialBeat] = useState(() => getPlayheadBeat(app))
-  const loop = findSoloLoop(project, track, samples, initialBeat)
-  useFocusedLoop(loop && { ...loop, soloTrackId: track.id })
+  const { beatsPerBar } = project
+  const passages = listPassages(project, track, samples)
+  const [index, setIndex] = useState(() => findPassageIndex(passages, getPlayheadBeat(app) / beatsPerBar))
+  const passage = passages[index] ?? passages.at(-1)
+  useFocusedLoop(
+    passage
+      ? { startBeat: passage.startBar * beatsPerBar, endBeat: passage.endBar * beatsPerBar, soloTrackId: track.id }
+      : null,
+  )
+  return { passage, loopNextPassage: passages.length > 1 ? () => setIndex((index + 1) % passages.length) : null }
 }
