@@ -67,17 +67,20 @@ class Compressor final : public Effect {
     peak_ = std::max({peak_, level, SILENCE_THRESHOLD});
   }
 
-  float getStaticReductionDb() const {
-    const float overshootDb = convertGainToDb(std::max(peak_, SILENCE_THRESHOLD)) - thresholdDb_;
+  float getStaticReductionDb(float levelDb) const {
+    const float overshootDb = levelDb - thresholdDb_;
     if (overshootDb >= KNEE_WIDTH_DB / 2) return slope_ * overshootDb;
     const float kneeDepthDb = std::max(0.0f, overshootDb + KNEE_WIDTH_DB / 2);
     return slope_ * kneeDepthDb * kneeDepthDb / (2 * KNEE_WIDTH_DB);
   }
 
-  // `attackPole` slows only a rising reduction: a falling one already follows the detector's release.
+  // `attackPole` slows only a rising reduction: a falling one already follows the detector's release. The part that
+  // keeps an onset below full scale is immediate, or the makeup gain would make the master limiter dip the whole mix.
   void approachReduction(float attackPole) {
-    const float targetDb = getStaticReductionDb();
-    reductionDb_ = std::min(targetDb, attackPole * reductionDb_ + (1 - attackPole) * targetDb);
+    const float peakDb = convertGainToDb(std::max(peak_, SILENCE_THRESHOLD));
+    const float targetDb = getStaticReductionDb(peakDb);
+    const float smoothedDb = attackPole * reductionDb_ + (1 - attackPole) * targetDb;
+    reductionDb_ = std::min(targetDb, std::max(smoothedDb, peakDb + makeupDb_));
   }
 
   float thresholdDb_ = 0;

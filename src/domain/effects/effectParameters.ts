@@ -71,7 +71,7 @@ const PARAMETER_TABLE = {
     { name: 'ratio', unit: 'ratio', min: 1, max: 20, step: 0.1, scale: 'logarithmic', defaultValue: 4 },
     { name: 'attackMs', ...DURATION, min: 0.1, max: 100, step: 0.1, defaultValue: 10 },
     { name: 'releaseMs', ...DURATION, min: 10, max: 1000, defaultValue: 100 },
-    { name: 'makeupDb', ...LEVEL, min: 0, max: 24, defaultValue: 4 },
+    { name: 'makeupDb', ...LEVEL, min: 0, max: 24, defaultValue: 6.5 },
   ],
   flanger: [
     { name: 'rateHz', ...FREQUENCY, min: 0.05, max: 5, step: 0.01, defaultValue: 0.25 },

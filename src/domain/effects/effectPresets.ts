@@ -35,10 +35,10 @@ const PRESET_TABLE = {
     slapback: { time: ECHO_NOTE_VALUES.indexOf('1/16'), feedback: 0.08, highCutHz: 4500, mix: 0.22 },
   },
   compressor: {
-    drumPunch: { thresholdDb: -16, ratio: 4, attackMs: 25, releaseMs: 60, makeupDb: 2.5 },
-    steady808: { thresholdDb: -20, ratio: 5, attackMs: 8, releaseMs: 180, makeupDb: 8 },
-    melodyGlue: { thresholdDb: -20, ratio: 2, attackMs: 20, releaseMs: 250, makeupDb: 4 },
-    smashed: { thresholdDb: -32, ratio: 14, attackMs: 0.1, releaseMs: 40, makeupDb: 18 },
+    drumPunch: { thresholdDb: -16, ratio: 4, attackMs: 25, releaseMs: 60, makeupDb: 4 },
+    steady808: { thresholdDb: -20, ratio: 5, attackMs: 8, releaseMs: 180, makeupDb: 10.5 },
+    melodyGlue: { thresholdDb: -20, ratio: 2, attackMs: 20, releaseMs: 250, makeupDb: 5 },
+    smashed: { thresholdDb: -32, ratio: 14, attackMs: 0.1, releaseMs: 40, makeupDb: 22 },
   },
   flanger: {
     hatSweep: { rateHz: 0.15, depth: 0.8, delayMs: 1, feedback: 0.45, mix: 0.45 },

@@ -1,5 +1,5 @@
 import { SAMPLE_RATE } from '@/config/limits'
-import { createEffectSlot } from '@/domain/effects/effectPresets'
+import { createEffectSlot, listPresets } from '@/domain/effects/effectPresets'
 import { convertMsToFrames } from '@/domain/time'
 
 import { renderEffect, startEffectTrack } from '../../support/effects'
@@ -55,6 +55,17 @@ test('does not distort a 40 Hz bass at its fastest settings', async () => {
 
   expect(convertToDb(measureAmplitudeAt(settled, 120) / measureAmplitudeAt(settled, 40))).toBeLessThan(-60)
 })
+
+test.each(listPresets('compressor'))(
+  'keeps a loud onset at or below full scale with the preset $id',
+  async (preset) => {
+    const { track, renderLeft } = await startEffectTrack([createEffectSlot('compressor', preset.id)], generateTone(-1))
+
+    renderLeft(4096)
+
+    expect(convertToDb(track.readMeter().leftPeak)).toBeLessThan(0.01)
+  },
+)
 
 test('reports its gain reduction', async () => {
   const slot = createEffectSlot('compressor', VALUES)
