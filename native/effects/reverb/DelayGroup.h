@@ -59,7 +59,13 @@ class DelayGroup {
     for (int frame = 0; frame < REVERB_BLOCK_FRAMES; frame += LANE_COUNT) {
       // A recursive filter cannot be vectorized over frames, so it runs with one line in each lane.
       auto frames = transposeLanes(loadChannels(delayed, frame));
-      for (Float4 &samples : frames) samples = states = poles * states + gains * samples;
+      // Advancing the state by two frames in one step halves the dependency chain, which limits this loop's speed.
+      for (size_t index = 0; index < frames.size(); index += 2) {
+        const Float4 first = gains * frames[index];
+        const Float4 second = gains * frames[index + 1] + poles * first;
+        frames[index] = poles * states + first;
+        frames[index + 1] = states = (poles * poles) * states + second;
+      }
       const auto mixed = applyHadamardMatrix(transposeLanes(frames));
       for (size_t line = 0; line < LANE_COUNT; ++line) storeLanes(&output_[line][frame], mixed[line]);
       poles += poleSteps;
