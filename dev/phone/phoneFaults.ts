@@ -32,7 +32,13 @@ export function injectFaults(device: DeviceServices, faults: FaultStore): Device
   return {
     ...device,
     keyValueStore: { ...keyValueStore, setItem: guardWrite(keyValueStore.setItem) },
-    audioBackend: { ...audioBackend, writeWav: guardWrite(audioBackend.writeWav) },
+    audioBackend: {
+      ...audioBackend,
+      createWavWriter: (file) => {
+        const writer = audioBackend.createWavWriter(file)
+        return { ...writer, appendFrames: guardWrite(writer.appendFrames) }
+      },
+    },
     fileSystem: {
       ...fileSystem,
       writeBytes: guardWrite(fileSystem.writeBytes),

@@ -4,16 +4,13 @@ import type { OfflineGraph } from '@/services/audio/audioGraph'
 import { createNodeFactory } from '@/services/audio/graphNodes'
 import type { FileSystem } from '@/services/fileSystem'
 
-import { BLOCK_FRAMES, createStereoChannels, type StereoChannels } from '../audioBlocks'
+import { createStereoChannels, type StereoChannels } from '../audioBlocks'
 import { createWavFileConverter } from '../import/wavFileConverter'
 import type { ArrayBuffers } from './arrayBuffers'
-import { createBufferedTrackStream } from './bufferedTrackStream'
+import { createBufferedWavWriter } from './bufferedWavWriter'
 import { createRendererDriver, type GraphCommands, type LocalOrRemote } from './rendererDriver'
 import { createWasmRenderer, type WasmRenderer } from './wasmRenderer'
 import { createWasmTasks, type WasmTasks } from './wasmTasks'
-
-/** The step of an offline render's progress and cancellation. */
-const CHUNK_FRAMES = 512 * BLOCK_FRAMES
 
 export interface WorkerApi extends WasmRenderer, WasmTasks {
   renderChunk: (contextFrame: number, frameCount: number) => StereoChannels
@@ -25,7 +22,7 @@ export interface EngineWorker {
 }
 
 export function createWorkerApi(module: WebAssembly.Module): WorkerApi {
-  const renderer = createWasmRenderer(module)
+  const renderer = createWasmRenderer(module, { isOffline: true })
   return {
     ...renderer,
     ...createWasmTasks(module),
@@ -54,32 +51,24 @@ async function runAndTerminate<Result>(
   }
 }
 
-function createOfflineGraph(
-  frameCount: number,
-  worker: EngineWorker,
-  buffers: ArrayBuffers,
-  fileSystem: FileSystem,
-): OfflineGraph {
+function createOfflineGraph(worker: EngineWorker, buffers: ArrayBuffers, fileSystem: FileSystem): OfflineGraph {
   const driver = createRendererDriver(worker.api, buffers, fileSystem)
+  let requestedFrameCount = 0
   let currentFrame = 0
-
-  async function renderChunks(signal: AbortSignal): Promise<StereoChannels> {
-    const [left, right] = createStereoChannels(frameCount)
-    while (currentFrame < frameCount && !signal.aborted) {
-      const chunk = await worker.api.renderChunk(currentFrame, Math.min(CHUNK_FRAMES, frameCount - currentFrame))
-      left.set(chunk[0], currentFrame)
-      right.set(chunk[1], currentFrame)
-      currentFrame += chunk[0].length
-    }
-    return [left, right]
-  }
 
   return {
     ...createNodeFactory(driver),
     getCurrentFrame: () => currentFrame,
-    renderBuffer: async (signal) => {
+    renderFrames: async (frameCount) => {
+      const startFrame = requestedFrameCount
+      requestedFrameCount += frameCount
+      const channels = await worker.api.renderChunk(startFrame, frameCount)
+      currentFrame += frameCount
+      return buffers.adoptChannels(channels)
+    },
+    dispose: () => {
       driver.detachBuffers()
-      return buffers.adoptChannels(await runAndTerminate(worker, signal, () => renderChunks(signal)))
+      worker.terminate()
     },
   }
 }
@@ -93,11 +82,10 @@ export function createSharedBackend(
   let sharedWorker: Promise<EngineWorker> | undefined
   const getSharedWorker = (): Promise<EngineWorker> => (sharedWorker ??= startWorker())
 
-  const backend: Omit<AudioBackend, 'createLiveGraph'> = {
+  return {
     ...createWavFileConverter(fileSystem),
     createBuffer: (channels) => buffers.adoptChannels(channels.map((channel) => channel.slice())),
-    createOfflineGraph: async (frameCount) => createOfflineGraph(frameCount, await startWorker(), buffers, fileSystem),
-    createTrackStream: (frameCount) => createBufferedTrackStream(backend, frameCount),
+    createOfflineGraph: async () => createOfflineGraph(await startWorker(), buffers, fileSystem),
     decodeFile: async (file, range) => {
       const { api } = await getSharedWorker()
       return buffers.adoptChannels(await api.decodeWav(await fileSystem.readBytes(file), range))
@@ -113,12 +101,8 @@ export function createSharedBackend(
       const { channels } = buffers.getSamples(buffer)
       return (await getSharedWorker()).api.measurePeaks(channels, framesPerPeak)
     },
-    writeWav: async (buffer, range, gain, file) => {
-      const { channels } = buffers.getSamples(buffer)
-      const { api } = await getSharedWorker()
-      await fileSystem.writeBytes(file, await api.encodeWav(channels, range, gain))
-    },
+    createWavWriter: (file) =>
+      createBufferedWavWriter(getSharedWorker, buffers, (bytes) => fileSystem.writeBytes(file, bytes)),
     computeCrc32: async (bytes) => (await getSharedWorker()).api.computeCrc32(bytes),
   }
-  return backend
 }

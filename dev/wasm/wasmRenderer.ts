@@ -32,7 +32,7 @@ interface RenderedNode {
   target?: RenderedNode
 }
 
-export function createWasmRenderer(module: WebAssembly.Module): WasmRenderer {
+export function createWasmRenderer(module: WebAssembly.Module, { isOffline = false } = {}): WasmRenderer {
   const instance = createWasmInstance(module)
   const { exports, callWithValues, viewFloats } = instance
   const recordings = createWasmRecordings(instance)
@@ -73,7 +73,7 @@ export function createWasmRenderer(module: WebAssembly.Module): WasmRenderer {
     const frameCount = output[0]?.length ?? 0
     for (let offset = 0; offset < frameCount; offset += BLOCK_FRAMES) {
       renderInputs(destination, contextFrame + offset)
-      exports.normalizeBlock(destination.address)
+      if (!isOffline) exports.normalizeBlock(destination.address)
       const block = viewBlock(destination)
       const length = Math.min(BLOCK_FRAMES, frameCount - offset)
       output.forEach((channel, index) =>

@@ -1,5 +1,3 @@
-import { concatBytes } from '@noble/hashes/utils.js'
-
 import type { FrameRange } from '@/domain/time'
 import type { StretchRequest } from '@/services/audio/audioBackend'
 import { encodeRange, encodeStretchRequest } from '@/services/audio/nodeProtocol'
@@ -12,7 +10,8 @@ type Channels = readonly Float32Array[]
 /** The operations on whole buffers. Their arguments and results can be posted between threads. */
 export interface WasmTasks {
   decodeWav: typeof decodeWav
-  encodeWav: (channels: Channels, range: FrameRange, gain: number) => Uint8Array
+  encodeWavHeader: (frameCount: number, channelCount: number) => Uint8Array
+  encodeWavSamples: (channels: Channels, range: FrameRange) => Uint8Array
   stretchChannels: (channels: Channels, request: StretchRequest) => Float32Array[]
   measurePeaks: (channels: Channels, framesPerPeak: number) => Float32Array
   computeCrc32: (bytes: Uint8Array) => number
@@ -36,11 +35,13 @@ export function createWasmTasks(module: WebAssembly.Module): WasmTasks {
 
   return {
     decodeWav,
-    encodeWav: (channels, range, gain) => {
-      exports.encodeWavHeader(range.endFrame - range.startFrame, channels.length)
-      const header = viewBytes().slice()
-      callWithBuffer(channels, encodeRange(range, gain), exports.encodeWavSamples)
-      return concatBytes(header, viewBytes())
+    encodeWavHeader: (frameCount, channelCount) => {
+      exports.encodeWavHeader(frameCount, channelCount)
+      return viewBytes().slice()
+    },
+    encodeWavSamples: (channels, range) => {
+      callWithBuffer(channels, encodeRange(range), exports.encodeWavSamples)
+      return viewBytes().slice()
     },
     stretchChannels: (channels, request) => {
       const output = callWithBuffer(channels, encodeStretchRequest(request), exports.stretchBuffer)

@@ -45,13 +45,13 @@ inline int16_t convertToInt16(float sample) {
   return static_cast<int16_t>(scaled + std::copysign(0.5f, scaled));
 }
 
-inline std::vector<int16_t> interleaveAsInt16(const PcmBuffer &buffer, float gain) {
+inline std::vector<int16_t> interleaveAsInt16(const PcmBuffer &buffer) {
   const size_t channelCount = buffer.channels.size();
   std::vector<int16_t> samples(buffer.getFrameCount() * channelCount);
   for (size_t channelIndex = 0; channelIndex < channelCount; channelIndex++) {
     const std::span<const float> channel = buffer.channels[channelIndex];
     for (size_t frame = 0; frame < channel.size(); frame++) {
-      samples[frame * channelCount + channelIndex] = convertToInt16(channel[frame] * gain);
+      samples[frame * channelCount + channelIndex] = convertToInt16(channel[frame]);
     }
   }
   return samples;

@@ -14,10 +14,14 @@ namespace trunkline {
 // Streams 16-bit samples to a file. After the first failure it writes nothing, and closeFile reports the cause.
 class WavFileWriter {
  public:
-  WavFileWriter(std::string path, size_t channelCount)
-      : path_(std::move(path)), channelCount_(channelCount), file_(std::fopen(path_.c_str(), "wb")) {
-    checkResult(file_ != nullptr);
-    writeHeader();
+  // A nonzero `startFrame` continues an existing file at that frame.
+  WavFileWriter(std::string path, size_t channelCount, size_t startFrame = 0)
+      : path_(std::move(path)),
+        channelCount_(channelCount),
+        file_(std::fopen(path_.c_str(), startFrame == 0 ? "wb" : "r+b")),
+        sampleCount_(startFrame * channelCount) {
+    const auto byteOffset = static_cast<long>(sizeof(WavHeader) + sampleCount_ * sizeof(int16_t));
+    checkResult(file_ != nullptr && std::fseek(file_, byteOffset, SEEK_SET) == 0);
   }
 
   ~WavFileWriter() {
@@ -66,13 +70,13 @@ class WavFileWriter {
   Failure failure_;
 };
 
-inline Failure writeWavFile(const std::string &path, const PcmBuffer &buffer, float gain) {
-  constexpr int64_t CHUNK_FRAMES = 32768;
+inline Failure writeWavFile(const std::string &path, const PcmBuffer &buffer, size_t startFrame) {
+  constexpr int64_t CHUNK_FRAMES = 8192;
   const auto frameCount = static_cast<int64_t>(buffer.getFrameCount());
-  WavFileWriter writer(path, buffer.channels.size());
+  WavFileWriter writer(path, buffer.channels.size(), startFrame);
   for (int64_t frame = 0; frame < frameCount && !writer.getFailure(); frame += CHUNK_FRAMES) {
     const PcmBuffer chunk = buffer.sliceFrames({frame, std::min(frame + CHUNK_FRAMES, frameCount)});
-    writer.appendSamples(interleaveAsInt16(chunk, gain));
+    writer.appendSamples(interleaveAsInt16(chunk));
   }
   return writer.closeFile();
 }

@@ -1,8 +1,6 @@
 // The buffer functions of NativeBindings in src/platform/audio/nativeBindings.ts.
 #pragma once
 
-#include <audioapi/HostObjects/sources/AudioBufferHostObject.h>
-
 #include "../dsp/DenormalGuard.h"
 #include "../files/Crc32.h"
 #include "../files/Peaks.h"
@@ -24,14 +22,6 @@ inline jsi::Value createBuffer(const JsiCall &call) {
     call.throwError("channels must be 1 or 2 arrays of equal length");
   }
   return createBufferValue(call.runtime, createPcmBuffer(std::move(channels)));
-}
-
-// Moves the samples out of the AudioBuffer, which its offline context would keep until garbage collection.
-inline jsi::Value takeRenderedBuffer(const JsiCall &call) {
-  audioapi::AudioBuffer &rendered = *call.getHostObject<audioapi::AudioBufferHostObject>(0)->audioBuffer_;
-  if (rendered.getNumberOfChannels() != 2) call.throwError("The rendered buffer must have 2 channels");
-  const auto owner = std::make_shared<audioapi::AudioBuffer>(std::move(rendered));
-  return createBufferValue(call.runtime, {{owner->getChannel(0)->span(), owner->getChannel(1)->span()}, owner});
 }
 
 inline jsi::Value releaseBuffer(const JsiCall &call) {
@@ -78,10 +68,11 @@ inline jsi::Value writeWav(const JsiCall &call, TaskRunner &tasks) {
   const PcmBuffer buffer = call.getBuffer(0);
   ValueReader reader = call.getReader(1);
   const PcmBuffer slice = readSlice(reader, buffer);
-  const float gain = reader.readGain("gain");
+  const auto fileFrame = static_cast<size_t>(reader.readInteger("fileFrame", 0, MAX_BUFFER_FRAMES));
   call.throwOnFailure(reader);
-  return tasks.startTask(call, TaskKind::SHORT, [path = call.getString(2), slice, gain](const std::atomic<bool> &) {
-    if (const Failure failure = writeWavFile(path, slice, gain)) throw std::runtime_error(*failure);
+  const std::string path = call.getString(2);
+  return tasks.startTask(call, TaskKind::SHORT, [path, slice, fileFrame](const std::atomic<bool> &) {
+    if (const Failure failure = writeWavFile(path, slice, fileFrame)) throw std::runtime_error(*failure);
     return [](jsi::Runtime &) { return jsi::Value::undefined(); };
   });
 }

@@ -2,7 +2,7 @@
 // this file in the library's build and calls installAppBindings.
 #include "BufferFunctions.h"
 #include "NodeFunctions.h"
-#include "TrackStreamFunctions.h"
+#include "OfflineFunctions.h"
 
 namespace audioapi {
 
@@ -17,23 +17,21 @@ void installAppBindings(jsi::Runtime &runtime, const std::shared_ptr<react::Call
                 [tasks, startTask](const trunkline::JsiCall &call) { return startTask(call, *tasks); });
   };
 
-  const int coreCount = std::max(1, static_cast<int>(std::thread::hardware_concurrency()));
-  const auto renderWorkers = std::make_shared<trunkline::WorkQueue>(coreCount);
-  addFunction(runtime, target, "createNode",
-              [renderWorkers](const trunkline::JsiCall &call) { return bindings::createNode(call, renderWorkers); });
+  addFunction(runtime, target, "createNode", bindings::createNode);
   addFunction(runtime, target, "releaseNode", bindings::releaseNode);
   addFunction(runtime, target, "applyCommand", bindings::applyCommand);
   addFunction(runtime, target, "takeReading", bindings::takeReading);
-  addFunction(runtime, target, "releaseOfflineContext", bindings::releaseOfflineContext);
   addFunction(runtime, target, "setMemoryPressure", bindings::setMemoryPressure);
   addTask("startRecording", bindings::startRecording);
 
-  addFunction(runtime, target, "createTrackStream", bindings::createTrackStream);
-  addFunction(runtime, target, "getStreamFrame", bindings::getStreamFrame);
-  addTask("writeStream", bindings::writeStream);
+  const int coreCount = std::max(1, static_cast<int>(std::thread::hardware_concurrency()));
+  const auto trackWorkers = std::make_shared<trunkline::WorkQueue>(coreCount);
+  addFunction(runtime, target, "createOfflineNode", [trackWorkers](const trunkline::JsiCall &call) {
+    return bindings::createOfflineNode(call, trackWorkers);
+  });
+  addTask("renderNodes", bindings::renderNodes);
 
   addFunction(runtime, target, "createBuffer", bindings::createBuffer);
-  addFunction(runtime, target, "takeRenderedBuffer", bindings::takeRenderedBuffer);
   addFunction(runtime, target, "releaseBuffer", bindings::releaseBuffer);
   addTask("decodeFile", bindings::decodeFile);
   addTask("stretchBuffer", bindings::stretchBuffer);

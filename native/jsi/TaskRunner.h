@@ -3,6 +3,7 @@
 #include <ReactCommon/CallInvoker.h>
 
 #include <atomic>
+#include <utility>
 
 #include "JsiValues.h"
 #include "WorkQueue.h"
@@ -15,7 +16,7 @@ using TaskResult = std::function<jsi::Value(jsi::Runtime &)>;
 using Task = std::function<TaskResult(const std::atomic<bool> &isCancelled)>;
 
 // Each kind has its own threads, so that a stretch never delays the decoding of a tapped sample.
-enum class TaskKind { SHORT, LONG, RECORDING };
+enum class TaskKind { SHORT, LONG, RENDER, RECORDING };
 
 inline TaskResult returnBuffer(PcmBuffer buffer) {
   // The buffer is moved out, so that releasing it in JavaScript drops the last reference.
@@ -44,8 +45,10 @@ class TaskRunner {
 
     const auto isCancelled = std::make_shared<std::atomic<bool>>(false);
     queues_[static_cast<size_t>(kind)]->enqueueJob(
-        [callInvoker = callInvoker_, taskId, task = std::move(task), isCancelled] {
-          callInvoker->invokeAsync(runTask(taskId, task, *isCancelled));
+        [callInvoker = callInvoker_, taskId, task = std::move(task), isCancelled]() mutable {
+          // The task's captures are destroyed first, so that JavaScript holds the last reference to each buffer.
+          auto reportOutcome = runTask(taskId, std::exchange(task, nullptr), *isCancelled);
+          callInvoker->invokeAsync(std::move(reportOutcome));
         });
 
     return createAction(runtime, [isCancelled] { *isCancelled = true; });
@@ -82,9 +85,10 @@ class TaskRunner {
   }
 
   const std::shared_ptr<facebook::react::CallInvoker> callInvoker_;
-  // Indexed by TaskKind. A recording occupies its thread until it ends.
-  const std::array<std::shared_ptr<WorkQueue>, 3> queues_{
-      std::make_shared<WorkQueue>(2), std::make_shared<WorkQueue>(2), std::make_shared<WorkQueue>(INT32_MAX)};
+  // Indexed by TaskKind. The chunks of a render must run in order. A recording occupies its thread until it ends.
+  const std::array<std::shared_ptr<WorkQueue>, 4> queues_{
+      std::make_shared<WorkQueue>(2), std::make_shared<WorkQueue>(2), std::make_shared<WorkQueue>(1),
+      std::make_shared<WorkQueue>(INT32_MAX)};
   double lastTaskId_ = 0;
 };
 

@@ -95,8 +95,7 @@ void WASM_EXPORT(encodeWavHeader)(size_t frameCount, size_t channelCount) {
 }
 
 void WASM_EXPORT(encodeWavSamples)(PcmBuffer *buffer) {
-  const PcmBuffer slice = readSlice(reader, *buffer);
-  returnArray<int16_t>(interleaveAsInt16(slice, reader.readGain("gain")));
+  returnArray<int16_t>(interleaveAsInt16(readSlice(reader, *buffer)));
 }
 
 void WASM_EXPORT(measureBufferPeaks)(PcmBuffer *buffer) {

@@ -1,14 +1,12 @@
 import type { MixTrack } from '@/domain/events/mix'
 import type { AudioBackend } from '@/services/audio/audioBackend'
-import type { PcmBuffer } from '@/services/audio/audioGraph'
 import type { FileLocation } from '@/services/fileSystem'
 
 import type { BufferCache, BufferLease } from './bufferCache'
+import { writeGraph, type WrittenAudio } from './graphWriter'
 import { createMixPlayer, type MixPlayer } from './mixPlayer'
 
 const PROGRESS_INTERVAL_MS = 100
-/** An upper bound of the limiter's latency, which is known only after the graph's length is fixed. */
-const MAX_LATENCY_FRAMES = 1024
 const FROM_SONG_START = { contextFrame: 0, songFrame: 0, loop: null }
 
 export interface RenderContext {
@@ -19,15 +17,14 @@ export interface RenderContext {
   onProgress: (progress: number) => void
 }
 
-interface RenderTiming {
+interface RenderRequest {
+  tracks: readonly MixTrack[]
   bpm: number
   frameCount: number
-}
-
-export interface RenderedAudio {
-  buffer: PcmBuffer
-  /** The position of the song's first frame in `buffer`. */
-  startFrame: number
+  /** How far the file may continue after `frameCount` while a tail is audible. */
+  maxTailFrameCount: number
+  hasLimiter: boolean
+  file: FileLocation
 }
 
 /** An unreadable sample stays silent, as it does live. A failed stretch would be out of tune, so it rejects. */
@@ -46,63 +43,37 @@ async function waitUntilLoaded(leases: readonly BufferLease[], signal: AbortSign
   if (failedLease !== undefined) throw new Error(`Stretching sample ${failedLease.source.sample.id} failed`)
 }
 
-/** Loads the samples of `tracks`, and frees their nodes and samples after `render`. */
-async function withLoadedPlayer<Result>(
-  tracks: readonly MixTrack[],
+async function writeLoadedTracks(
+  player: MixPlayer,
+  { bpm, frameCount, maxTailFrameCount, hasLimiter, file }: RenderRequest,
   context: RenderContext,
-  render: (player: MixPlayer) => Promise<Result>,
-): Promise<Result> {
-  const player = createMixPlayer(context.buffers)
+): Promise<WrittenAudio> {
+  const graph = await context.backend.createOfflineGraph()
+  const reportProgress = (): void => context.onProgress(Math.min(1, graph.getCurrentFrame() / frameCount))
+  const progressTimer = setInterval(reportProgress, PROGRESS_INTERVAL_MS)
   try {
-    player.setTracks(tracks)
-    await waitUntilLoaded(player.listUnreadyLeases(), context.signal)
-    return await render(player)
+    const bus = hasLimiter ? graph.createBusNode() : null
+    bus?.connectTo('destination')
+    player.syncNodes({ graph, master: bus ?? 'destination' }, bpm, FROM_SONG_START)
+    const startFrame = bus?.latencyFrames ?? 0
+    const range = { startFrame, endFrame: startFrame + frameCount }
+    const written = await writeGraph(graph, { file, range, maxTailFrameCount }, context)
+    reportProgress()
+    return written
   } finally {
-    player.setTracks([])
+    clearInterval(progressTimer)
+    graph.dispose()
   }
 }
 
-/** Polls `getProgress` until `rendering` settles. */
-async function reportProgress<Result>(
-  rendering: Promise<Result>,
-  getProgress: () => number,
-  { onProgress }: RenderContext,
-): Promise<Result> {
-  const timer = setInterval(() => onProgress(Math.min(1, getProgress())), PROGRESS_INTERVAL_MS)
-  const result = await rendering.finally(() => clearInterval(timer))
-  onProgress(1)
-  return result
-}
-
-/** Renders `tracks` through the limiter. The caller releases the buffer. */
-export function renderTracks(
-  { tracks, bpm, frameCount }: RenderTiming & { tracks: readonly MixTrack[] },
-  context: RenderContext,
-): Promise<RenderedAudio> {
-  return withLoadedPlayer(tracks, context, async (player) => {
-    const graph = await context.backend.createOfflineGraph(frameCount + MAX_LATENCY_FRAMES)
-    const bus = graph.createBusNode()
-    try {
-      bus.connectTo('destination')
-      player.syncNodes({ graph, master: bus }, bpm, FROM_SONG_START)
-      const rendering = graph.renderBuffer(context.signal)
-      const buffer = await reportProgress(rendering, () => graph.getCurrentFrame() / frameCount, context)
-      return { buffer, startFrame: bus.latencyFrames }
-    } finally {
-      bus.dispose()
-    }
-  })
-}
-
-/** Streams `track` to a WAV file without the limiter, and returns its peak before clipping. */
-export function writeTrack(
-  { track, bpm, frameCount }: RenderTiming & { track: MixTrack },
-  file: FileLocation,
-  context: RenderContext,
-): Promise<number> {
-  return withLoadedPlayer([track], context, async (player) => {
-    const stream = await context.backend.createTrackStream(frameCount)
-    player.syncNodes({ graph: stream, master: 'destination' }, bpm, FROM_SONG_START)
-    return reportProgress(stream.writeWav(file, context.signal), () => stream.getCurrentFrame() / frameCount, context)
-  })
+/** Renders the sum of the request's tracks to a 16-bit stereo WAV file. */
+export async function writeTracks(request: RenderRequest, context: RenderContext): Promise<WrittenAudio> {
+  const player = createMixPlayer(context.buffers)
+  try {
+    player.setTracks(request.tracks)
+    await waitUntilLoaded(player.listUnreadyLeases(), context.signal)
+    return await writeLoadedTracks(player, request, context)
+  } finally {
+    player.setTracks([])
+  }
 }

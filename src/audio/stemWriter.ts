@@ -3,7 +3,7 @@ import { findMixTrack, type Mix } from '@/domain/events/mix'
 import type { FileLocation } from '@/services/fileSystem'
 
 import { writeMix } from './mixWriter'
-import { type RenderContext, writeTrack } from './offlineRender'
+import { type RenderContext, writeTracks } from './offlineRender'
 
 const CEILING = 10 ** (LIMITER_CEILING_DBFS / 20)
 /** The progress after the mix, and after the stems. The remainder is for a second pass, which few songs need. */
@@ -38,9 +38,10 @@ export async function writeStems(
     for (const [index, { trackId, file }] of stems.entries()) {
       const track = findMixTrack(mix.tracks, trackId)
       if (track === undefined) throw new RangeError(`trackId ${trackId} is not a track of project ${mix.project.id}`)
-      const request = { track: { ...track, gain: track.gain * gain }, bpm: mix.project.bpm, frameCount }
+      const tracks = [{ ...track, gain: track.gain * gain }]
+      const request = { tracks, bpm: mix.project.bpm, frameCount, maxTailFrameCount: 0, hasLimiter: false, file }
       const stemContext = scaleProgress(passContext, index / stems.length, (index + 1) / stems.length)
-      maxPeak = Math.max(maxPeak, await writeTrack(request, file, stemContext))
+      maxPeak = Math.max(maxPeak, (await writeTracks(request, stemContext)).peak)
     }
     return maxPeak
   }

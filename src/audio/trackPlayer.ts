@@ -7,7 +7,7 @@ import type { AudioGraph, BusNode, Sequence, TrackNode, Transport } from '@/serv
 import type { BufferCache, BufferLease } from './bufferCache'
 
 export interface NodeTarget {
-  graph: Pick<AudioGraph, 'createTrackNode'>
+  graph: AudioGraph
   master: BusNode | 'destination'
 }
 

@@ -1,3 +1,5 @@
+import { getHeapStatistics } from 'node:v8'
+
 import { renderStems } from '@/core/playback/render'
 import { createEffectSlot } from '@/domain/effects/effectPresets'
 import { createTemporaryLocation } from '@/services/temporaryFiles'
@@ -38,22 +40,23 @@ async function renderLoudStems(app, options = {}) {
   }
 }
 
-/** Exports sixteen stems, and returns the process's resident size at the end of each. */
+/** Exports sixteen stems, and returns the resident size after each, without V8's heap and its uncollected garbage. */
 async function measureStemMemory(durationSeconds) {
   const app = await startAudioApp()
   const sample = await addSignalSample(app, generateSine({ frequencyHz: 220, frameCount: 4 * 44_100 }))
   const tracks = Array.from({ length: 16 }, () => buildClipTrack(sample, [{ loopCount: durationSeconds / 4 }]))
-  const { createTrackStream } = app.audio.backend
+  const { createWavWriter } = app.audio.backend
   const residentSizes = []
-  jest.spyOn(app.audio.backend, 'createTrackStream').mockImplementation(async (frameCount) => {
-    const stream = await createTrackStream(frameCount)
-    const recordSize = () => residentSizes.push(process.memoryUsage.rss())
-    return { ...stream, writeWav: (file, signal) => stream.writeWav(file, signal).finally(recordSize) }
+  jest.spyOn(app.audio.backend, 'createWavWriter').mockImplementation((file) => {
+    const writer = createWavWriter(file)
+    const recordSize = () => residentSizes.push(process.memoryUsage.rss() - getHeapStatistics().total_physical_size)
+    return { ...writer, closeFile: () => writer.closeFile().finally(recordSize) }
   })
   const file = createTemporaryLocation('.wav')
   const stems = tracks.map((track) => ({ trackId: track.id, file }))
   await renderStems(app, buildProject({ tracks }), { mixFile: file, stems }, createRenderOptions())
-  return residentSizes
+  const [, ...stemSizes] = residentSizes
+  return stemSizes
 }
 
 test.each([12, 100])('holds no more memory for sixteen stems of %d seconds than for two', async (durationSeconds) => {

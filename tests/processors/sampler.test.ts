@@ -7,14 +7,14 @@ import { findOnsetFrames, measureFrequencyHz, measureMaxDifference, measureMaxSt
 describe('an event', () => {
   test('starts on its exact frame, minutes into a song', async () => {
     const { backend } = createEngine()
-    const graph = await backend.createOfflineGraph(20_000)
+    const graph = await backend.createOfflineGraph()
     addSignalTrack(backend, graph, {
       signal: generateImpulse(),
       events: [{ startFrame: 6_508_605 }],
       transport: { contextFrame: 0, songFrame: 6_500_000, loop: null },
     })
 
-    const [left] = backend.readChannels(await graph.renderBuffer(new AbortController().signal))
+    const [left] = backend.readChannels(await graph.renderFrames(20_000))
 
     expect(findOnsetFrames(left)).toEqual([8605])
   })

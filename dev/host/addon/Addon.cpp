@@ -3,7 +3,6 @@
 #include <audioapi/AudioAPIModuleInstaller.h>
 #include <audioapi/ios/core/IOSAudioPlayer.h>
 #include <dlfcn.h>
-#include <malloc.h>
 
 #include "../../../native/jsi/JsiValues.h"
 #include "GraphInspector.h"
@@ -69,8 +68,6 @@ void installBindings(napi_env env) {
 }  // namespace trunkline::host
 
 NAPI_MODULE_INIT() {
-  // By default glibc raises this threshold after the first large free, and then keeps freed render buffers in its heap.
-  mallopt(M_MMAP_THRESHOLD, 1 << 20);
   trunkline::host::installBindings(env);
   return exports;
 }

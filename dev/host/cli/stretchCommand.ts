@@ -1,3 +1,5 @@
+import { writeWholeBuffer } from '@/services/audio/wavWriter'
+
 import { createHostEngine } from '../hostEngine'
 import { type CommandArguments, INPUT_FILE, OUTPUT_FILE, runOnHostFiles } from './command'
 
@@ -18,6 +20,6 @@ export async function runCommand(commandArguments: CommandArguments): Promise<vo
     const outputFrameCount = Math.max(1, Math.round(input.frameCount * ratio))
     const request = { range: { startFrame: 0, endFrame: input.frameCount }, outputFrameCount, isLoop: false }
     const output = await audioBackend.stretchBuffer(input, request, new AbortController().signal)
-    await audioBackend.writeWav(output, { startFrame: 0, endFrame: outputFrameCount }, 1, OUTPUT_FILE)
+    await writeWholeBuffer(audioBackend.createWavWriter(OUTPUT_FILE), output)
   })
 }

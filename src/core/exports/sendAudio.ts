@@ -3,6 +3,7 @@ import { type AudioFormat, MIME_TYPES } from '@/domain/exports/audioFormat'
 import { type ExportRecord, listExportFiles } from '@/domain/exports/exportRecord'
 import { createFileName } from '@/domain/exports/fileName'
 import { sharingText } from '@/lang/sharing'
+import { writeWholeBuffer } from '@/services/audio/wavWriter'
 import { getExportFileLocation } from '@/services/exportRepository'
 import type { FileLocation } from '@/services/fileSystem'
 import type { Services } from '@/services/services'
@@ -34,7 +35,7 @@ export function createSharedFile(name: string, location: FileLocation, format: A
 async function decodeToWav({ audioBackend }: Services, source: FileLocation, wavFile: FileLocation): Promise<void> {
   const buffer = await audioBackend.decodeFile(source)
   try {
-    await audioBackend.writeWav(buffer, { startFrame: 0, endFrame: buffer.frameCount }, 1, wavFile)
+    await writeWholeBuffer(audioBackend.createWavWriter(wavFile), buffer)
   } finally {
     buffer.release()
   }

@@ -1,4 +1,5 @@
 import { MONITOR_GAIN } from '@/audio/liveOutput'
+import { writeWholeBuffer } from '@/services/audio/wavWriter'
 import { createTemporaryLocation } from '@/services/temporaryFiles'
 
 import { buildProject } from '../../../tests/support/factories'
@@ -94,7 +95,7 @@ test('plays a file of several chunks without a seam', async () => {
   const { audioBackend } = app.services
   const signal = generateSine({ frequencyHz: 333.3, frameCount: 21 * 44_100 })
   const file = createTemporaryLocation('.wav')
-  await audioBackend.writeWav(audioBackend.createBuffer([signal]), { startFrame: 0, endFrame: signal.length }, 1, file)
+  await writeWholeBuffer(audioBackend.createWavWriter(file), audioBackend.createBuffer([signal]))
   const output = new Float32Array(25 * 51_200)
   jest.useFakeTimers()
 

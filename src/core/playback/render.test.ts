@@ -1,3 +1,4 @@
+import { RENDER_CHUNK_FRAMES } from '@/audio/graphWriter'
 import { createTemporaryLocation } from '@/services/temporaryFiles'
 
 import { buildProject, buildSample } from '../../../tests/support/factories'
@@ -9,8 +10,8 @@ import {
   renderProject,
   startAudioApp,
 } from '../../../tests/support/playback'
-import { generateImpulse } from '../../../tests/support/signal/generate'
-import { measurePeak } from '../../../tests/support/signal/measure'
+import { generateImpulse, generateSine } from '../../../tests/support/signal/generate'
+import { measureMaxDifference, measurePeak } from '../../../tests/support/signal/measure'
 import { putSamples } from '../library/samples'
 import { renderStems } from './render'
 
@@ -33,6 +34,29 @@ test('rejects when it is canceled', async () => {
   controller.abort()
 
   await expect(render).rejects.toThrow('aborted')
+})
+
+test('stops rendering when it is canceled after its first chunk', async () => {
+  const app = await startAudioApp()
+  const controller = new AbortController()
+  const graph = await app.audio.backend.createOfflineGraph()
+  const renderFrames = jest.fn((frameCount) => graph.renderFrames(frameCount).finally(() => controller.abort()))
+  jest.spyOn(app.audio.backend, 'createOfflineGraph').mockResolvedValue({ ...graph, renderFrames })
+  const track = buildClipTrack(await addSignalSample(app, generateImpulse()), [{ startBeat: 400 }])
+
+  await expect(renderProject(app, { tracks: [track] }, { signal: controller.signal })).rejects.toThrow('aborted')
+
+  expect(renderFrames.mock.calls.length).toBeLessThanOrEqual(2)
+})
+
+test('writes the samples on both sides of a chunk boundary unchanged', async () => {
+  const app = await startAudioApp()
+  const signal = generateSine({ frequencyHz: 333, frameCount: RENDER_CHUNK_FRAMES + 4000 })
+  const sliceBoundary = (samples) => samples.subarray(RENDER_CHUNK_FRAMES - 1000, RENDER_CHUNK_FRAMES + 1000)
+
+  const { left } = await renderProject(app, { tracks: [buildClipTrack(await addSignalSample(app, signal))] })
+
+  expect(measureMaxDifference(sliceBoundary(left), sliceBoundary(signal))).toBeLessThan(2 ** -14)
 })
 
 test('rejects when a stretch fails', async () => {

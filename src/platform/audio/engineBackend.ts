@@ -1,17 +1,34 @@
 import type { AudioBackend } from '@/services/audio/audioBackend'
 import { encodeRange, encodeStretchRequest } from '@/services/audio/nodeProtocol'
+import type { WavWriter } from '@/services/audio/wavWriter'
+import type { FileLocation } from '@/services/fileSystem'
 
 import { CONVERSION_STATUSES, type NativeBuffer, type NativeConversion, runNativeTask } from './nativeBindings'
 import type { NativeEngine } from './nativeEngine'
-import { createLiveGraph, createOfflineGraph } from './nativeGraphs'
-import { createTrackStream } from './nativeTrackStream'
+import { createLiveGraph } from './nativeLiveGraph'
+import { createOfflineGraph } from './nativeOfflineGraph'
+
+function createWavWriter({ bindings, fileSystem, getBufferHandle }: NativeEngine, file: FileLocation): WavWriter {
+  let path: string | undefined
+  let fileFrame = 0
+  return {
+    appendFrames: async (buffer, range) => {
+      const filePath = (path ??= await fileSystem.getWritablePath(file))
+      await runNativeTask((callback) =>
+        bindings.writeWav(getBufferHandle(buffer), encodeRange(range, fileFrame), filePath, callback),
+      )
+      fileFrame += range.endFrame - range.startFrame
+    },
+    // Each append leaves a complete, closed file.
+    closeFile: () => Promise.resolve(),
+  }
+}
 
 export function createEngineBackend(engine: NativeEngine): AudioBackend {
   const { bindings, fileSystem, adoptBuffer, getBufferHandle } = engine
   return {
     createLiveGraph: () => new Promise((resolve) => resolve(createLiveGraph(engine))),
-    createOfflineGraph: (frameCount) => new Promise((resolve) => resolve(createOfflineGraph(engine, frameCount))),
-    createTrackStream: (frameCount) => Promise.resolve(createTrackStream(engine, frameCount)),
+    createOfflineGraph: () => Promise.resolve(createOfflineGraph(engine)),
     createBuffer: (channels) => adoptBuffer(bindings.createBuffer(...channels)),
     decodeFile: async (file, range) => {
       const path = await fileSystem.getReadablePath(file)
@@ -31,12 +48,7 @@ export function createEngineBackend(engine: NativeEngine): AudioBackend {
       )
       return new Float32Array(peaks)
     },
-    writeWav: async (buffer, range, gain, file) => {
-      const path = await fileSystem.getWritablePath(file)
-      await runNativeTask((callback) =>
-        bindings.writeWav(getBufferHandle(buffer), encodeRange(range, gain), path, callback),
-      )
-    },
+    createWavWriter: (file) => createWavWriter(engine, file),
     convertToWav: async (sourceFile, wavFile, maxFrameCount) => {
       const sourcePath = await fileSystem.getReadablePath(sourceFile)
       const wavPath = await fileSystem.getWritablePath(wavFile)

@@ -1,11 +1,11 @@
 // The functions that native/jsi/JsiBindings.cpp installs. Each Float64Array comes from services/audio/nodeProtocol.ts.
-import type { AudioBuffer, AudioNode, BaseAudioContext } from 'react-native-audio-api'
+import type { AudioNode, BaseAudioContext } from 'react-native-audio-api'
 
 export type NodeHandle = ConstructorParameters<typeof AudioNode>[1]
 
 /** Opaque C++ objects. */
 export type BufferHandle = object
-type StreamHandle = object
+export type OfflineNodeHandle = object
 
 export interface NativeBuffer {
   handle: BufferHandle
@@ -22,36 +22,33 @@ type CancelTask = () => void
 
 export interface NativeBindings {
   createNode: (context: BaseAudioContext['context'], kind: Float64Array) => NodeHandle
-  releaseNode: (node: NodeHandle | StreamHandle) => void
-  applyCommand: (node: NodeHandle | StreamHandle, values: Float64Array, buffers: BufferHandle[]) => void
-  takeReading: (node: NodeHandle | StreamHandle, values: Float64Array) => number
-  /** Ends the context's threads. Any later use of `context` crashes. */
-  releaseOfflineContext: (context: BaseAudioContext['context']) => void
+  releaseNode: (node: NodeHandle | OfflineNodeHandle) => void
+  applyCommand: (node: NodeHandle | OfflineNodeHandle, values: Float64Array, buffers: BufferHandle[]) => void
+  takeReading: (node: NodeHandle | OfflineNodeHandle, values: Float64Array) => number
   /** Tells the garbage collector how much native memory `owner` keeps alive. */
   setMemoryPressure: (owner: object, byteCount: Float64Array) => void
   /** Returns a function that ends the recording early. */
   startRecording: (bus: NodeHandle, range: Float64Array, path: string, callback: TaskCallback<number>) => () => void
 
-  createTrackStream: () => StreamHandle
-  getStreamFrame: (stream: StreamHandle) => number
-  /** Its result is the track's peak. */
-  writeStream: (
-    stream: StreamHandle,
-    frameCount: Float64Array,
-    path: string,
-    callback: TaskCallback<number>,
+  createOfflineNode: (kind: Float64Array) => OfflineNodeHandle
+  /** The target of each node is a later index of `nodes`, or its length for the destination. */
+  renderNodes: (
+    nodes: OfflineNodeHandle[],
+    targetIndices: Float64Array,
+    range: Float64Array,
+    callback: TaskCallback<NativeBuffer>,
   ) => CancelTask
 
   createBuffer: (...channels: Float32Array[]) => NativeBuffer
-  takeRenderedBuffer: (buffer: AudioBuffer['buffer']) => NativeBuffer
   releaseBuffer: (buffer: BufferHandle) => void
   /** An empty `range` decodes the whole file. */
   decodeFile: (path: string, range: Float64Array, callback: TaskCallback<NativeBuffer>) => CancelTask
   stretchBuffer: (buffer: BufferHandle, request: Float64Array, callback: TaskCallback<NativeBuffer>) => CancelTask
   measurePeaks: (buffer: BufferHandle, framesPerPeak: Float64Array, callback: TaskCallback<ArrayBuffer>) => CancelTask
+  /** File frame 0 creates the file, and a later frame continues it. */
   writeWav: (
     buffer: BufferHandle,
-    rangeAndGain: Float64Array,
+    rangeAndFileFrame: Float64Array,
     path: string,
     callback: TaskCallback<undefined>,
   ) => CancelTask

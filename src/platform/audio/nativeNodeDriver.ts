@@ -16,10 +16,6 @@ interface NativeNode {
   audioNode: AudioNode
 }
 
-interface NativeNodeDriver extends NodeDriver<NativeNode> {
-  releaseAllNodes: () => void
-}
-
 function startRecording(bindings: NativeBindings, bus: NodeHandle, range: FrameRange, path: string): Recording {
   let settle: TaskCallback<number> | undefined
   const stop = bindings.startRecording(bus, encodeRange(range), path, (...outcome) => settle?.(...outcome))
@@ -30,12 +26,10 @@ function startRecording(bindings: NativeBindings, bus: NodeHandle, range: FrameR
   return { completion, stop }
 }
 
-export function createNativeNodeDriver(engine: NativeEngine, context: BaseAudioContext): NativeNodeDriver {
+export function createNativeNodeDriver(engine: NativeEngine, context: BaseAudioContext): NodeDriver<NativeNode> {
   const { audioApi, bindings, fileSystem } = engine
-  const nodes = new Set<NativeNode>()
 
   function releaseNode(node: NativeNode): void {
-    if (!nodes.delete(node)) return
     node.audioNode.disconnect()
     bindings.releaseNode(node.handle)
   }
@@ -43,9 +37,7 @@ export function createNativeNodeDriver(engine: NativeEngine, context: BaseAudioC
   return {
     createNode: (kind) => {
       const handle = bindings.createNode(context.context, encodeNodeKind(kind))
-      const node = { handle, audioNode: new audioApi.AudioNode(context, handle) }
-      nodes.add(node)
-      return node
+      return { handle, audioNode: new audioApi.AudioNode(context, handle) }
     },
     connectNode: ({ audioNode }, target) => {
       audioNode.disconnect()
@@ -57,6 +49,5 @@ export function createNativeNodeDriver(engine: NativeEngine, context: BaseAudioC
     startRecording: async ({ handle }, file, range) =>
       startRecording(bindings, handle, range, await fileSystem.getWritablePath(file)),
     removeNode: (node) => void setTimeout(() => releaseNode(node), REMOVAL_DELAY_MS),
-    releaseAllNodes: () => nodes.forEach(releaseNode),
   }
 }

@@ -2,8 +2,9 @@ import type { FrameRange } from '@/domain/time'
 
 import type { FileLocation } from '../fileSystem'
 import type { Unsubscribe } from '../subscription'
-import type { LiveGraph, OfflineGraph, PcmBuffer, TrackStream } from './audioGraph'
+import type { LiveGraph, OfflineGraph, PcmBuffer } from './audioGraph'
 import type { WavConverter } from './wavConversion'
+import type { WavWriter } from './wavWriter'
 
 export interface StretchRequest {
   range: FrameRange
@@ -15,8 +16,7 @@ export interface StretchRequest {
 /** The audio engine. The methods that return a promise do their work off the JavaScript thread. */
 export interface AudioBackend extends WavConverter {
   createLiveGraph: () => Promise<LiveGraph>
-  createOfflineGraph: (frameCount: number) => Promise<OfflineGraph>
-  createTrackStream: (frameCount: number) => Promise<TrackStream>
+  createOfflineGraph: () => Promise<OfflineGraph>
   createBuffer: (channels: readonly Float32Array[]) => PcmBuffer
   /** Decodes a file that the app wrote or ships. `range` is cut at the end of the file. */
   decodeFile: (file: FileLocation, range?: FrameRange) => Promise<PcmBuffer>
@@ -24,8 +24,7 @@ export interface AudioBackend extends WavConverter {
   stretchBuffer: (buffer: PcmBuffer, request: StretchRequest, signal: AbortSignal) => Promise<PcmBuffer>
   /** Returns the largest absolute value, across channels, of each run of `framesPerPeak` frames. */
   measurePeaks: (buffer: PcmBuffer, framesPerPeak: number) => Promise<Float32Array>
-  /** Writes `range` of `buffer`, multiplied by `gain`, as a 16-bit WAV file. */
-  writeWav: (buffer: PcmBuffer, range: FrameRange, gain: number, file: FileLocation) => Promise<void>
+  createWavWriter: (file: FileLocation) => WavWriter
   computeCrc32: (bytes: Uint8Array) => Promise<number>
 }
 

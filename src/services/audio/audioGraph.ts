@@ -44,8 +44,8 @@ export interface MeterReading {
 
 export interface GraphNode {
   /**
-   * A node has one output. `destination` is the speaker, or the result of an offline render. It scales down each block
-   * that exceeds full scale.
+   * A node has one output. `destination` is the speaker, or the result of an offline render. The speaker scales down
+   * each block that exceeds full scale.
    */
   connectTo: (target: BusNode | 'destination') => void
   setGain: (gain: number) => void
@@ -100,17 +100,10 @@ export interface LiveGraph extends AudioGraph {
 
 export interface OfflineGraph extends AudioGraph {
   /**
-   * Renders off the JavaScript thread, then frees the graph's nodes. `getCurrentFrame` gives the progress. Rejects when
-   * `signal` aborts.
+   * Renders the next `frameCount` frames off the JavaScript thread. The nodes must not change after the first call, and
+   * only the last call may end inside a block.
    */
-  renderBuffer: (signal: AbortSignal) => Promise<PcmBuffer>
-}
-
-/** A graph of exactly one track, whose output goes to a file block by block instead of into a buffer. */
-export interface TrackStream extends Omit<AudioGraph, 'createBusNode'> {
-  /**
-   * Renders a 16-bit stereo WAV off the JavaScript thread, and resolves with the track's peak before clipping.
-   * `getCurrentFrame` gives the progress. Rejects when `signal` aborts.
-   */
-  writeWav: (file: FileLocation, signal: AbortSignal) => Promise<number>
+  renderFrames: (frameCount: number) => Promise<PcmBuffer>
+  /** Frees the nodes. */
+  dispose: () => void
 }

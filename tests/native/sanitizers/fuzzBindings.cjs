@@ -7,7 +7,7 @@ const { audioApi, bindings, host } = require('../../../dev/host/loadEngine.cjs')
 const EXTREME_NUMBERS = [NaN, Infinity, -Infinity, -1, 0, 0.5, 2 ** 31, 2 ** 40, 1e300]
 const TASK_NAMES = [
   'startRecording',
-  'writeStream',
+  'renderNodes',
   'decodeFile',
   'stretchBuffer',
   'measurePeaks',
@@ -30,6 +30,8 @@ function createInvalidArguments() {
   const [releasedBuffer, releasedNode] = [createBuffer(10), createConnectedNode(1)]
   bindings.releaseBuffer(releasedBuffer)
   bindings.releaseNode(releasedNode)
+  const releasedOfflineNode = bindings.createOfflineNode(encodeValues(0))
+  bindings.releaseNode(releasedOfflineNode)
   const forgedArrays = [
     { buffer: new ArrayBuffer(8), byteOffset: 0, byteLength: 800 },
     { buffer: new ArrayBuffer(8), byteOffset: -8, byteLength: 8 },
@@ -40,7 +42,8 @@ function createInvalidArguments() {
     releasedBuffer,
     [releasedBuffer],
     releasedNode,
-    bindings.createTrackStream(),
+    releasedOfflineNode,
+    [releasedOfflineNode],
     createBuffer(0),
     [createBuffer(0)],
     createConnectedNode(0),
@@ -48,23 +51,20 @@ function createInvalidArguments() {
   return [undefined, null, 7, '', 'missing/file', {}, [], [null], encodeValues(), ...forgedArrays, ...handles]
 }
 
-async function createValidCalls() {
+function createValidCalls() {
   const [track, bus, buffer] = [createConnectedNode(0), createConnectedNode(1), createBuffer(500)]
-  const rendered = await new audioApi.OfflineAudioContext(2, 128, 44_100).startRendering()
+  const offlineNodes = [0, 1].map((kind) => bindings.createOfflineNode(encodeValues(kind)))
   const loopedSequence = encodeValues(5, 0, 0, 1, 0, 400, 0, 500, 0, 0, 1.5, 1, 100, 1, 1, 10, 10, 1)
   return {
     createNode: [context.context, encodeValues(0)],
     applyCommand: [track, loopedSequence, [buffer]],
     takeReading: [track, encodeValues(2, 1)],
-    releaseOfflineContext: [new audioApi.OfflineAudioContext(2, 128, 44_100).context],
     setMemoryPressure: [{}, encodeValues(1000)],
     startRecording: [bus, encodeValues(0, 1000), 'take.wav'],
-    createTrackStream: [],
-    getStreamFrame: [bindings.createTrackStream()],
-    writeStream: [bindings.createTrackStream, encodeValues(1000), 'stem.wav'],
+    createOfflineNode: [encodeValues(0)],
+    renderNodes: [offlineNodes, encodeValues(1, 2), encodeValues(0, 1000)],
     createBuffer: [new Float32Array(4), new Float32Array(4)],
-    takeRenderedBuffer: [rendered.buffer],
-    writeWav: [buffer, encodeValues(0, 500, 1), 'audio.wav'],
+    writeWav: [buffer, encodeValues(0, 500, 0), 'audio.wav'],
     decodeFile: ['audio.wav', encodeValues(10, 100)],
     convertToWav: ['audio.wav', 'converted.wav', encodeValues(1000)],
     stretchBuffer: [buffer, encodeValues(0, 500, 700, 1)],
@@ -75,9 +75,8 @@ async function createValidCalls() {
   }
 }
 
-/** Returns whether the call succeeded. An argument that the call consumes is given as a function that creates it. */
-async function callBinding(name, argumentSources) {
-  const callArguments = argumentSources.map((source) => (typeof source === 'function' ? source() : source))
+/** Returns whether the call succeeded. */
+async function callBinding(name, callArguments) {
   try {
     const errorMessage = await new Promise((resolve) => {
       const isTask = TASK_NAMES.includes(name)
@@ -103,7 +102,7 @@ function listReplacements(argument, invalidArguments) {
 async function fuzzBindings() {
   await context.resume()
   const invalidArguments = createInvalidArguments()
-  const validCalls = await createValidCalls()
+  const validCalls = createValidCalls()
   assert.deepStrictEqual(Object.keys(validCalls).sort(), Object.keys(bindings).sort())
 
   for (const [name, validArguments] of Object.entries(validCalls)) {

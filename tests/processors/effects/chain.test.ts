@@ -109,11 +109,11 @@ test('a fold stays finite after the largest boost that seven equalizers can give
 test('a chain of all eight effects gives the same samples live and offline', async () => {
   const slots = EFFECT_TYPES.map((type) => createEffectSlot(type))
   const { backend, renderLeft } = await startEffectTrack(slots, BURST)
-  const offlineGraph = await backend.createOfflineGraph(SAMPLE_RATE)
+  const offlineGraph = await backend.createOfflineGraph()
   const { track } = addSignalTrack(backend, offlineGraph, { signal: BURST })
   track.setEffects(slots.map((slot) => getEffectSettings(slot, DEFAULT_BPM)))
 
-  const [offlineLeft] = backend.readChannels(await offlineGraph.renderBuffer(new AbortController().signal))
+  const [offlineLeft] = backend.readChannels(await offlineGraph.renderFrames(SAMPLE_RATE))
 
   expect(measureMaxDifference(offlineLeft, renderLeft(SAMPLE_RATE))).toBe(0)
 })
