@@ -1,5 +1,5 @@
 import { buildNote, buildPatternClip, buildProject, buildTrack } from '../support/factories'
-import { tapButton } from '../support/preview/actions'
+import { getButton, tapButton } from '../support/preview/actions'
 import { expect, seedProjects, seedStorage, setFaults, test } from '../support/preview/fixtures'
 import { saveScreenshot } from '../support/preview/screenshot'
 
@@ -23,6 +23,10 @@ function buildSong(name, songIndex) {
   })
   const updatedAt = new Date(Date.now() - MINUTES_SINCE_EDIT[songIndex] * 60_000).toISOString()
   return buildProject({ id: name, name, bpm: 142 + 3 * songIndex, tracks, updatedAt })
+}
+
+function setProjectsState(page, changes) {
+  return page.evaluate((state) => window.previewApp.stores.projects.setState(state), changes)
 }
 
 test('empty song list @main', async ({ page, topScreen }) => {
@@ -54,4 +58,18 @@ test('unreadable songs and a failed save', async ({ page, topScreen }) => {
   await tapButton(topScreen, 'Duplicate')
   await expect(topScreen.getByRole('alert')).toBeVisible()
   await saveScreenshot(page, 'songs-errors')
+})
+
+test('song list that is loading or failed to load', async ({ page, topScreen }) => {
+  await setProjectsState(page, { status: 'loading' })
+  await saveScreenshot(page, 'songs-loading')
+  await setProjectsState(page, { status: 'failed' })
+  await expect(getButton(topScreen, 'Retry')).toBeVisible()
+  await saveScreenshot(page, 'songs-failed')
+})
+
+test('recovery from a render error', async ({ page, topScreen }) => {
+  await setProjectsState(page, { unreadableProjects: null })
+  await expect(topScreen.getByText('Something skipped')).toBeVisible()
+  await saveScreenshot(page, 'recovery')
 })

@@ -1,6 +1,17 @@
 import { expect } from './fixtures'
 
-const CONTROL_ROLES = ['button', 'checkbox', 'link', 'menuitem', 'radio', 'searchbox', 'slider', 'switch', 'tab', 'textbox']
+const CONTROL_ROLES = [
+  'button',
+  'checkbox',
+  'link',
+  'menuitem',
+  'radio',
+  'searchbox',
+  'slider',
+  'switch',
+  'tab',
+  'textbox',
+]
 const EMPTY_NAME = /^$/
 
 /** Fails with the markup of each displayed control whose accessible name is empty. */
