@@ -4,6 +4,7 @@ import { getBiquadFilter } from '@/domain/synth/voiceParameters'
 
 import {
   convertToDb,
+  findOnsetFrames,
   measureAmplitudeAt,
   measureFrequencyHz,
   measureMaxStep,
@@ -136,6 +137,23 @@ describe('the filter', () => {
     })
 
     expect(convertToDb(measurePeak(note) / VOICE_PEAK)).toBeCloseTo(-3, 1)
+  })
+
+  test('envelope with a 1 ms attack starts every note alike, at any offset in the render block', async () => {
+    const { playKeys } = await startSynthApp({
+      filter: { type: 'lowpass', cutoffHz: 200, resonance: 0 },
+      ampEnv: { a: 0.001, d: 0.02, s: 0, r: 0.02 },
+      filterEnv: { a: 0.001, d: 1, s: 1, r: 1 },
+      filterEnvAmount: 1,
+      arp: { mode: 'up', octaves: 1, rate: '1/16' },
+    })
+
+    const notes = playKeys([C6], 1)
+
+    const onsetPeaks = findOnsetFrames(notes, { threshold: 1e-4 }).map((frame) =>
+      measurePeak(notes.subarray(frame, frame + 128)),
+    )
+    expect(Math.max(...onsetPeaks) / Math.min(...onsetPeaks)).toBeCloseTo(1, 1)
   })
 
   test('envelope peaks within 5% of its attack time', async () => {

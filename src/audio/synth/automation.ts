@@ -7,9 +7,14 @@ import type { StockParam } from '@/services/audio/stockNodes'
 /** The duration of a change that should be immediate but must not click. */
 export const DECLICK_SECONDS = 0.02
 
-/** The half frame keeps the conversion back, which truncates, from landing a frame early. */
+/**
+ * Keeps the conversion of a time back to a frame, which truncates, from landing a frame early. It is small because a
+ * browser interpolates a buffer that starts between two frames, which attenuates the noise's high frequencies.
+ */
+const ROUNDING_MARGIN_FRAMES = 0.01
+
 export function convertFrameToTime(frame: number): number {
-  return (frame + 0.5) / SAMPLE_RATE
+  return (frame + ROUNDING_MARGIN_FRAMES) / SAMPLE_RATE
 }
 
 /** Returns the frame at which a fall to 0 over `durationSeconds` is 80 dB down. */
@@ -38,10 +43,11 @@ export function startEnvelope(
   initialEnvelope: Envelope,
   initialPeak: number,
   startFrame: number,
+  startValue = 0,
 ): (envelope: Envelope, peak: number, frame: number) => void {
   const decayFrame = startFrame + Math.round(initialEnvelope.a * SAMPLE_RATE)
   let decay = { level: initialPeak * initialEnvelope.s, seconds: initialEnvelope.d }
-  param.setValueAtTime(0, convertFrameToTime(startFrame))
+  param.setValueAtTime(startValue, convertFrameToTime(startFrame))
   param.linearRampToValueAtTime(initialPeak, convertFrameToTime(decayFrame))
   param.setTargetAtTime(decay.level, convertFrameToTime(decayFrame), decay.seconds / TIME_CONSTANTS_PER_STAGE)
 
