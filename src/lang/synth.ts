@@ -138,7 +138,6 @@ export const takeText = {
   play: 'Play take',
   stop: 'Stop take',
   sampleName: 'Sample name',
-  category: 'Category',
   addToSong: 'Add to the song',
   retake: 'Retake',
   discardTitle: 'Discard this take?',

@@ -68,6 +68,7 @@ test('synth take @main', async ({ page, topScreen, touch }) => {
   await tapButton(topScreen, 'Save')
   await openSynthFromArranger(topScreen)
   await topScreen.getByRole('switch', { name: 'Play along with the song' }).tap()
+  await expect(topScreen.getByRole('status')).toBeHidden()
   await saveScreenshot(page, 'synth-backing-loop')
 })
 

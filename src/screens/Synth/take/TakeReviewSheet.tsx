@@ -6,7 +6,6 @@ import { Button } from '@/components/Button'
 import { Dialog } from '@/components/Dialog'
 import { NameField, useNameInput } from '@/components/NameField'
 import { RowGroup } from '@/components/RowGroup'
-import { SegmentedControl } from '@/components/SegmentedControl'
 import { Sheet } from '@/components/Sheet'
 import { SwitchRow } from '@/components/SwitchRow'
 import { useApp, useStoreState } from '@/core/appContext'
@@ -14,18 +13,17 @@ import { useOpenProject } from '@/core/editor/useOpenProject'
 import { listUserSampleNames } from '@/core/library/userSamples'
 import { discardTake, recordTakeAgain, saveTake } from '@/core/synth/reviewTake'
 import { createUniqueName } from '@/domain/name'
-import { SAMPLE_CATEGORIES, type SampleCategory } from '@/domain/sample'
+import type { SampleCategory } from '@/domain/sample'
 import { commonText } from '@/lang/common'
 import { formatBpm, formatDuration, joinDetails } from '@/lang/format'
-import { categoryNames } from '@/lang/music'
 import { takeText } from '@/lang/synth'
 import type { RecordedTake } from '@/store/synthStore'
 
+import { CategoryControl } from '../../shared/SampleDetails/CategoryControl'
 import { TakePlayer } from './TakePlayer'
 
 /** The sheet opens over the keys while they are being played, and a stray tap on Retake would discard the take. */
 const INPUT_DELAY_MS = 1000
-const CATEGORY_OPTIONS = SAMPLE_CATEGORIES.map((value) => ({ value, label: categoryNames[value] }))
 
 function useHasElapsed(delayMs: number): boolean {
   const [hasElapsed, setHasElapsed] = useState(false)
@@ -114,7 +112,6 @@ export function TakeReviewSheet({ recording }: { recording: RecordedTake }): Rea
     >
       <TakePlayer recording={recording} />
       <NameField label={takeText.sampleName} input={nameInput} onSubmit={submitTake} />
-      <SegmentedControl label={takeText.category} options={CATEGORY_OPTIONS} value={category} onChange={setCategory} />
       <RowGroup tone="inset">
         <SwitchRow
           label={takeText.addToSong}
@@ -124,6 +121,7 @@ export function TakeReviewSheet({ recording }: { recording: RecordedTake }): Rea
           onChange={setAddsToSong}
         />
       </RowGroup>
+      <CategoryControl value={category} onChange={setCategory} />
     </Sheet>
   )
 }

@@ -3,19 +3,16 @@ import { type ReactElement, useState } from 'react'
 import { Button } from '@/components/Button'
 import { NameField, useNameInput } from '@/components/NameField'
 import { SectionLabel } from '@/components/SectionLabel'
-import { SegmentedControl } from '@/components/SegmentedControl'
 import { Sheet } from '@/components/Sheet'
 import { useApp } from '@/core/appContext'
 import { updateUserSample } from '@/core/library/userSamples'
-import { type Sample, SAMPLE_CATEGORIES } from '@/domain/sample'
+import type { Sample } from '@/domain/sample'
 import { commonText } from '@/lang/common'
 import { sampleDetailsText } from '@/lang/library'
-import { categoryNames } from '@/lang/music'
 
+import { CategoryControl } from './CategoryControl'
 import { RootNoteField } from './RootNoteField'
 import { TimingField, useTimingInput } from './TimingField'
-
-const CATEGORY_OPTIONS = SAMPLE_CATEGORIES.map((category) => ({ value: category, label: categoryNames[category] }))
 
 /** Edits one of the user's own samples. */
 export function SampleDetailsSheet({ sample, onClose }: { sample: Sample; onClose: () => void }): ReactElement {
@@ -49,12 +46,7 @@ export function SampleDetailsSheet({ sample, onClose }: { sample: Sample; onClos
       <SectionLabel>{sampleDetailsText.timing}</SectionLabel>
       <TimingField input={timingInput} durationMs={sample.durationMs} />
       <SectionLabel>{sampleDetailsText.category}</SectionLabel>
-      <SegmentedControl
-        label={sampleDetailsText.category}
-        options={CATEGORY_OPTIONS}
-        value={category}
-        onChange={setCategory}
-      />
+      <CategoryControl value={category} onChange={setCategory} />
       <RootNoteField rootNote={rootNote} onChange={setRootNote} />
     </Sheet>
   )
