@@ -1,5 +1,6 @@
 // Streams the output of an offline graph to a WAV file, so that memory does not grow with the song's length.
 import { convertMsToFrames, type FrameRange } from '@/domain/time'
+import { throwIfAborted } from '@/services/abortSignal'
 import type { AudioBackend } from '@/services/audio/audioBackend'
 import type { OfflineGraph } from '@/services/audio/audioGraph'
 import type { FileLocation } from '@/services/fileSystem'
@@ -9,7 +10,7 @@ export const RENDER_CHUNK_FRAMES = 2 ** 20
 /** -60 dBFS, less one step of a 16-bit file. */
 const TAIL_THRESHOLD = 0.001 - 2 ** -15
 const TAIL_MARGIN_FRAMES = convertMsToFrames(100)
-const FRAMES_PER_PEAK = 128
+const TAIL_WINDOW_FRAMES = 128
 
 interface WriteRequest {
   file: FileLocation
@@ -27,8 +28,8 @@ export interface WrittenAudio {
 
 /** Returns how long the audio that has `peaks` stays audible after `endFrame`. */
 function measureTailFrames(peaks: Float32Array, endFrame: number): number {
-  for (let index = peaks.length - 1; index * FRAMES_PER_PEAK >= endFrame; index--) {
-    if ((peaks[index] ?? 0) > TAIL_THRESHOLD) return (index + 1) * FRAMES_PER_PEAK - endFrame + TAIL_MARGIN_FRAMES
+  for (let index = peaks.length - 1; index * TAIL_WINDOW_FRAMES >= endFrame; index--) {
+    if ((peaks[index] ?? 0) > TAIL_THRESHOLD) return (index + 1) * TAIL_WINDOW_FRAMES - endFrame + TAIL_MARGIN_FRAMES
   }
   return 0
 }
@@ -49,7 +50,7 @@ export async function writeGraph(
     const buffer = await graph.renderFrames(endFrame + tailFrameCount)
     try {
       if (tailFrameCount > 0) {
-        const peaks = await backend.measurePeaks(buffer, FRAMES_PER_PEAK)
+        const peaks = await backend.measurePeaks(buffer, TAIL_WINDOW_FRAMES)
         endFrame += Math.min(tailFrameCount, measureTailFrames(peaks, endFrame))
       }
       const [peak = 0] = await backend.measurePeaks(buffer, buffer.frameCount)
@@ -66,7 +67,7 @@ export async function writeGraph(
   let latestWrite = Promise.resolve()
   try {
     for (let chunkFrame = 0; chunkFrame < range.endFrame; chunkFrame += RENDER_CHUNK_FRAMES) {
-      if (signal.aborted) throw new Error('The render was aborted')
+      throwIfAborted(signal)
       const previousWrite = latestWrite
       latestWrite = writeChunk(chunkFrame, previousWrite)
       await previousWrite

@@ -1,6 +1,7 @@
 import type { AudioBackend } from '@/services/audio/audioBackend'
 import type { BusNode, LiveGraph } from '@/services/audio/audioGraph'
 import type { ErrorLogger } from '@/services/device'
+import { createSerialQueue } from '@/services/serialQueue'
 
 /** Leaves headroom for the click, which bypasses the master's limiter. */
 export const MONITOR_GAIN = 0.7
@@ -41,14 +42,8 @@ export function createLiveOutput(backend: AudioBackend, logError: ErrorLogger): 
   const leases = new Set<OutputLease>()
   let outputGraph: OutputGraph | null = null
   let idleTimer: ReturnType<typeof setTimeout> | undefined
-  let lastTransition: Promise<unknown> = Promise.resolve()
-
-  /** Runs transitions one at a time, so that a slow suspend cannot finish after a later resume. */
-  function enqueueTransition<Result>(transition: () => Promise<Result>): Promise<Result> {
-    const result = lastTransition.then(transition, transition)
-    lastTransition = result
-    return result
-  }
+  // A slow suspend must not finish after a later resume.
+  const enqueueTransition = createSerialQueue()
 
   function suspendWhen(shouldSuspend: () => boolean): void {
     enqueueTransition(async () => {

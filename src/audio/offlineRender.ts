@@ -1,4 +1,5 @@
 import type { MixTrack } from '@/domain/events/mix'
+import { callOnAbort, throwIfAborted } from '@/services/abortSignal'
 import type { AudioBackend } from '@/services/audio/audioBackend'
 import type { FileLocation } from '@/services/fileSystem'
 
@@ -30,15 +31,14 @@ interface RenderRequest {
 /** An unreadable sample stays silent, as it does live. A failed stretch would be out of tune, so it rejects. */
 async function waitUntilLoaded(leases: readonly BufferLease[], signal: AbortSignal): Promise<void> {
   await new Promise<void>((resolve) => {
-    const finish = (): void => {
-      signal.removeEventListener('abort', finish)
+    const stopWaiting = (): void => {
+      signal.removeEventListener('abort', stopWaiting)
       resolve()
     }
-    signal.addEventListener('abort', finish)
-    if (signal.aborted) finish()
-    void Promise.all(leases.map((lease) => lease.loading)).then(finish)
+    callOnAbort(signal, stopWaiting)
+    void Promise.all(leases.map((lease) => lease.loading)).then(stopWaiting)
   })
-  if (signal.aborted) throw new Error('The render was aborted')
+  throwIfAborted(signal)
   const failedLease = leases.find((lease) => lease.getStatus() === 'stretchFailed')
   if (failedLease !== undefined) throw new Error(`Stretching sample ${failedLease.source.sample.id} failed`)
 }

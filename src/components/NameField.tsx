@@ -7,7 +7,7 @@ import { commonText } from '@/lang/common'
 import { Text } from './Text'
 import { TextField } from './TextField'
 
-export interface NameInput {
+interface NameInput {
   text: string
   errorText: string | null
   setText: (text: string) => void

@@ -7,7 +7,7 @@ import { getTextStyle } from '@/theme/typography'
 
 import { Text } from './Text'
 
-export interface TextFieldProps extends TextInputProps {
+interface TextFieldProps extends TextInputProps {
   /** The accessible name. */
   label: string
   errorText?: string | null

@@ -18,7 +18,7 @@ const FUZZY_SEARCH: SearchOptions = {
   fuzzy: (term) => term.length >= MIN_FUZZY_TERM_LENGTH && MAX_EDIT_FRACTION,
 }
 
-export interface HelpMatch {
+interface HelpMatch {
   topic: HelpTopic
   /** The sentence of the topic that contains the most matched words. */
   excerpt: string

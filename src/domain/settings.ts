@@ -1,7 +1,6 @@
 import { z } from 'zod'
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const
-export type Appearance = (typeof APPEARANCES)[number]
 
 export const settingsSchema = z.object({
   formatVersion: z.literal(1),

@@ -3,7 +3,7 @@ import type { SampleCategory } from '@/domain/sample'
 
 const PITCH_CLASS_NAMES = ['C', 'D♭', 'D', 'E♭', 'E', 'F', 'G♭', 'G', 'A♭', 'A', 'B♭', 'B']
 
-export const scaleNames: Record<Scale, string> = {
+const scaleNames: Record<Scale, string> = {
   minor: 'minor',
   harmonicMinor: 'harmonic minor',
   phrygian: 'Phrygian',

@@ -1,6 +1,7 @@
 // Android's SQLite cursor cannot read a row above 2 MB, although it writes one without an error.
 import { createId } from '@/domain/id'
 import type { KeyValueStore } from '@/services/keyValueStore'
+import { createSerialQueue } from '@/services/serialQueue'
 
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a chunk takes at most 1.5 MB. */
 const MAX_CHUNK_LENGTH = 500_000
@@ -67,14 +68,8 @@ async function removeUnreferencedChunks(store: KeyValueStore, key: string): Prom
 
 /** Returns a store that keeps a large value in several rows of `store`. */
 export function createChunkedKeyValueStore(store: KeyValueStore): KeyValueStore {
-  let lastOperation: Promise<unknown> = Promise.resolve()
-
-  /** Operations run one at a time, so that none removes the chunks that another is reading or writing. */
-  function enqueueOperation<Result>(operation: () => Promise<Result>): Promise<Result> {
-    const result = lastOperation.then(operation, operation)
-    lastOperation = result
-    return result
-  }
+  // No operation may remove the chunks that another is reading or writing.
+  const enqueueOperation = createSerialQueue()
 
   function enqueueWrite(key: string, write: () => Promise<void>): Promise<void> {
     // A failed cleanup does not change the outcome of the write, and the next write of `key` repeats it.

@@ -4,7 +4,7 @@ import shareSheet from 'react-native-share'
 
 import { createId } from '@/domain/id'
 import type { ErrorLogger } from '@/services/device'
-import type { DiskFileSystem, FileLocation } from '@/services/fileSystem'
+import { type DiskFileSystem, type FileLocation, getChildLocation } from '@/services/fileSystem'
 import type { SharedFile, ShareResult, SystemShare } from '@/services/systemShare'
 
 import mediaModule from './specs/NativeTrunklineMedia'
@@ -20,9 +20,9 @@ interface Attachment {
 }
 
 async function createAttachment(fileSystem: DiskFileSystem, file: SharedFile): Promise<Attachment> {
-  const directoryPath = `${ATTACHMENTS_DIRECTORY.path}/${createId()}`
-  const unnamedCopy = { ...ATTACHMENTS_DIRECTORY, path: `${directoryPath}/copy` }
-  const namedCopy = { ...ATTACHMENTS_DIRECTORY, path: `${directoryPath}/${file.fileName}` }
+  const directory = getChildLocation(ATTACHMENTS_DIRECTORY, createId())
+  const unnamedCopy = getChildLocation(directory, 'copy')
+  const namedCopy = getChildLocation(directory, file.fileName)
   // On Android a copy parses its destination as a URI, which corrupts a name with "#" or "%". A rename does not.
   await fileSystem.copyFile(file.location, unnamedCopy)
   await fileSystem.moveEntry(unnamedCopy, namedCopy)

@@ -2,11 +2,9 @@
 import { type ExportFile, type ExportRecord, exportRecordSchema } from '@/domain/exports/exportRecord'
 
 import { type DocumentList, loadDocuments, saveDocument } from './documents'
-import type { FileLocation } from './fileSystem'
+import { type FileLocation, getChildLocation } from './fileSystem'
 import type { KeyValueStore } from './keyValueStore'
-import type { DeviceServices } from './services'
-
-type Storage = Pick<DeviceServices, 'keyValueStore' | 'fileSystem'>
+import type { StorageServices } from './services'
 
 const KEY_PREFIX = 'export/'
 export const EXPORTS_DIRECTORY: FileLocation = { root: 'documents', path: 'exports' }
@@ -16,7 +14,7 @@ export function getExportIdFromKey(key: string): string {
 }
 
 export function getExportDirectory(exportId: string): FileLocation {
-  return { root: EXPORTS_DIRECTORY.root, path: `${EXPORTS_DIRECTORY.path}/${exportId}` }
+  return getChildLocation(EXPORTS_DIRECTORY, exportId)
 }
 
 export function getExportFileLocation(file: ExportFile): FileLocation {
@@ -32,13 +30,13 @@ export function saveExport(store: KeyValueStore, record: ExportRecord): Promise<
 }
 
 /** Removes the record first, so that an interruption leaves an orphaned directory and never a record without files. */
-export async function removeExport({ keyValueStore, fileSystem }: Storage, exportId: string): Promise<void> {
+export async function removeExport({ keyValueStore, fileSystem }: StorageServices, exportId: string): Promise<void> {
   await keyValueStore.removeItem(KEY_PREFIX + exportId)
   await fileSystem.deleteEntry(getExportDirectory(exportId))
 }
 
 /** Deletes the directories that have no record. The files of an unreadable record are kept. */
-export async function deleteOrphanedExportFiles({ keyValueStore, fileSystem }: Storage): Promise<void> {
+export async function deleteOrphanedExportFiles({ keyValueStore, fileSystem }: StorageServices): Promise<void> {
   const entries = await fileSystem.listDirectory(EXPORTS_DIRECTORY)
   const keys = new Set(await keyValueStore.getAllKeys())
   for (const { name } of entries) {

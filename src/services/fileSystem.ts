@@ -7,6 +7,10 @@ export interface FileLocation {
   path: string
 }
 
+export function getChildLocation({ root, path }: FileLocation, name: string): FileLocation {
+  return { root, path: path === '' ? name : `${path}/${name}` }
+}
+
 export interface DirectoryEntry {
   name: string
   isDirectory: boolean

@@ -25,6 +25,8 @@ export interface DeviceServices {
   logError: ErrorLogger
 }
 
+export type StorageServices = Pick<DeviceServices, 'fileSystem' | 'keyValueStore'>
+
 /** Everything that an entry point hands to the app. */
 export interface Services extends DeviceServices, AccountServices {
   /** Null when the build configuration names no pack server. */

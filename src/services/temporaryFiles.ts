@@ -1,13 +1,13 @@
 import { createId } from '@/domain/id'
 
-import type { FileLocation, FileSystem } from './fileSystem'
+import { type FileLocation, type FileSystem, getChildLocation } from './fileSystem'
 
 // In `documents` rather than `cache`, which the system can purge while a file is being written.
 const TEMPORARY_DIRECTORY: FileLocation = { root: 'documents', path: 'temporary' }
 
 /** Returns an unused location that the next start-up deletes. `extension` includes its dot. */
 export function createTemporaryLocation(extension = ''): FileLocation {
-  return { root: TEMPORARY_DIRECTORY.root, path: `${TEMPORARY_DIRECTORY.path}/${createId()}${extension}` }
+  return getChildLocation(TEMPORARY_DIRECTORY, createId() + extension)
 }
 
 export function deleteTemporaryFiles(fileSystem: FileSystem): Promise<void> {

@@ -28,7 +28,7 @@ export interface ExportsState {
   unreadableExports: readonly UnreadableDocument[]
   /** Records whose last write failed. */
   unsavedExportIds: readonly string[]
-  /** One job runs at a time, because each holds a whole song in memory. */
+  /** One job runs at a time. */
   job: ExportJob | null
   /** The project whose export screen is open. */
   watchedProjectId: string | null

@@ -47,6 +47,11 @@ export async function connectAccount(app: App, kind: AccountKind): Promise<boole
   }
 }
 
+/** Resolves with whether the account is connected. */
+export async function connectAccountIfNeeded(app: App, kind: AccountKind): Promise<boolean> {
+  return app.stores.connections.getState()[kind].status === 'connected' || connectAccount(app, kind)
+}
+
 export async function disconnectAccount(app: App, kind: AccountKind): Promise<void> {
   const account = app.services[kind]
   if (!account) return

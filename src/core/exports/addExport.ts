@@ -4,12 +4,12 @@ import { createId } from '@/domain/id'
 import type { Project } from '@/domain/project'
 import { createExportName, formatStemMixName, formatStemName } from '@/lang/exportNames'
 import { getExportDirectory } from '@/services/exportRepository'
-import type { FileLocation, FileSystem } from '@/services/fileSystem'
+import { type FileLocation, type FileSystem, getChildLocation } from '@/services/fileSystem'
 
 import type { App } from '../app'
 import { putExport } from './exportRecords'
 
-export interface NewExport {
+interface NewExport {
   project: Project
   kind: ExportRecord['kind']
   format: AudioFormat
@@ -26,7 +26,7 @@ async function moveExportFiles(
   directory: FileLocation,
 ): Promise<Pick<ExportRecord, 'mix' | 'stems'>> {
   async function moveFile(source: FileLocation, fileNumber: number, name: string): Promise<ExportFile> {
-    const destination = { root: directory.root, path: `${directory.path}/${fileNumber}.${format}` }
+    const destination = getChildLocation(directory, `${fileNumber}.${format}`)
     // Read before the move, so that a failure leaves the source for another attempt.
     const sizeBytes = (await fileSystem.getFileSize(source)) ?? 0
     await fileSystem.moveEntry(source, destination)

@@ -1,3 +1,4 @@
+import { createAbortError } from '@/services/abortSignal'
 import type { FileLocation } from '@/services/fileSystem'
 import type { Services } from '@/services/services'
 
@@ -16,7 +17,7 @@ export function encodeM4a(
   { signal, onProgress }: EncodingObserver,
 ): Promise<void> {
   return new Promise((resolve, reject) => {
-    signal.addEventListener('abort', () => reject(new Error(`The encoding of ${files.wav.path} was aborted`)))
+    signal.addEventListener('abort', () => reject(createAbortError()))
     m4aEncoder
       .encodeWav(files.wav, files.m4a, (progress) => {
         if (!signal.aborted) onProgress(progress)

@@ -1,6 +1,7 @@
 import { createExportPlan, type ExportOptions } from '@/domain/exports/exportPlan'
 import type { ExportRecord } from '@/domain/exports/exportRecord'
 import type { Project } from '@/domain/project'
+import { throwIfAborted } from '@/services/abortSignal'
 import { createTemporaryLocation } from '@/services/temporaryFiles'
 
 import type { App } from '../app'
@@ -47,7 +48,7 @@ export async function renderExport(
       onEncodingStart?.()
       await encodeM4a(app.services, mixFiles, { signal, onProgress: reportEncodingProgress })
     }
-    if (signal.aborted) throw new Error(`The export of project ${project.id} was aborted`)
+    throwIfAborted(signal)
     return await addExport(app, { project, kind: options.kind, format, durationMs, mixFile: mixFiles[format], stems })
   } finally {
     const temporaryFiles = [mixFiles.wav, mixFiles.m4a, ...stems.map((stem) => stem.file)]

@@ -5,7 +5,7 @@ import { createFileName } from '@/domain/exports/fileName'
 import { sharingText } from '@/lang/sharing'
 import { writeWholeBuffer } from '@/services/audio/wavWriter'
 import { getExportFileLocation } from '@/services/exportRepository'
-import type { FileLocation } from '@/services/fileSystem'
+import { type FileLocation, getChildLocation } from '@/services/fileSystem'
 import type { Services } from '@/services/services'
 import type { SharedFile } from '@/services/systemShare'
 import { createTemporaryLocation } from '@/services/temporaryFiles'
@@ -57,7 +57,7 @@ async function convertFiles(
   if (format === audio.format) return audio.files.map(({ name, location }) => createSharedFile(name, location, format))
   const convertedFiles: SharedFile[] = []
   for (const [index, { name, location }] of audio.files.entries()) {
-    const outputFile = { root: outputDirectory.root, path: `${outputDirectory.path}/${index}.${format}` }
+    const outputFile = getChildLocation(outputDirectory, `${index}.${format}`)
     if (format === 'm4a') await services.m4aEncoder.encodeWav(location, outputFile)
     else await decodeToWav(services, location, outputFile)
     convertedFiles.push(createSharedFile(name, outputFile, format))

@@ -7,7 +7,7 @@ import { getExportFileLocation } from '@/services/exportRepository'
 import type { RunningTask } from '@/store/exportsStore'
 
 import type { App } from '../app'
-import { connectAccount, describeAccountError, runAccountRequest } from '../connections/connections'
+import { connectAccountIfNeeded, describeAccountError, runAccountRequest } from '../connections/connections'
 import { reportFailure, showErrorToast, showToast } from '../toast'
 import { getExport, putExport } from './exportRecords'
 import { createSharedFile } from './sendAudio'
@@ -57,11 +57,6 @@ async function runUpload(
   }
 }
 
-/** Resolves with whether the account is connected. */
-export async function connectAudioShareIfNeeded(app: App): Promise<boolean> {
-  return app.stores.connections.getState().audioShare.status === 'connected' || connectAccount(app, 'audioShare')
-}
-
 /** Uploads the mix of an export, after a sign-in if one is needed. Never rejects: a failure is shown as a toast. */
 export async function uploadExport(app: App, exportId: string, details: UploadDetails): Promise<void> {
   const { audioShare } = app.services
@@ -73,7 +68,7 @@ export async function uploadExport(app: App, exportId: string, details: UploadDe
     showErrorToast(app, sharingText.uploadOffline)
     return
   }
-  if (!(await connectAudioShareIfNeeded(app))) return
+  if (!(await connectAccountIfNeeded(app, 'audioShare'))) return
   const record = getExport(app, exportId)
   if (record !== undefined && record.shareState !== 'uploading') await runUpload(app, audioShare, record, details)
 }

@@ -6,7 +6,7 @@ import type { CloudFile, CloudFiles } from '@/services/accounts/cloudFiles'
 import type { ImportPhase, ImportTask } from '@/store/importsStore'
 
 import type { App } from '../app'
-import { connectAccount, describeAccountError } from '../connections/connections'
+import { connectAccountIfNeeded, describeAccountError } from '../connections/connections'
 import { showErrorToast, showToast } from '../toast'
 import { importFile } from './importFile'
 
@@ -79,8 +79,7 @@ export async function importFiles(app: App, files: readonly CloudFile[]): Promis
 
 /** Queues the failed imports again, after a sign-in if the account needs one. */
 export async function retryFailedImports(app: App): Promise<void> {
-  const isConnected = app.stores.connections.getState().cloudFiles.status === 'connected'
-  if (!isConnected && !(await connectAccount(app, 'cloudFiles'))) return
+  if (!(await connectAccountIfNeeded(app, 'cloudFiles'))) return
   app.stores.imports.setState(({ tasks }) => ({
     tasks: tasks.map((task) => (task.phase.status === 'failed' ? createTask(task.file) : task)),
   }))

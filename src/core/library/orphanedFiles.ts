@@ -1,5 +1,5 @@
 import { PACKS_DIRECTORY_PATH } from '@/domain/library/packSamples'
-import type { FileSystem } from '@/services/fileSystem'
+import { type FileLocation, type FileSystem, getChildLocation } from '@/services/fileSystem'
 import { USER_SAMPLES_DIRECTORY_PATH } from '@/services/library/sampleFiles'
 import { listStoredSampleIds } from '@/services/library/sampleRepository'
 
@@ -11,8 +11,9 @@ async function deleteUnusedEntries(
   directoryPath: string,
   isUsed: (name: string) => boolean,
 ): Promise<void> {
-  for (const { name } of await fileSystem.listDirectory({ root: 'documents', path: directoryPath })) {
-    if (!isUsed(name)) await fileSystem.deleteEntry({ root: 'documents', path: `${directoryPath}/${name}` })
+  const directory: FileLocation = { root: 'documents', path: directoryPath }
+  for (const { name } of await fileSystem.listDirectory(directory)) {
+    if (!isUsed(name)) await fileSystem.deleteEntry(getChildLocation(directory, name))
   }
 }
 

@@ -15,7 +15,7 @@ import {
   getSampleLocation,
   getUserSampleFile,
 } from '@/services/library/sampleFiles'
-import { getSampleIdOfKey, removeUserSample, saveUserSample } from '@/services/library/sampleRepository'
+import { getSampleIdFromKey, removeUserSample, saveUserSample } from '@/services/library/sampleRepository'
 import { writeAtomically } from '@/services/temporaryFiles'
 
 import type { App } from '../app'
@@ -137,7 +137,7 @@ export async function deleteUserSample(app: App, sampleId: string): Promise<void
 }
 
 export async function deleteUnreadableSample(app: App, key: string): Promise<void> {
-  const sampleId = getSampleIdOfKey(key)
+  const sampleId = getSampleIdFromKey(key)
   try {
     await deleteSampleFiles(app.services.fileSystem, getUserSampleFile(sampleId))
     await removeUserSample(app.services.keyValueStore, sampleId)

@@ -2,10 +2,11 @@ import type { StoreApi } from 'zustand'
 
 import { AUTOSAVE_DELAY_MS } from '@/config/limits'
 import { removeProject, saveProject } from '@/services/projectRepository'
+import { createSerialQueue } from '@/services/serialQueue'
 import type { Services } from '@/services/services'
 import type { ProjectsState } from '@/store/projectsStore'
 
-/** The only writer of stored projects. Writes run one at a time, so an older one never lands after a newer one. */
+/** The only writer of stored projects. Writes run one at a time, so an older one never completes after a newer one. */
 export interface Autosave {
   /** Saves every unsaved project now. Never rejects: a failure sets `hasSaveFailed` and is retried. */
   flushProjects: () => Promise<void>
@@ -15,12 +16,7 @@ export interface Autosave {
 
 export function createAutosave(services: Services, store: StoreApi<ProjectsState>): Autosave {
   let timer: ReturnType<typeof setTimeout> | undefined
-  let lastWrite: Promise<void> = Promise.resolve()
-
-  function enqueueWrite(write: () => Promise<void>): Promise<void> {
-    lastWrite = lastWrite.then(write, write)
-    return lastWrite
-  }
+  const enqueueWrite = createSerialQueue()
 
   /** A running timer is not restarted, so continuous editing cannot postpone the save. */
   function scheduleFlush(): void {

@@ -1,7 +1,7 @@
 import { PACKS_DIRECTORY_PATH } from '@/domain/library/packSamples'
 import { settingsText } from '@/lang/settings'
 import { EXPORTS_DIRECTORY } from '@/services/exportRepository'
-import type { FileLocation, FileSystem } from '@/services/fileSystem'
+import { type FileLocation, type FileSystem, getChildLocation } from '@/services/fileSystem'
 import { USER_SAMPLES_DIRECTORY_PATH } from '@/services/library/sampleFiles'
 import { DOWNLOADS_DIRECTORY_PATH } from '@/services/packs/partialArchive'
 
@@ -27,10 +27,6 @@ export interface StorageUsage {
   kinds: { kind: StorageKind; sizeBytes: number }[]
   usedBytes: number
   freeBytes: number
-}
-
-function getChildLocation({ root, path }: FileLocation, name: string): FileLocation {
-  return { root, path: path === '' ? name : `${path}/${name}` }
 }
 
 async function measureDirectories(fileSystem: FileSystem, directories: readonly FileLocation[]): Promise<number> {

@@ -83,7 +83,7 @@ export type PresetId<Type extends EffectType = EffectType> = {
   [Key in EffectType]: keyof (typeof PRESET_TABLE)[Key]
 }[Type]
 
-export interface EffectPreset {
+interface EffectPreset {
   id: PresetId
   params: EffectSlot['params']
 }

@@ -34,7 +34,7 @@ export interface ExportPlan {
   recommendedFreeBytes: number
 }
 
-export function listAudibleTracks({ tracks }: Project): Track[] {
+function listAudibleTracks({ tracks }: Project): Track[] {
   const isAnyTrackSoloed = tracks.some((track) => track.solo)
   return tracks.filter((track) => isTrackAudible(track, isAnyTrackSoloed) && track.volume > 0)
 }

@@ -1,6 +1,7 @@
 import * as nativeFiles from 'react-native-fs'
 
 import { NETWORK_TIMEOUT_MS } from '@/config/limits'
+import { callOnAbort } from '@/services/abortSignal'
 import type { TransferOptions } from '@/services/accounts/account'
 import { AccountError } from '@/services/accounts/accountError'
 import type { FileTransport, FormUpload } from '@/services/accounts/http/fileTransport'
@@ -12,11 +13,6 @@ const PROGRESS_INTERVAL_MS = 200
 const NATIVE_TIMEOUT_MS = 2 * NETWORK_TIMEOUT_MS
 /** The library has one error code for network and disk failures. This is the text of ENOSPC on both platforms. */
 const DISK_FULL_PATTERN = /no space left/i
-
-function callOnAbort(signal: AbortSignal, listener: () => void): void {
-  if (signal.aborted) listener()
-  else signal.addEventListener('abort', listener)
-}
 
 async function downloadToPath(
   url: string,

@@ -1,6 +1,8 @@
 // The functions that native/jsi/JsiBindings.cpp installs. Each Float64Array comes from services/audio/nodeProtocol.ts.
 import type { AudioNode, BaseAudioContext } from 'react-native-audio-api'
 
+import { createAbortError, throwIfAborted } from '@/services/abortSignal'
+
 export type NodeHandle = ConstructorParameters<typeof AudioNode>[1]
 
 /** Opaque C++ objects. */
@@ -61,17 +63,13 @@ export interface NativeBindings {
   computeCrc32: (bytes: Uint8Array, callback: TaskCallback<number>) => CancelTask
 }
 
-export function createAbortError(): Error {
-  return Object.assign(new Error('The operation was aborted'), { name: 'AbortError' })
-}
-
 /** Runs a native task as a promise. When `signal` aborts, a task that checks for cancellation rejects. */
 export function runNativeTask<Result>(
   startTask: (callback: TaskCallback<Result>) => CancelTask,
   signal?: AbortSignal,
 ): Promise<Result> {
   return new Promise((resolve, reject) => {
-    if (signal?.aborted) throw createAbortError()
+    throwIfAborted(signal)
     const cancelTask = startTask((errorMessage, result) => {
       signal?.removeEventListener('abort', cancelTask)
       if (errorMessage === null) resolve(result)

@@ -1,10 +1,11 @@
 import type * as AudioApi from 'react-native-audio-api'
 
+import { createAbortError } from '@/services/abortSignal'
 import type { PcmBuffer } from '@/services/audio/audioGraph'
 import { createBufferRegistry } from '@/services/audio/pcmBuffers'
 import type { DiskFileSystem } from '@/services/fileSystem'
 
-import { type BufferHandle, createAbortError, type NativeBindings, type NativeBuffer } from './nativeBindings'
+import type { BufferHandle, NativeBindings, NativeBuffer } from './nativeBindings'
 
 /** The phone imports the library; the Linux host loads it without React Native. */
 export interface NativeModules {

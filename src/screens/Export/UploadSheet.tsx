@@ -8,7 +8,8 @@ import { SegmentedControl } from '@/components/SegmentedControl'
 import { Sheet } from '@/components/Sheet'
 import { Text } from '@/components/Text'
 import { useApp, useStoreState } from '@/core/appContext'
-import { connectAudioShareIfNeeded, uploadExport } from '@/core/exports/uploadExport'
+import { connectAccountIfNeeded } from '@/core/connections/connections'
+import { uploadExport } from '@/core/exports/uploadExport'
 import type { ExportRecord } from '@/domain/exports/exportRecord'
 import { truncateName } from '@/domain/name'
 import { sharingText } from '@/lang/sharing'
@@ -40,7 +41,7 @@ export function UploadSheet({ record, serviceName, onClose }: UploadSheetProps):
     const title = titleInput.validateName()
     if (title === null || !isOnline) return
     // The sheet stays open during the sign-in, so that leaving the sign-in does not discard the title.
-    if (!(await connectAudioShareIfNeeded(app))) return
+    if (!(await connectAccountIfNeeded(app, 'audioShare'))) return
     onClose()
     await uploadExport(app, record.id, { title, isPublic })
   }

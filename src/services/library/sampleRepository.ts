@@ -15,13 +15,13 @@ type SampleRecord = z.infer<typeof sampleRecordSchema>
 
 const favoritesSchema = z.object({ formatVersion: z.literal(1), sampleIds: z.array(idSchema) })
 
-export function getSampleIdOfKey(key: string): string {
+export function getSampleIdFromKey(key: string): string {
   return key.slice(SAMPLE_KEY_PREFIX.length)
 }
 
 /** Includes the ids of unreadable records. */
 export async function listStoredSampleIds(store: KeyValueStore): Promise<string[]> {
-  return (await store.getAllKeys()).filter((key) => key.startsWith(SAMPLE_KEY_PREFIX)).map(getSampleIdOfKey)
+  return (await store.getAllKeys()).filter((key) => key.startsWith(SAMPLE_KEY_PREFIX)).map(getSampleIdFromKey)
 }
 
 /** Returns the samples from oldest to newest. */

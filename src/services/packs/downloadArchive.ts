@@ -1,8 +1,8 @@
 import type { PackIndexEntry } from '@/domain/packManifest'
 
+import type { StorageServices } from '../services'
 import { type ArchiveChunk, fetchArchiveChunk, getArchiveUrl } from './packClient'
 import { PackError } from './packError'
-import type { PackStorage } from './packRepository'
 import {
   createPartialArchive,
   deletePartialArchive,
@@ -22,7 +22,11 @@ interface ArchiveDownload {
 }
 
 /** The archive and its extracted files exist side by side during installation. */
-async function assertFreeSpace(storage: PackStorage, archiveSizeBytes: number, receivedBytes: number): Promise<void> {
+async function assertFreeSpace(
+  storage: StorageServices,
+  archiveSizeBytes: number,
+  receivedBytes: number,
+): Promise<void> {
   const requiredBytes = 2 * archiveSizeBytes - receivedBytes
   const freeBytes = await storage.fileSystem.getFreeBytes()
   if (freeBytes < requiredBytes) {
@@ -35,7 +39,7 @@ function isNextChunk(archive: PartialArchive, { etag, totalBytes, offset }: Arch
 }
 
 /** Returns false if the server's file is no longer the one that the received bytes came from. */
-async function downloadRemainingBytes(storage: PackStorage, download: ArchiveDownload): Promise<boolean> {
+async function downloadRemainingBytes(storage: StorageServices, download: ArchiveDownload): Promise<boolean> {
   const { id: packId, remoteKey, sizeBytes } = download.pack
   const url = getArchiveUrl(download.serverUrl, remoteKey)
   const storedArchive = await loadPartialArchive(storage, packId)
@@ -57,7 +61,7 @@ async function downloadRemainingBytes(storage: PackStorage, download: ArchiveDow
 }
 
 /** Completes the file at `getArchiveLocation(pack.id)`. A rejection keeps the received bytes for the next call. */
-export async function downloadArchive(storage: PackStorage, download: ArchiveDownload): Promise<void> {
+export async function downloadArchive(storage: StorageServices, download: ArchiveDownload): Promise<void> {
   if (await downloadRemainingBytes(storage, download)) return
   await deletePartialArchive(storage, download.pack.id)
   if (await downloadRemainingBytes(storage, download)) return

@@ -2,7 +2,7 @@ import type { LocalPack } from '@/domain/library/packSamples'
 import { PACK_MANIFEST_FILE_NAME, type PackManifest, packManifestSchema } from '@/domain/packManifest'
 import { getPeaksPath, type SamplesById } from '@/domain/sample'
 
-import type { FileLocation, FileSystem } from '../fileSystem'
+import { type FileLocation, type FileSystem, getChildLocation } from '../fileSystem'
 import type { Services } from '../services'
 import { writeAtomically } from '../temporaryFiles'
 import { PackError } from './packError'
@@ -21,10 +21,6 @@ async function openArchive({ fileSystem, audioBackend }: InstallServices, file: 
     readBytes: (range) => fileSystem.readBytes(file, range),
     computeCrc32: audioBackend.computeCrc32,
   }
-}
-
-function getChildLocation(directory: FileLocation, name: string): FileLocation {
-  return { root: directory.root, path: `${directory.path}/${name}` }
 }
 
 /** Returns the names of the extracted files. Holds one entry in memory at a time. */

@@ -1,13 +1,11 @@
 // The two requests of the pack server.
 import { type PackIndexEntry, packIndexSchema } from '@/domain/packManifest'
 
+import { HTTP_STATUS } from '../accounts/http/httpResponse'
 import { runWithIdleTimeout } from '../accounts/http/idleTimeout'
+import { formatRangeHeader } from '../accounts/http/sendRequest'
 import type { ByteRange } from '../fileSystem'
 import { PackError } from './packError'
-
-const STATUS_OK = 200
-const STATUS_PARTIAL_CONTENT = 206
-const STATUS_RANGE_NOT_SATISFIABLE = 416
 
 export interface ArchiveChunk {
   bytes: Uint8Array
@@ -24,7 +22,7 @@ interface GetRequest {
 }
 
 /** The timeout covers `readResponse`, so a body that stalls fails too. */
-async function sendRequest<Result>(
+async function sendGetRequest<Result>(
   { url, headers, signal }: GetRequest,
   readResponse: (response: Response) => Promise<Result>,
 ): Promise<Result> {
@@ -43,8 +41,8 @@ function assertStatus(response: Response, expectedStatus: number): void {
 }
 
 export function fetchPackIndex(serverUrl: string): Promise<PackIndexEntry[]> {
-  return sendRequest({ url: `${serverUrl}/packs` }, async (response) => {
-    assertStatus(response, STATUS_OK)
+  return sendGetRequest({ url: `${serverUrl}/packs` }, async (response) => {
+    assertStatus(response, HTTP_STATUS.ok)
     return packIndexSchema.parse(await response.json())
   })
 }
@@ -53,9 +51,9 @@ async function readChunk(response: Response, offset: number): Promise<ArchiveChu
   const etag = response.headers.get('ETag')
   const bytes = new Uint8Array(await response.arrayBuffer())
   // A host without Range support sends the whole archive.
-  if (response.status === STATUS_OK) return { bytes, offset: 0, totalBytes: bytes.length, etag }
+  if (response.status === HTTP_STATUS.ok) return { bytes, offset: 0, totalBytes: bytes.length, etag }
 
-  assertStatus(response, STATUS_PARTIAL_CONTENT)
+  assertStatus(response, HTTP_STATUS.partialContent)
   const [receivedRange, totalText] = (response.headers.get('Content-Range') ?? '').split('/')
   const expectedRange = `bytes ${offset}-${offset + bytes.length - 1}`
   const totalBytes = Number(totalText)
@@ -74,8 +72,8 @@ export function getArchiveUrl(serverUrl: string, remoteKey: string): string {
  * a mismatch would return the whole archive, which React Native's `fetch` receives in full before it resolves.
  */
 export function fetchArchiveChunk(url: string, range: ByteRange, signal: AbortSignal): Promise<ArchiveChunk | null> {
-  const headers = { Range: `bytes=${range.offset}-${range.offset + range.length - 1}` }
-  return sendRequest({ url, headers, signal }, async (response) =>
-    response.status === STATUS_RANGE_NOT_SATISFIABLE ? null : readChunk(response, range.offset),
+  const headers = { Range: formatRangeHeader(range) }
+  return sendGetRequest({ url, headers, signal }, async (response) =>
+    response.status === HTTP_STATUS.rangeNotSatisfiable ? null : readChunk(response, range.offset),
   )
 }

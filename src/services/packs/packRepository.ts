@@ -13,14 +13,12 @@ import {
 } from '@/domain/packManifest'
 
 import { loadDocument, loadDocuments, saveDocument } from '../documents'
-import type { FileLocation, FileSystem } from '../fileSystem'
+import { type FileLocation, type FileSystem, getChildLocation } from '../fileSystem'
 import type { KeyValueStore } from '../keyValueStore'
-import type { Services } from '../services'
+import type { StorageServices } from '../services'
 
 const PACK_KEY_PREFIX = 'pack/'
 const INDEX_KEY = 'packIndex'
-
-export type PackStorage = Pick<Services, 'fileSystem' | 'keyValueStore'>
 
 /** Outlives the pack's files, so that its clips keep their names and lengths. */
 const packRecordSchema = z.object({
@@ -37,7 +35,7 @@ export function getPackDirectory(packId: string): FileLocation {
 
 /** The existence of this file marks a pack as installed, so that removal needs no write and works on a full disk. */
 function getManifestLocation(packId: string): FileLocation {
-  return { root: 'documents', path: `${getPackDirectory(packId).path}/${PACK_MANIFEST_FILE_NAME}` }
+  return getChildLocation(getPackDirectory(packId), PACK_MANIFEST_FILE_NAME)
 }
 
 export async function deletePackFiles(fileSystem: FileSystem, packId: string): Promise<void> {
@@ -55,7 +53,7 @@ export async function loadIncludedPacks(fileSystem: FileSystem): Promise<LocalPa
 }
 
 /** Omits a pack whose record is unreadable. The record holds no user data, so a new download restores it. */
-export async function loadDownloadedPacks({ fileSystem, keyValueStore }: PackStorage): Promise<LocalPack[]> {
+export async function loadDownloadedPacks({ fileSystem, keyValueStore }: StorageServices): Promise<LocalPack[]> {
   const { documents } = await loadDocuments(keyValueStore, PACK_KEY_PREFIX, packRecordSchema)
   return Promise.all(
     documents.map(async ({ manifest, sizeBytes }) => {
@@ -71,7 +69,7 @@ export function saveDownloadedPack(store: KeyValueStore, { manifest, sizeBytes }
 }
 
 /** Returns the index last received from the server or, before the first connection, the copy inside the app. */
-export async function loadPackIndex({ fileSystem, keyValueStore }: PackStorage): Promise<PackIndexEntry[]> {
+export async function loadPackIndex({ fileSystem, keyValueStore }: StorageServices): Promise<PackIndexEntry[]> {
   const record = await loadDocument(keyValueStore, INDEX_KEY, indexRecordSchema)
   return record?.entries ?? packIndexSchema.parse(await readBundledJson(fileSystem, BUNDLED_PACK_INDEX_FILE_NAME))
 }

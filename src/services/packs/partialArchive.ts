@@ -3,7 +3,7 @@ import { z } from 'zod'
 
 import { loadDocuments, saveDocument } from '../documents'
 import type { FileLocation } from '../fileSystem'
-import type { PackStorage } from './packRepository'
+import type { StorageServices } from '../services'
 
 const KEY_PREFIX = 'packDownload/'
 
@@ -31,7 +31,7 @@ export function getReceivedFraction(archive: PartialArchive | undefined): number
   return archive === undefined ? 0 : archive.receivedBytes / archive.totalBytes
 }
 
-export async function loadPartialArchives({ keyValueStore, fileSystem }: PackStorage): Promise<PartialArchive[]> {
+export async function loadPartialArchives({ keyValueStore, fileSystem }: StorageServices): Promise<PartialArchive[]> {
   const { documents } = await loadDocuments(keyValueStore, KEY_PREFIX, archiveVersionSchema)
   return Promise.all(
     documents.map(async (version) => {
@@ -41,17 +41,23 @@ export async function loadPartialArchives({ keyValueStore, fileSystem }: PackSto
   )
 }
 
-export async function loadPartialArchive(storage: PackStorage, packId: string): Promise<PartialArchive | undefined> {
+export async function loadPartialArchive(
+  storage: StorageServices,
+  packId: string,
+): Promise<PartialArchive | undefined> {
   return (await loadPartialArchives(storage)).find((archive) => archive.packId === packId)
 }
 
-export async function deletePartialArchive({ keyValueStore, fileSystem }: PackStorage, packId: string): Promise<void> {
+export async function deletePartialArchive(
+  { keyValueStore, fileSystem }: StorageServices,
+  packId: string,
+): Promise<void> {
   await fileSystem.deleteEntry(getArchiveLocation(packId))
   await keyValueStore.removeItem(KEY_PREFIX + packId)
 }
 
 /** Replaces any bytes of the pack with an empty archive of `version`. */
-export async function createPartialArchive(storage: PackStorage, version: ArchiveVersion): Promise<PartialArchive> {
+export async function createPartialArchive(storage: StorageServices, version: ArchiveVersion): Promise<PartialArchive> {
   await deletePartialArchive(storage, version.packId)
   await saveDocument(storage.keyValueStore, KEY_PREFIX + version.packId, { ...version, formatVersion: 1 })
   return { ...version, receivedBytes: 0 }

@@ -6,7 +6,7 @@ import { AccountError } from '../accountError'
 import { downloadToTemporaryFile } from '../http/fileTransport'
 import { assertSuccess, HTTP_STATUS, type HttpResponse, parseSuccessBody } from '../http/httpResponse'
 import { runWithIdleTimeout } from '../http/idleTimeout'
-import { fetchResponse, readTextResponse, sendWithRetries } from '../http/sendRequest'
+import { fetchResponse, formatRangeHeader, readTextResponse, sendWithRetries } from '../http/sendRequest'
 import { assertPathFound, getAuthorizationHeader, getRouteErrorTag } from './dropboxApi'
 import { callDropbox, type DropboxClient } from './dropboxClient'
 
@@ -64,7 +64,7 @@ function fetchChunk(client: DropboxClient, { fileId, signal }: Download, offset:
       // iOS labels an untyped POST request as a form, which Dropbox rejects.
       'Content-Type': 'application/octet-stream',
       'Dropbox-API-Arg': encodeHeaderJson({ path: fileId }),
-      Range: `bytes=${offset}-${offset + CHUNK_SIZE_BYTES - 1}`,
+      Range: formatRangeHeader({ offset, length: CHUNK_SIZE_BYTES }),
     }
     return sendWithRetries(() => fetchResponse({ method: 'POST', url, headers, signal }, readChunkResponse), signal)
   })

@@ -4,12 +4,14 @@ import { parseJson } from '../../documents'
 import { AccountError, type AccountErrorReason } from '../accountError'
 
 export const HTTP_STATUS = {
+  ok: 200,
   partialContent: 206,
   unauthorized: 401,
   forbidden: 403,
   notFound: 404,
   conflict: 409,
   gone: 410,
+  rangeNotSatisfiable: 416,
   tooManyRequests: 429,
 } as const
 

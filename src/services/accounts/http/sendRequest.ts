@@ -1,17 +1,22 @@
 import { NETWORK_TIMEOUT_MS } from '@/config/limits'
 
+import type { ByteRange } from '../../fileSystem'
 import { AccountError } from '../accountError'
 import { HTTP_STATUS, type HttpResponse, isServerError } from './httpResponse'
 import { runWithIdleTimeout } from './idleTimeout'
 
 const BACKOFF_DELAYS_MS = [500, 1500]
 
-export interface HttpRequest {
+interface HttpRequest {
   method: 'GET' | 'POST'
   url: string
   headers: Record<string, string>
   body?: string
   signal?: AbortSignal
+}
+
+export function formatRangeHeader({ offset, length }: ByteRange): string {
+  return `bytes=${offset}-${offset + length - 1}`
 }
 
 export async function readTextResponse(response: Response): Promise<HttpResponse> {

@@ -17,7 +17,7 @@ const credentialsSchema = z.object({
 })
 export type Credentials = z.infer<typeof credentialsSchema>
 
-export interface CredentialStore {
+interface CredentialStore {
   /** Returns null if the credentials are absent or unreadable. */
   loadCredentials: () => Promise<Credentials | null>
   /** If the write fails, the credentials still apply until the app ends. */
