@@ -3,6 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import type { ReactElement } from 'react'
 
 import { commonText } from '@/lang/common'
+import type { UnreadableDocument } from '@/services/documents'
 
 import { IconButton } from './IconButton'
 import { IconTile } from './IconTile'
@@ -10,17 +11,17 @@ import { ListRow } from './ListRow'
 
 interface UnreadableRowProps {
   name: string
-  reasonText: string
+  reason: UnreadableDocument['reason']
   tileSize?: number
   onDelete: () => void
 }
 
 /** The row of a stored record that could not be loaded. */
-export function UnreadableRow({ name, reasonText, tileSize, onDelete }: UnreadableRowProps): ReactElement {
+export function UnreadableRow({ name, reason, tileSize, onDelete }: UnreadableRowProps): ReactElement {
   return (
     <ListRow
       title={name}
-      subtitle={reasonText}
+      subtitle={commonText.unreadableReasons[reason]}
       subtitleColor="error"
       leading={<IconTile icon={TriangleAlert} color="error" size={tileSize} />}
       trailing={

@@ -18,6 +18,7 @@ export const commonText = {
   saveFailed: "Couldn't save — storage full?",
   saveFailedHint: 'Keep the app open and free some space.',
   undo: 'Undo',
+  unreadableReasons: { corrupt: "Damaged, so it can't be opened", newerVersion: 'Update Trunkline to open it' },
   recoveryTitle: 'Something skipped',
   recoveryMessage: 'This screen ran into a problem. Your songs are still here.',
   recoveryRetry: 'Try again',

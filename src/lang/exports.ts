@@ -39,7 +39,6 @@ export const exportsText = {
   loadFailedTitle: "Couldn't load your exports",
   loadFailedMessage: 'They are still on this phone. Try again.',
   unreadableName: 'Unreadable export',
-  unreadableReasons: { corrupt: "Damaged, so it can't be opened", newerVersion: 'Update Trunkline to open it' },
   deleteMessage: 'Its audio is removed from this phone. Your song and any copies you shared stay.',
   deleteFailed: "Couldn't delete the export. Try again.",
   getSongDetails: ({ durationMs, estimatedSizeBytes, blocker }: ExportPlan): string =>

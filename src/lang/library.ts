@@ -89,10 +89,6 @@ export const libraryText = {
       : `Its clips will be removed from ${formatSongNames(songNames)}. This can't be undone.`,
   unreadableName: 'Unreadable sample',
   unreadableDeleteMessage: "Its audio is deleted too. This can't be undone.",
-  unreadableReasons: {
-    corrupt: "This sample is damaged and can't be opened.",
-    newerVersion: 'Update Trunkline to use this sample.',
-  },
 
   import: 'Import from cloud',
   loadFailedTitle: "Couldn't load the library",

@@ -22,11 +22,7 @@ export const songsText = {
   renameTitle: 'Rename song',
   deleteMessage: "This can't be undone. Its exports stay on your phone.",
   deleteFailed: "Couldn't delete the song. Try again.",
-  unreadableName: 'Unknown song',
-  unreadableReasons: {
-    corrupt: "Can't be opened: its data is damaged",
-    newerVersion: 'Update Trunkline to open this song',
-  },
+  unreadableName: 'Unreadable song',
   getCopyName: (name: string): string => truncateName(name, MAX_NAME_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX,
   getDeleteTitle: (name: string): string => `Delete “${name}”?`,
   getEditedText: (relativeTime: string): string => `Edited ${relativeTime}`,

@@ -43,7 +43,7 @@ function ExportRows({ records, onOpenOverlay }: ExportRowsProps): ReactElement {
           <UnreadableRow
             key={key}
             name={title}
-            reasonText={exportsText.unreadableReasons[reason]}
+            reason={reason}
             onDelete={() => onOpenOverlay({ kind: 'delete', exportId: getExportIdFromKey(key), title })}
           />
         )

@@ -66,7 +66,7 @@ export function SongList({ projects, unreadableProjects, onOpenOverlay }: SongLi
             <UnreadableRow
               key={document.key}
               name={document.name ?? songsText.unreadableName}
-              reasonText={songsText.unreadableReasons[document.reason]}
+              reason={document.reason}
               tileSize={ROW_COVER_SIZE}
               onDelete={() => onOpenOverlay({ kind: 'deleteUnreadable', document })}
             />

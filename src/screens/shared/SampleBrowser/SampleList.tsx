@@ -79,7 +79,7 @@ export function SampleList({
           <View style={styles.unreadable}>
             <UnreadableRow
               name={row.document.name ?? libraryText.unreadableName}
-              reasonText={libraryText.unreadableReasons[row.document.reason]}
+              reason={row.document.reason}
               tileSize={40}
               onDelete={() => onOpenOverlay({ kind: 'deleteUnreadable', document: row.document })}
             />
