@@ -151,3 +151,9 @@ test('missing and preparing clips', async ({ page, topScreen }) => {
   await page.evaluate(() => window.previewApp.stores.playback.setState({ preparingClipIds: new Set(['hats']) }))
   await saveScreenshot(page, 'arranger-missing')
 })
+
+test('a song that no longer exists', async ({ page, topScreen }) => {
+  await page.evaluate(() => window.previewApp.services.navigator.pushScreen('arranger', { projectId: 'deleted' }))
+  await topScreen.getByText('Song not found').first().waitFor()
+  await saveScreenshot(page, 'arranger-not-found')
+})

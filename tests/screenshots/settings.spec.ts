@@ -1,4 +1,4 @@
-import { tapButton } from '../support/preview/actions'
+import { getButton, tapButton } from '../support/preview/actions'
 import { expect, test } from '../support/preview/fixtures'
 import { saveScreenshot } from '../support/preview/screenshot'
 
@@ -24,4 +24,17 @@ test('settings @main', async ({ page, topScreen }) => {
   await saveScreenshot(page, 'settings-about')
   await topScreen.getByRole('button', { name: /^Cache/ }).tap()
   await saveScreenshot(page, 'settings-clear-cache')
+})
+
+test('storage that is being measured or cannot be measured', async ({ page, topScreen }) => {
+  const freeBytes = await page.evaluateHandle(() => {
+    const deferred = Promise.withResolvers()
+    window.previewApp.services.fileSystem.getFreeBytes = () => deferred.promise
+    return deferred
+  })
+  await tapButton(topScreen, 'Settings')
+  await saveScreenshot(page, 'settings-measuring')
+  await freeBytes.evaluate(({ reject }) => reject(new Error('getFreeBytes failed')))
+  await expect(getButton(topScreen, 'Retry')).toBeVisible()
+  await saveScreenshot(page, 'settings-measure-failed')
 })
