@@ -3,7 +3,6 @@ import { type ReactElement, useEffect } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated'
 
-import { getGlassStyle } from '@/theme/glass'
 import { MAX_OVERLAY_WIDTH, SCREEN_MARGIN, SPRING_CONFIG, TOUCH_TARGET_SIZE } from '@/theme/metrics'
 import { createThemedStyles } from '@/theme/theme'
 
@@ -57,7 +56,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
     pointerEvents: 'box-none',
   },
   capsule: {
-    ...getGlassStyle(colors, 'high'),
     flexDirection: 'row',
     flexShrink: 1,
     alignItems: 'center',
@@ -65,6 +63,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: 6,
     borderRadius: TOUCH_TARGET_SIZE / 2,
+    backgroundColor: colors.background,
+    boxShadow: `0 6px 20px ${colors.shadow}`,
   },
   message: {
     flexDirection: 'row',

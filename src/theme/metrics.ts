@@ -8,5 +8,6 @@ export const MAX_OVERLAY_WIDTH = 560
 
 export const DISABLED_OPACITY = 0.4
 export const PRESSED_OPACITY = 0.6
+export const TINT_OPACITY = 0.2
 
 export const SPRING_CONFIG = { damping: 32, stiffness: 380, mass: 1 } as const

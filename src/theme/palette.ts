@@ -34,7 +34,7 @@ export const DARK_PALETTE: Palette = {
   border: '#DCEDC921',
   error: '#FF6B61',
   errorContainer: '#FF453A29',
-  overlayFill: '#232E22F2',
+  overlayFill: '#232E22FC',
   overlayBorder: '#DEF1D033',
   overlayHighlight: '#EFFFDD45',
   scrim: '#000000A6',
@@ -51,7 +51,7 @@ export const LIGHT_PALETTE: Palette = {
   surfaceInset: '#EDF0E6',
   surface: '#FFFFFA',
   textPrimary: '#19211A',
-  textSecondary: '#60695E',
+  textSecondary: '#596257',
   accent: '#3D5C27',
   onAccent: '#FFFFFF',
   accentContainer: '#3D5C271A',
@@ -59,7 +59,7 @@ export const LIGHT_PALETTE: Palette = {
   border: '#273A1F24',
   error: '#C40013',
   errorContainer: '#D700151F',
-  overlayFill: '#FBFCF5F2',
+  overlayFill: '#FBFCF5FC',
   overlayBorder: '#31442629',
   overlayHighlight: '#FFFFFF',
   scrim: '#11161273',
@@ -79,4 +79,9 @@ export function applyOpacity(hexColor: string, opacity: number): string {
       .toString(16)
       .padStart(2, '0')
   )
+}
+
+/** Returns the color of an area such as a clip or a pad. The light palette's colors suit text and are too dark for it. */
+export function getFillColor(role: SampleCategory | 'error', opacity: number): string {
+  return applyOpacity(DARK_PALETTE[role], opacity)
 }

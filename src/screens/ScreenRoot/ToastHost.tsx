@@ -1,14 +1,18 @@
 import { type ReactElement, useEffect } from 'react'
 
+import { ThemeOverride } from '@/components/ThemeOverride'
 import { Toast } from '@/components/Toast'
 import { useApp, useStoreState } from '@/core/appContext'
 import { dismissToast } from '@/core/toast'
+import { useTheme } from '@/theme/theme'
 
 const SHORT_DURATION_MS = 2800
 const LONG_DURATION_MS = 6000
 
+/** Shows the current toast in the opposite theme, so that it stands out from the cards and sheets below it. */
 export function ToastHost(): ReactElement | null {
   const app = useApp()
+  const { isDark } = useTheme()
   const message = useStoreState('toast', (state) => state.message)
 
   useEffect(() => {
@@ -26,11 +30,13 @@ export function ToastHost(): ReactElement | null {
   }
 
   return (
-    <Toast
-      key={message.text}
-      text={message.text}
-      tone={message.tone}
-      action={message.action && { label: message.action.label, onPress: runAction }}
-    />
+    <ThemeOverride isDark={!isDark}>
+      <Toast
+        key={message.text}
+        text={message.text}
+        tone={message.tone}
+        action={message.action && { label: message.action.label, onPress: runAction }}
+      />
+    </ThemeOverride>
   )
 }

@@ -1,16 +1,16 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
-import { type ReactElement, useMemo } from 'react'
+import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 
 import { Chip } from '@/components/Chip'
 import { type GradientColors, GradientFill } from '@/components/GradientFill'
 import { StepRecord } from '@/components/StepRecord'
 import { Text } from '@/components/Text'
+import { ThemeOverride } from '@/components/ThemeOverride'
 import type { Project } from '@/domain/project'
 import { formatPastTime } from '@/lang/format'
 import { songsText } from '@/lang/songs'
 import { RADII } from '@/theme/metrics'
-import { createTheme, ThemeContext, useTheme } from '@/theme/theme'
 
 import { SongPlayButton } from './SongPlayButton'
 import { useSongSummary } from './useSongSummary'
@@ -25,11 +25,9 @@ interface HeroCardProps {
 
 /** The latest song. The card is dark in both themes. */
 export function HeroCard({ project, onOpen }: HeroCardProps): ReactElement {
-  const { fontScale } = useTheme()
-  const darkTheme = useMemo(() => createTheme(true, fontScale), [fontScale])
   const { cover, detailsText } = useSongSummary(project)
   return (
-    <ThemeContext value={darkTheme}>
+    <ThemeOverride isDark>
       <View style={styles.card}>
         <GradientFill colors={HERO_GRADIENT} />
         <View style={styles.texts}>
@@ -57,7 +55,7 @@ export function HeroCard({ project, onOpen }: HeroCardProps): ReactElement {
           </View>
         </Pressable>
       </View>
-    </ThemeContext>
+    </ThemeOverride>
   )
 }
 

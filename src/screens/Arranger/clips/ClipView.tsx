@@ -8,8 +8,8 @@ import { getRepeatLengthBeats } from '@/domain/timeline'
 import { clipText, getClipName } from '@/lang/clips'
 import { joinDetails } from '@/lang/format'
 import { formatPosition } from '@/lang/position'
-import { DISABLED_OPACITY, RADII } from '@/theme/metrics'
-import { applyOpacity } from '@/theme/palette'
+import { DISABLED_OPACITY, RADII, TINT_OPACITY } from '@/theme/metrics'
+import { applyOpacity, getFillColor } from '@/theme/palette'
 import { useTheme } from '@/theme/theme'
 
 import { TILE_WIDTH } from '../viewport/viewportGeometry'
@@ -58,7 +58,7 @@ export const ClipView = memo(function ClipView(props: ClipViewProps): ReactEleme
   const surfaceStyle = {
     borderRadius: Math.min(RADII.clip, 2 + clipWidth / 8),
     borderColor: applyOpacity(colors[colorRole], 0.45),
-    backgroundColor: applyOpacity(colors[colorRole], hasContent ? 0.16 : 0.9),
+    backgroundColor: hasContent ? getFillColor(colorRole, TINT_OPACITY) : colors[colorRole],
   }
 
   return (

@@ -7,15 +7,14 @@ import { Touchable } from '@/components/Touchable'
 import type { Note } from '@/domain/pattern/pattern'
 import type { SampleCategory } from '@/domain/sample'
 import { stepsText } from '@/lang/pattern'
-import { DISABLED_OPACITY, RADII } from '@/theme/metrics'
-import { applyOpacity } from '@/theme/palette'
+import { DISABLED_OPACITY, RADII, TINT_OPACITY } from '@/theme/metrics'
+import { applyOpacity, getFillColor } from '@/theme/palette'
 import { createThemedStyles, useTheme } from '@/theme/theme'
 
 import { HitBars } from './HitBars'
 
 /** The space around a pad, which is part of its touch target and holds the selection ring. */
 export const PAD_MARGIN = 4
-const TINT_OPACITY = 0.22
 const ACCESSIBILITY_ACTIONS = [{ name: 'select', label: stepsText.selectStep }]
 
 interface StepPadProps {
@@ -37,10 +36,12 @@ interface StepPadProps {
 export function StepPad(props: StepPadProps): ReactElement {
   const { stepNumber, stepIndex, playingStep, note, category, isSelected, isOffGrid, onToggle, onSelect } = props
   const styles = useStyles()
-  const { colors } = useTheme()
+  const { colors, isDark } = useTheme()
   const isOn = note !== undefined && !isOffGrid
   const isColored = note !== undefined || props.isInsideRoll
-  const backgroundColor = applyOpacity(colors[category], isOn ? 1 : TINT_OPACITY)
+  const backgroundColor = getFillColor(category, isOn ? 1 : TINT_OPACITY)
+  const coloredStyle = { backgroundColor, borderColor: colors[isOn ? category : 'border'] }
+  const onFillColor = isDark ? 'background' : 'textPrimary'
   const playheadStyle = useAnimatedStyle(() => ({ opacity: playingStep.get() === stepIndex ? 1 : 0 }))
   return (
     <Touchable
@@ -54,12 +55,12 @@ export function StepPad(props: StepPadProps): ReactElement {
       style={styles.target}
     >
       {isSelected && <View style={styles.selectionRing} />}
-      <View style={[styles.pad, isColored && { backgroundColor }, props.isTrimmedOff && styles.trimmedOff]}>
+      <View style={[styles.pad, isColored && coloredStyle, props.isTrimmedOff && styles.trimmedOff]}>
         <Animated.View style={[styles.playhead, playheadStyle]} />
-        <Text variant="caption" color={isOn ? 'background' : 'textSecondary'} maxFontScale={1.2} style={styles.number}>
+        <Text variant="caption" color={isOn ? onFillColor : 'textSecondary'} maxFontScale={1.2} style={styles.number}>
           {stepNumber}
         </Text>
-        {note && <HitBars roll={note.roll} velocity={note.velocity} color={isOn ? 'background' : category} />}
+        {note && <HitBars roll={note.roll} velocity={note.velocity} color={isOn ? onFillColor : category} />}
       </View>
     </Touchable>
   )
