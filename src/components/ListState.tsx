@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: 8, padding: 20 },
   artwork: { marginBottom: 14 },
   text: { maxWidth: 310, textAlign: 'center' },
-  action: { marginTop: 14 },
+  action: { minWidth: 144, marginTop: 14 },
 })

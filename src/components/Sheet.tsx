@@ -18,6 +18,8 @@ import { useBackHandler } from './useBackHandler'
 import { useSheetMotion } from './useSheetMotion'
 
 const EDGE_GAP = 8
+/** Above the available height of a phone, so that it limits only tablets. */
+const MAX_PANEL_HEIGHT = 880
 
 interface SheetProps {
   title: string
@@ -107,7 +109,7 @@ export function Sheet({
             <ScrollView
               alwaysBounceVertical={false}
               keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
+              contentContainerStyle={[styles.content, footer !== undefined && styles.contentAboveFooter]}
               style={styles.scrollView}
             >
               {children}
@@ -129,6 +131,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     flexShrink: 1,
     width: '100%',
     maxWidth: MAX_OVERLAY_WIDTH,
+    maxHeight: MAX_PANEL_HEIGHT,
     borderRadius: RADII.sheet,
     backgroundColor: colors.surface,
     overflow: 'hidden',
@@ -150,5 +153,6 @@ const useStyles = createThemedStyles(({ colors }) => ({
   },
   scrollView: { flexGrow: 0 },
   content: { gap: 12, paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: SCREEN_MARGIN },
-  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingBottom: SCREEN_MARGIN },
+  contentAboveFooter: { paddingBottom: 8 },
+  footer: { gap: 8, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8, paddingBottom: SCREEN_MARGIN },
 }))

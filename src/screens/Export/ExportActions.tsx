@@ -6,12 +6,13 @@ import Play from 'lucide-react-native/icons/play'
 import Share from 'lucide-react-native/icons/share'
 import Square from 'lucide-react-native/icons/square'
 import Trash from 'lucide-react-native/icons/trash'
-import type { ReactElement } from 'react'
+import type { ComponentProps, ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
 import { Text } from '@/components/Text'
+import { useIsNarrow } from '@/components/useIsNarrow'
 import { useApp, useStoreState } from '@/core/appContext'
 import { getExportAudio } from '@/core/exports/sendAudio'
 import { sendUploadLink } from '@/core/exports/uploadExport'
@@ -24,11 +25,15 @@ import { getExportFileLocation } from '@/services/exportRepository'
 import { useAudioSender } from '../shared/useAudioSender'
 import type { OpenExportOverlay } from './ExportOverlay'
 
-const SEND_BUTTON_PROPS = { tone: 'neutral', size: 'small', style: { flexGrow: 1 } } as const
-
 interface ExportActionsProps {
   record: ExportRecord
   onOpenOverlay: OpenExportOverlay
+}
+
+/** Omits its icon in a narrow window, so that three buttons fit in one row. */
+function SendButton({ icon, ...props }: ComponentProps<typeof Button>): ReactElement {
+  const isNarrow = useIsNarrow()
+  return <Button {...props} icon={isNarrow ? undefined : icon} tone="neutral" size="small" style={styles.sendButton} />
 }
 
 function PlayButton({ record }: { record: ExportRecord }): ReactElement {
@@ -60,8 +65,7 @@ function UploadButton({ record, onOpenOverlay }: ExportActionsProps): ReactEleme
   const { remoteUrl } = record
   if (remoteUrl !== null) {
     return (
-      <Button
-        {...SEND_BUTTON_PROPS}
+      <SendButton
         label={sharingText.sendLink}
         aria-label={sharingText.getSendLinkLabel(exportsText.getRecordTitle(record))}
         icon={Link}
@@ -70,8 +74,7 @@ function UploadButton({ record, onOpenOverlay }: ExportActionsProps): ReactEleme
     )
   }
   return (
-    <Button
-      {...SEND_BUTTON_PROPS}
+    <SendButton
       label={sharingText.upload}
       icon={CloudUpload}
       disabled={record.shareState === 'uploading'}
@@ -99,20 +102,13 @@ export function ExportActions({ record, onOpenOverlay }: ExportActionsProps): Re
     <View style={styles.actions}>
       <View style={styles.sendRow}>
         <UploadButton record={record} onOpenOverlay={onOpenOverlay} />
-        <Button
-          {...SEND_BUTTON_PROPS}
+        <SendButton
           label={sharingText.share}
           icon={Share}
           isBusy={pendingTarget === 'shareSheet'}
           onPress={() => void sendTo('shareSheet')}
         />
-        <Button
-          {...SEND_BUTTON_PROPS}
-          label={sharingText.email}
-          icon={Mail}
-          isBusy={pendingTarget === 'email'}
-          onPress={emailExport}
-        />
+        <SendButton label={sharingText.email} icon={Mail} isBusy={pendingTarget === 'email'} onPress={emailExport} />
       </View>
       <View style={styles.fileRow}>
         <PlayButton record={record} />
@@ -141,6 +137,7 @@ export function ExportActions({ record, onOpenOverlay }: ExportActionsProps): Re
 const styles = StyleSheet.create({
   actions: { paddingBottom: 6 },
   sendRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 },
+  sendButton: { flexGrow: 1 },
   fileRow: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -6 },
   details: { flex: 1, marginLeft: 6 },
 })

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native'
 
 import { Chip } from '@/components/Chip'
 import { IconButton } from '@/components/IconButton'
+import { useIsNarrow } from '@/components/useIsNarrow'
 import { useApp } from '@/core/appContext'
 import { editPattern } from '@/core/pattern/editPattern'
 import { addBar, canAddBar, getBarCount } from '@/domain/pattern/barEdits'
@@ -27,6 +28,8 @@ export function BarPicker({ onSelect, ...props }: BarPickerProps): ReactElement 
   const [contentWidth, setContentWidth] = useState(0)
   const barCount = getBarCount(clip.pattern, project.beatsPerBar)
   const shownBarIndex = getShownBarIndex(props)
+  const isNarrow = useIsNarrow()
+  const showsNumbersOnly = barCount > (isNarrow ? 1 : MAX_LABELED_BAR_COUNT)
 
   useEffect(() => {
     const chipCenterX = ((shownBarIndex + 0.5) / barCount) * contentWidth
@@ -58,7 +61,7 @@ export function BarPicker({ onSelect, ...props }: BarPickerProps): ReactElement 
           {Array.from({ length: barCount }, (_, barIndex) => (
             <Chip
               key={barIndex}
-              label={barCount > MAX_LABELED_BAR_COUNT ? String(barIndex + 1) : patternText.getBarLabel(barIndex + 1)}
+              label={showsNumbersOnly ? String(barIndex + 1) : patternText.getBarLabel(barIndex + 1)}
               aria-label={patternText.getBarLabel(barIndex + 1)}
               isSelected={barIndex === shownBarIndex}
               onPress={() => selectBar(barIndex)}

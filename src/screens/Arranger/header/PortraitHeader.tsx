@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native'
 import { ScreenHeader } from '@/components/ScreenHeader'
 import type { Project } from '@/domain/project'
 import { getGlassStyle } from '@/theme/glass'
-import { MAX_OVERLAY_WIDTH, RADII } from '@/theme/metrics'
+import { MAX_CONTENT_WIDTH, RADII } from '@/theme/metrics'
 import { createThemedStyles, useTheme } from '@/theme/theme'
 
 import { ExportButton } from './ExportButton'
@@ -49,7 +49,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
   capsule: {
     ...getGlassStyle(colors, 'low'),
     width: '100%',
-    maxWidth: MAX_OVERLAY_WIDTH,
+    maxWidth: MAX_CONTENT_WIDTH,
     paddingHorizontal: 6,
     paddingVertical: 4,
     borderRadius: RADII.capsule,

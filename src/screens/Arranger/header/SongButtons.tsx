@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/Button'
 import type { Project } from '@/domain/project'
 import { sectionText } from '@/lang/sections'
-import { MAX_OVERLAY_WIDTH } from '@/theme/metrics'
+import { MAX_CONTENT_WIDTH } from '@/theme/metrics'
 
 import { useSongActions } from './useSongActions'
 
@@ -20,6 +20,6 @@ export function SongButtons({ project }: { project: Project }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 8, width: '100%', maxWidth: MAX_OVERLAY_WIDTH, marginTop: 2, marginBottom: -6 },
+  row: { flexDirection: 'row', gap: 8, width: '100%', maxWidth: MAX_CONTENT_WIDTH, marginTop: 2, marginBottom: -6 },
   mainButton: { flex: 1 },
 })

@@ -32,7 +32,7 @@ export const DragReadout = memo(function DragReadout(): ReactElement {
 const useStyles = createThemedStyles(({ colors }) => ({
   capsule: {
     position: 'absolute',
-    top: -24,
+    top: -14,
     alignSelf: 'center',
     borderRadius: RADII.capsule,
     backgroundColor: colors.textPrimary,

@@ -50,7 +50,7 @@ export const TrackStrip = memo(function TrackStrip({ track, rowIndex }: TrackStr
         style={styles.nameButton}
       >
         <View style={[styles.colorMark, { backgroundColor: colors[track.category] }]} />
-        <Text variant="label" numberOfLines={1} maxFontScale={1.15} style={styles.name}>
+        <Text variant="label" numberOfLines={isLandscape ? 1 : 2} maxFontScale={1.15} style={styles.name}>
           {track.name}
         </Text>
       </Touchable>

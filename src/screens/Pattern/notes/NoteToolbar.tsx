@@ -3,23 +3,21 @@ import LockOpen from 'lucide-react-native/icons/lock-open'
 import Magnet from 'lucide-react-native/icons/magnet'
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles'
 import type { ReactElement } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 
 import { Chip } from '@/components/Chip'
+import { useIsNarrow } from '@/components/useIsNarrow'
 import { useApp } from '@/core/appContext'
 import { followKick } from '@/core/pattern/editPattern'
 import { createRandom } from '@/domain/random'
 import { formatKey } from '@/lang/music'
 import { notesText } from '@/lang/pattern'
-import { useTheme } from '@/theme/theme'
 
 import type { EditorProps } from '../editorView'
 
-const MIN_WIDTH_FOR_ICONS = 360
-
 export function NoteToolbar({ openPattern, view, updateView }: EditorProps): ReactElement {
   const app = useApp()
-  const isNarrow = useWindowDimensions().width / useTheme().fontScale < MIN_WIDTH_FOR_ICONS
+  const isNarrow = useIsNarrow()
   const keyName = formatKey(openPattern.project.key)
   const gridName = notesText.gridNames[view.noteGrid]
   return (
