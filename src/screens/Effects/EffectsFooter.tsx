@@ -55,4 +55,4 @@ export function EffectsFooter({ track, onNextPassage, onAdd }: EffectsFooterProp
   )
 }
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 8, paddingTop: 8 }, addButton: { flex: 1 } })
+const styles = StyleSheet.create({ row: { flexDirection: 'row', gap: 8 }, addButton: { flex: 1 } })

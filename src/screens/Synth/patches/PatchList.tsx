@@ -1,7 +1,6 @@
 import Check from 'lucide-react-native/icons/check'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
-import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
 
 import { Icon } from '@/components/Icon'
@@ -9,6 +8,7 @@ import { IconButton } from '@/components/IconButton'
 import { ListRow } from '@/components/ListRow'
 import { ListState } from '@/components/ListState'
 import { RowGroup } from '@/components/RowGroup'
+import { UnreadableRow } from '@/components/UnreadableRow'
 import { useStoreState } from '@/core/appContext'
 import type { SynthPatch } from '@/domain/synth/patch'
 import { commonText } from '@/lang/common'
@@ -69,19 +69,11 @@ export function UserPatchList({ onDeleteUnreadable, ...rowProps }: UserPatchList
           <PatchRow key={patch.id} patch={patch} {...rowProps} />
         ))}
       {unreadablePatches.map((document) => (
-        <ListRow
+        <UnreadableRow
           key={document.key}
-          title={document.name ?? patchText.unreadableName}
-          subtitle={patchText.unreadableReasons[document.reason]}
-          subtitleColor="error"
-          trailing={
-            <IconButton
-              label={commonText.delete}
-              icon={Trash}
-              tone="plain"
-              onPress={() => onDeleteUnreadable(document)}
-            />
-          }
+          name={document.name ?? patchText.unreadableName}
+          reason={document.reason}
+          onDelete={() => onDeleteUnreadable(document)}
         />
       ))}
     </RowGroup>
