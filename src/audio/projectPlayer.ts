@@ -11,6 +11,7 @@ import {
 } from '@/domain/transport'
 import type { TrackNode } from '@/services/audio/audioGraph'
 
+import { createBatchCompiler } from './batchCompiler'
 import type { BufferCache, BufferLease } from './bufferCache'
 import { CLOCK_POLL_INTERVAL_MS, type LiveOutput, type OutputLease, SCHEDULING_LEAD_FRAMES } from './liveOutput'
 import { createMixPlayer, type LoadProgress } from './mixPlayer'
@@ -71,7 +72,7 @@ async function waitUntilPlayable(leases: readonly BufferLease[]): Promise<void> 
 }
 
 function getTempoSwitchDelayFrames({ tracks }: Mix): number {
-  const eventCount = tracks.reduce((count, track) => count + track.trackEvents.events.length, 0)
+  const eventCount = tracks.reduce((count, track) => count + track.trackEvents.getValue().events.length, 0)
   return Math.floor(eventCount * LEAD_FRAMES_PER_EVENT)
 }
 
@@ -84,7 +85,10 @@ export function createProjectPlayer(liveOutput: LiveOutput, cache: BufferCache):
     hasEnded: false,
     ...mixPlayer.getLoadProgress(),
   }))
+  const compiler = createBatchCompiler()
   let song: (Song & Mix) | null = null
+  /** Replaces `song`, which plays on until then, when its events are compiled. */
+  let pendingSong: (Song & Mix) | null = null
   let session: Session | null = null
 
   /** Nodes are updated only during playback, because a suspended graph queues what it is sent. */
@@ -120,9 +124,10 @@ export function createProjectPlayer(liveOutput: LiveOutput, cache: BufferCache):
     applyChanges({ ...transport, isImmediate })
   }
 
-  function loadSong(nextSong: Song): void {
+  function applySong(nextSong: Song & Mix): void {
     const isLoopChanged = !areBeatRangesEqual(nextSong.loop, song?.loop ?? null)
-    song = { ...nextSong, ...compileMix(nextSong, song) }
+    song = nextSong
+    pendingSong = null
     mixPlayer.setTracks(song.tracks)
     const { transport } = store.getState()
     if (transport === null) applyChanges(null)
@@ -131,12 +136,24 @@ export function createProjectPlayer(liveOutput: LiveOutput, cache: BufferCache):
     else applyChanges(transport)
   }
 
+  function loadSong(input: Song): void {
+    const nextSong = { ...input, ...compileMix(input, pendingSong ?? song) }
+    if (store.getState().transport === null) {
+      compiler.precompileTracks(nextSong.tracks)
+      applySong(nextSong)
+    } else {
+      pendingSong = nextSong
+      compiler.compileTracks(nextSong.tracks, () => applySong(nextSong))
+    }
+  }
+
   /** Leaves the nodes running, so that the last sounds of a song ring out. */
   function endSession(pausedBeat: number, hasEnded: boolean): void {
     clearInterval(session?.endTimer)
     session?.output?.release()
     session = null
     store.setState({ isPlaying: false, transport: null, pausedBeat, hasEnded })
+    if (pendingSong !== null) loadSong(pendingSong)
   }
 
   function pausePlayback(): void {
@@ -147,6 +164,7 @@ export function createProjectPlayer(liveOutput: LiveOutput, cache: BufferCache):
 
   function unloadSong(): void {
     pausePlayback()
+    compiler.cancelCompilation()
     song = null
     mixPlayer.setTracks([])
     applyChanges(null)

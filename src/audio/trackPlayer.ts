@@ -1,7 +1,6 @@
 import { getEffectSettings } from '@/domain/effects/effectSettings'
 import { retargetEvent } from '@/domain/events/bufferSource'
-import type { MixTrack } from '@/domain/events/mix'
-import type { TrackEvents } from '@/domain/events/trackEvents'
+import { compileGainEnvelope, type MixTrack } from '@/domain/events/mix'
 import type { AudioGraph, BusNode, Sequence, TrackNode, Transport } from '@/services/audio/audioGraph'
 
 import type { BufferCache, BufferLease } from './bufferCache'
@@ -36,7 +35,8 @@ interface NodeState {
 }
 
 /** Events whose buffer is not loaded resample a substitute, or are omitted if there is none. */
-function createSequence({ events, sources }: TrackEvents, cache: BufferCache): Sequence {
+function createSequence({ trackEvents, sources }: MixTrack, cache: BufferCache): Sequence {
+  const { events } = trackEvents.getValue()
   const lookups = sources.map((source) => cache.findBuffer(source))
   const loadedBuffers = lookups.filter((loaded) => loaded !== undefined)
   const buffers = loadedBuffers.map((loaded) => loaded.buffer)
@@ -51,13 +51,15 @@ function createSequence({ events, sources }: TrackEvents, cache: BufferCache): S
 }
 
 function syncChannel(node: TrackNode, { mixTrack, bpm }: NodeState, previous: NodeState | null): void {
-  const { track, gain, duckingEnvelope } = mixTrack
+  const { track, gain, duckingEvents } = mixTrack
   if (track.effects !== previous?.mixTrack.track.effects || bpm !== previous.bpm) {
     node.setEffects(track.effects.map((slot) => getEffectSettings(slot, bpm)))
   }
   if (gain !== previous?.mixTrack.gain) node.setGain(gain)
   if (track.pan !== previous?.mixTrack.track.pan) node.setPan(track.pan)
-  if (duckingEnvelope !== previous?.mixTrack.duckingEnvelope) node.setGainEnvelope(duckingEnvelope)
+  if (duckingEvents !== previous?.mixTrack.duckingEvents || track.ducking !== previous.mixTrack.track.ducking) {
+    node.setGainEnvelope(compileGainEnvelope(mixTrack))
+  }
 }
 
 /** Calls `onLoad` each time one of the track's buffers finishes loading or fails to. */
@@ -75,7 +77,7 @@ export function createTrackPlayer(initialTrack: MixTrack, cache: BufferCache, on
   }
 
   /** Acquires before it releases, so that a buffer that is still needed keeps loading. */
-  function replaceLeases(sources: TrackEvents['sources']): void {
+  function replaceLeases(sources: MixTrack['sources']): void {
     const previousLeases = leases
     leases = sources.map((source) => cache.acquireBuffer(source))
     isSequenceStale = true
@@ -86,14 +88,14 @@ export function createTrackPlayer(initialTrack: MixTrack, cache: BufferCache, on
   }
 
   function setTrack(nextTrack: MixTrack): void {
-    if (nextTrack.trackEvents !== mixTrack.trackEvents) replaceLeases(nextTrack.trackEvents.sources)
+    if (nextTrack.trackEvents !== mixTrack.trackEvents) replaceLeases(nextTrack.sources)
     mixTrack = nextTrack
   }
 
   /** Changed events are timed for the tempo of `transport`, so both take effect at the same frame. */
   function startTransport(trackNode: TrackNode, transport: TrackTransport): void {
-    if (transport.isImmediate === true) trackNode.triggerSequence(createSequence(mixTrack.trackEvents, cache))
-    else if (isSequenceStale) trackNode.setSequence(createSequence(mixTrack.trackEvents, cache), transport)
+    if (transport.isImmediate === true) trackNode.triggerSequence(createSequence(mixTrack, cache))
+    else if (isSequenceStale) trackNode.setSequence(createSequence(mixTrack, cache), transport)
     else trackNode.setTransport(transport)
   }
 
@@ -105,7 +107,7 @@ export function createTrackPlayer(initialTrack: MixTrack, cache: BufferCache, on
     nodeState = { mixTrack, bpm, transport }
     syncChannel(node, nodeState, previousState)
     if (isTransportNew && transport !== null) startTransport(node, transport)
-    else if (isSequenceStale) node.setSequence(createSequence(mixTrack.trackEvents, cache))
+    else if (isSequenceStale) node.setSequence(createSequence(mixTrack, cache))
     isSequenceStale = false
     if (previousState === null) node.connectTo(master)
   }
@@ -121,7 +123,7 @@ export function createTrackPlayer(initialTrack: MixTrack, cache: BufferCache, on
     node?.dispose()
   }
 
-  replaceLeases(mixTrack.trackEvents.sources)
+  replaceLeases(mixTrack.sources)
   return {
     setTrack,
     syncNode,

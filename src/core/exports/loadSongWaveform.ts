@@ -7,7 +7,7 @@ import { loadPeaks } from '../library/usePeaks'
 
 export async function loadSongWaveform(app: App, project: Project): Promise<Uint8Array> {
   const mix = compileMix({ project, samples: app.stores.library.getState().samples, soloTrackId: null })
-  const samples = new Set(mix.tracks.flatMap(({ trackEvents }) => trackEvents.sources.map(({ sample }) => sample)))
+  const samples = new Set(mix.tracks.flatMap(({ sources }) => sources.map(({ sample }) => sample)))
   const entries = await Promise.all(
     [...samples].map(async (sample) => [sample.id, await loadPeaks(app, sample)] as const),
   )

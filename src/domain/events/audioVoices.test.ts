@@ -1,16 +1,17 @@
 import { buildAudioClip, buildProject, buildSample, buildTrack, indexSamples } from '../../../tests/support/factories'
-import { compileTrackEvents } from './compileTrackEvents'
+import { compileTrack } from './compileTrack'
 
 /** One bar at 120 BPM. */
 const LOOP = { originalBpm: 120, durationMs: 2000 }
 
 function compileClips(clips, { sample = {}, track = {}, song = {} } = {}) {
   const audioClips = clips.map((clip) => buildAudioClip({ trimEndMs: sample.durationMs ?? 1000, ...clip }))
-  return compileTrackEvents(
+  const { sources, trackEvents } = compileTrack(
     buildTrack({ ...track, clips: audioClips }),
     buildProject({ bpm: 120, ...song }),
     indexSamples(buildSample(sample)),
   )
+  return { sources, ...trackEvents.getValue() }
 }
 
 test('rounds the start of each repeat from its absolute position', () => {

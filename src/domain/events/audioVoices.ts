@@ -17,7 +17,7 @@ const LOOP_START_FADE_FRAMES = 32
 const TRIM_TOLERANCE_MS = 0.03
 
 /** The audio clips of one track that play the same sample, and therefore the same buffer. */
-interface AudioClipGroup {
+export interface AudioClipGroup {
   clips: readonly AudioClip[]
   source: BufferSource
   pitchRate: number

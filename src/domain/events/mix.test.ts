@@ -1,6 +1,6 @@
 import { buildAudioClip, buildProject, buildSample, buildTrack, indexSamples } from '../../../tests/support/factories'
 import { updateTrack } from '../projectTree'
-import { compileMix } from './mix'
+import { compileGainEnvelope, compileMix } from './mix'
 
 const samples = indexSamples(buildSample())
 const DUCKED_TRACKS = [{ id: 'kick' }, { id: 'bass', ducking: { sourceTrackId: 'kick', depth: 0.75, releaseMs: 100 } }]
@@ -45,16 +45,20 @@ test('keeps the events of a track whose volume changed', () => {
   expect(changeTrack(mix, 'kick', { volume: 1 }).tracks[0].trackEvents).toBe(mix.tracks[0].trackEvents)
 })
 
+test('compiles no events before they are read', () => {
+  expect(compileTracks(DUCKED_TRACKS).tracks.map(({ trackEvents }) => trackEvents.isComputed())).toEqual([false, false])
+})
+
 test('compiles a track again when its sample changes', () => {
   const mix = compileTracks([{}])
 
   const nextMix = compileMix({ ...mix, samples: indexSamples(buildSample({ downloaded: false })) }, mix)
 
-  expect(nextMix.tracks[0].trackEvents.events).toEqual([])
+  expect(nextMix.tracks[0].trackEvents.getValue().events).toEqual([])
 })
 
 test("completes a ducking dip at the source's hit and recovers over the release", () => {
-  expect(compileTracks(DUCKED_TRACKS).tracks[1].duckingEnvelope).toEqual([
+  expect(compileGainEnvelope(compileTracks(DUCKED_TRACKS).tracks[1])).toEqual([
     { frame: 44_100 - 221, gain: 1 },
     { frame: 44_100, gain: 0.25 },
     { frame: 44_100 + 4410, gain: 1 },
@@ -64,9 +68,9 @@ test("completes a ducking dip at the source's hit and recovers over the release"
 test('moves a ducking dip with the clip of its source', () => {
   const mix = changeTrack(compileTracks(DUCKED_TRACKS), 'kick', { clips: [buildAudioClip({ startBeat: 0 })] })
 
-  expect(mix.tracks[1].duckingEnvelope[0]).toEqual({ frame: 0, gain: 0.25 })
+  expect(compileGainEnvelope(mix.tracks[1])[0]).toEqual({ frame: 0, gain: 0.25 })
 })
 
 test('stops ducking when the source is muted', () => {
-  expect(changeTrack(compileTracks(DUCKED_TRACKS), 'kick', { muted: true }).tracks[1].duckingEnvelope).toEqual([])
+  expect(compileGainEnvelope(changeTrack(compileTracks(DUCKED_TRACKS), 'kick', { muted: true }).tracks[1])).toEqual([])
 })

@@ -1,15 +1,13 @@
 // Compiles a whole project. Whatever an edit did not affect keeps its identity, so that the player can skip it.
+import type { Lazy } from '../lazy'
 import type { Project } from '../project'
 import type { SamplesById } from '../sample'
 import { getTrackEndBeat, roundUpToBars } from '../timeline'
 import { isTrackAudible, type Track } from '../track'
-import { compileTrackEvents } from './compileTrackEvents'
+import { compileTrack } from './compileTrack'
 import { compileDuckingEnvelope } from './duckingEnvelope'
 import type { GainPoint } from './sampleEvent'
-import type { TrackEvents } from './trackEvents'
-
-const NO_ONSETS: readonly number[] = []
-const UNITY_ENVELOPE: readonly GainPoint[] = []
+import type { CompiledTrack, TrackEvents } from './trackEvents'
 
 export interface MixInput {
   project: Project
@@ -18,13 +16,13 @@ export interface MixInput {
   soloTrackId: string | null
 }
 
-export interface MixTrack {
+export interface MixTrack extends CompiledTrack {
   track: Track
-  trackEvents: TrackEvents
   endBeat: number
   /** The volume, or 0 if the track is not audible. */
   gain: number
-  duckingEnvelope: readonly GainPoint[]
+  /** The events of the track that ducks this one. */
+  duckingEvents: Lazy<TrackEvents> | null
 }
 
 export interface Mix extends MixInput {
@@ -54,7 +52,7 @@ function haveSameEvents(track: Track, samples: SamplesById, previous: Track, pre
   )
 }
 
-/** Compiles everything except the ducking envelopes, which depend on the events of other tracks. */
+/** Compiles everything except `duckingEvents`, which refers to another track. */
 function compileTracks(input: MixInput, isAnyTrackSoloed: boolean, previousMix: Mix | null): MixTrack[] {
   const { project, samples, soloTrackId } = input
   const previousTracks = previousMix?.tracks ?? []
@@ -74,40 +72,37 @@ function compileTracks(input: MixInput, isAnyTrackSoloed: boolean, previousMix: 
     }
     return {
       track,
-      trackEvents: compileTrackEvents(track, project, samples),
+      ...compileTrack(track, project, samples),
       endBeat: getTrackEndBeat(track, samples, project.bpm),
       gain,
-      duckingEnvelope: previous?.duckingEnvelope ?? UNITY_ENVELOPE,
+      duckingEvents: null,
     }
   })
 }
 
 /** A muted source does not duck. One that a solo silences does, so that a soloed track sounds as in the mix. */
-function getDuckingOnsets({ ducking }: Track, tracks: readonly MixTrack[]): readonly number[] {
+function findDuckingEvents({ ducking }: Track, tracks: readonly MixTrack[]): MixTrack['duckingEvents'] {
   const source = ducking === null ? undefined : findMixTrack(tracks, ducking.sourceTrackId)
-  return source === undefined || source.track.muted ? NO_ONSETS : source.trackEvents.onsetFrames
+  return source === undefined || source.track.muted ? null : source.trackEvents
 }
 
-function compileDucking(tracks: readonly MixTrack[], previousTracks: readonly MixTrack[]): MixTrack[] {
-  return tracks.map((mixTrack, index) => {
-    const { track } = mixTrack
-    if (track.ducking === null) {
-      return mixTrack.duckingEnvelope === UNITY_ENVELOPE ? mixTrack : { ...mixTrack, duckingEnvelope: UNITY_ENVELOPE }
-    }
-    const onsetFrames = getDuckingOnsets(track, tracks)
-    const previous = findMixTrack(previousTracks, track.id, index)?.track
-    if (previous?.ducking === track.ducking && getDuckingOnsets(previous, previousTracks) === onsetFrames) {
-      return mixTrack
-    }
-    return { ...mixTrack, duckingEnvelope: compileDuckingEnvelope(onsetFrames, track.ducking) }
+function linkDuckingEvents(tracks: readonly MixTrack[]): MixTrack[] {
+  return tracks.map((mixTrack) => {
+    const duckingEvents = findDuckingEvents(mixTrack.track, tracks)
+    return duckingEvents === mixTrack.duckingEvents ? mixTrack : { ...mixTrack, duckingEvents }
   })
+}
+
+export function compileGainEnvelope({ track, duckingEvents }: MixTrack): GainPoint[] {
+  if (track.ducking === null || duckingEvents === null) return []
+  return compileDuckingEnvelope(duckingEvents.getValue().onsetFrames, track.ducking)
 }
 
 export function compileMix(input: MixInput, previousMix: Mix | null = null): Mix {
   const { project, samples, soloTrackId } = input
   const reusableMix = previousMix !== null && haveSameSongSettings(project, previousMix.project) ? previousMix : null
   const isAnyTrackSoloed = project.tracks.some((track) => track.solo)
-  const tracks = compileDucking(compileTracks(input, isAnyTrackSoloed, reusableMix), reusableMix?.tracks ?? [])
+  const tracks = linkDuckingEvents(compileTracks(input, isAnyTrackSoloed, reusableMix))
   return { project, samples, soloTrackId, tracks, isAnyTrackSoloed }
 }
 

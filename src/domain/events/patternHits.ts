@@ -1,7 +1,7 @@
 import type { PatternClip } from '../clip'
 import { containsBeat } from '../pattern/barEdits'
 import { listNoteHits, type NoteHit } from '../pattern/noteHits'
-import { BEAT_TOLERANCE } from '../pattern/pattern'
+import { BEAT_TOLERANCE, type Pattern } from '../pattern/pattern'
 import { getTrimRange } from '../pattern/patternClips'
 import type { Sample } from '../sample'
 import { convertBeatToFrame, type FrameRange } from '../time'
@@ -16,11 +16,17 @@ export interface PatternHit extends FrameRange {
   bufferIndex: number
 }
 
-function listTrimmedHits(clip: PatternClip, swing: number): NoteHit[] {
-  const trimRange = getTrimRange(clip)
-  return clip.pattern.notes
-    .flatMap((note) => listNoteHits(note, swing))
-    .filter((hit) => containsBeat(trimRange, hit.gridBeat))
+/** Returns the hits inside each clip's trim. Clips that share a pattern share its `NoteHit` objects. */
+function getHitsByClip(clips: readonly PatternClip[], swing: number): Map<PatternClip, NoteHit[]> {
+  const hitsByPattern = new Map<Pattern, NoteHit[]>()
+  return new Map(
+    clips.map((clip) => {
+      const hits = hitsByPattern.get(clip.pattern) ?? clip.pattern.notes.flatMap((note) => listNoteHits(note, swing))
+      hitsByPattern.set(clip.pattern, hits)
+      const trimRange = getTrimRange(clip)
+      return [clip, hits.filter((hit) => containsBeat(trimRange, hit.gridBeat))]
+    }),
+  )
 }
 
 /** Returns the beat at which the notes of `repeats[index]` are cut. A note holds across a split. */
@@ -42,7 +48,7 @@ export function listPatternHits(
   bufferIndex: number,
   { bpm, swing }: SongSettings,
 ): PatternHit[] {
-  const hitsByClip = new Map(clips.map((clip) => [clip, listTrimmedHits(clip, swing)]))
+  const hitsByClip = getHitsByClip(clips, swing)
   const repeats = listClipRepeats(clips, sample, bpm)
   return repeats.flatMap(({ clip, startBeat }, index) => {
     const originBeat = startBeat - clip.trimStartBeat

@@ -6,21 +6,21 @@ import {
   buildTrack,
   indexSamples,
 } from '../../../tests/support/factories'
-import { compileTrackEvents } from './compileTrackEvents'
+import { compileTrack } from './compileTrack'
 
 /** At 105 BPM a beat is 25,200 frames, which every roll and swing position divides. */
 const BEAT_FRAMES = 25_200
 const BASS = { track: { category: 'bass' }, sample: { rootNote: 36, durationMs: 3000 } }
 
 function compileClips(clips, { sample = {}, track = {}, song = {} } = {}) {
-  return compileTrackEvents(
+  return compileTrack(
     buildTrack({
       ...track,
       clips: clips.map((clip) => buildPatternClip({ ...clip, notes: clip.notes.map(buildNote) })),
     }),
     buildProject({ bpm: 105, ...song }),
     indexSamples(buildSample(sample)),
-  ).events
+  ).trackEvents.getValue().events
 }
 
 function listStartBeats(events) {
@@ -134,4 +134,13 @@ test("plays only the clip's region of the sample, with its fades", () => {
   expect(compileClips([{ notes: [{ pitch: 72 }], sampleRegion }])).toMatchObject([
     { offsetFrames: 4410, rate: 2, lengthFrames: 8820, fadeInFrames: 441, fadeOutFrames: 882 },
   ])
+})
+
+test.each([
+  ['direction', { reversed: true }, { rate: -1 }],
+  ['region', { sampleRegion: { startMs: 100, endMs: 500, startFadeMs: 0, endFadeMs: 0 } }, { offsetFrames: 4410 }],
+])('keeps the %s of a clip that shares its pattern with another', (_, overrides, expectedEvent) => {
+  const clip = { notes: [], pattern: buildPatternClip({ notes: [buildNote()] }).pattern }
+
+  expect(compileClips([clip, { ...clip, startBeat: 4, ...overrides }])[1]).toMatchObject(expectedEvent)
 })

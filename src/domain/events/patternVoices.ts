@@ -1,5 +1,6 @@
 import type { SampleRegion } from '../clip'
 import { convertSemitonesToRate } from '../key'
+import type { NoteHit } from '../pattern/noteHits'
 import { DEFAULT_ROOT_NOTE } from '../pattern/pattern'
 import { convertMsToFrames } from '../time'
 import type { Track } from '../track'
@@ -22,6 +23,7 @@ interface Gate {
 
 interface HitVoice {
   hit: PatternHit
+  gate: Gate
   event: SampleEvent
   isLegato: boolean
 }
@@ -94,20 +96,43 @@ function createHitVoice(hit: PatternHit, gate: Gate, previous: HitVoice | undefi
     const legatoOffset = getLegatoOffset(hit, previous)
     if (legatoOffset !== null) {
       const legatoEvent = { ...event, offsetFrames: legatoOffset, startGain: previous.event.endGain, fadeInFrames: 0 }
-      return { hit, event: applyGate(legatoEvent, gate, bufferEndFrame), isLegato: true }
+      return { hit, gate, event: applyGate(legatoEvent, gate, bufferEndFrame), isLegato: true }
     }
   }
   const gatedEvent = applyGate(event, gate, bufferEndFrame)
-  return { hit, event: hit.clip.reversed ? reverseEvent(gatedEvent, bufferEndFrame) : gatedEvent, isLegato: false }
+  return {
+    hit,
+    gate,
+    event: hit.clip.reversed ? reverseEvent(gatedEvent, bufferEndFrame) : gatedEvent,
+    isLegato: false,
+  }
+}
+
+/** Whether `hit` differs only in its start from `voice`, an earlier playback of the same `NoteHit`. */
+function canRepeatVoice(voice: HitVoice, { noteHit, clip }: PatternHit, gate: Gate): boolean {
+  return (
+    !noteHit.glide &&
+    gate.lengthFrames === voice.gate.lengthFrames &&
+    clip.reversed === voice.hit.clip.reversed &&
+    clip.sampleRegion === voice.hit.clip.sampleRegion
+  )
 }
 
 /** `hits` are those of all the pattern clips of `track`, because a bass note also cuts one of another clip. */
 export function compilePatternVoices(hits: readonly PatternHit[], track: Track, bpm: number): Voice[] {
   const sortedHits = [...hits].sort((left, right) => left.startFrame - right.startFrame)
   const voices: HitVoice[] = []
+  const lastVoices = new Map<NoteHit, HitVoice>()
   sortedHits.forEach((hit, index) => {
     const gate = getGate(hit, sortedHits[index + 1], track)
-    if (gate.lengthFrames > 0) voices.push(createHitVoice(hit, gate, voices.at(-1), track))
+    if (gate.lengthFrames <= 0) return
+    const lastVoice = lastVoices.get(hit.noteHit)
+    const voice =
+      lastVoice !== undefined && canRepeatVoice(lastVoice, hit, gate)
+        ? { hit, gate, event: { ...lastVoice.event, startFrame: hit.startFrame }, isLegato: false }
+        : createHitVoice(hit, gate, voices.at(-1), track)
+    lastVoices.set(hit.noteHit, voice)
+    voices.push(voice)
   })
   return voices.map(({ hit, event, isLegato }, index) => {
     const joinedEvent = voices[index + 1]?.isLegato === true ? { ...event, fadeOutFrames: 0 } : event

@@ -2,7 +2,7 @@
 import { type BufferSource, getSourceRatio } from '../events/bufferSource'
 import { getMixEndBeat, type Mix } from '../events/mix'
 import { getBufferPosition, type SampleEvent } from '../events/sampleEvent'
-import type { TrackEvents } from '../events/trackEvents'
+import type { CompiledTrack } from '../events/trackEvents'
 import { FRAMES_PER_PEAK, MAX_PEAK_VALUE } from '../sample'
 import { convertBeatToFrame } from '../time'
 
@@ -21,12 +21,12 @@ function getEventLevel(event: SampleEvent, elapsedFrames: number, source: Buffer
 
 /** Returns the mean square level of a track in each bin. */
 function getTrackPowers(
-  { events, sources }: TrackEvents,
+  { trackEvents, sources }: CompiledTrack,
   peaksBySampleId: PeaksBySampleId,
   framesPerBin: number,
 ): Float32Array {
   const powers = new Float32Array(BIN_COUNT)
-  for (const event of events) {
+  for (const event of trackEvents.getValue().events) {
     const source = sources[event.bufferIndex]
     const peaks = source && peaksBySampleId.get(source.sample.id)
     if (source === undefined || peaks === undefined) continue
@@ -46,9 +46,9 @@ function getTrackPowers(
 export function createSongWaveform(mix: Mix, peaksBySampleId: PeaksBySampleId): Uint8Array {
   const framesPerBin = convertBeatToFrame(getMixEndBeat(mix), mix.project.bpm) / BIN_COUNT
   const mixPowers = new Float32Array(BIN_COUNT)
-  for (const { trackEvents, gain } of mix.tracks) {
-    getTrackPowers(trackEvents, peaksBySampleId, framesPerBin).forEach((power, bin) => {
-      mixPowers[bin] = (mixPowers[bin] ?? 0) + power * gain ** 2
+  for (const mixTrack of mix.tracks) {
+    getTrackPowers(mixTrack, peaksBySampleId, framesPerBin).forEach((power, bin) => {
+      mixPowers[bin] = (mixPowers[bin] ?? 0) + power * mixTrack.gain ** 2
     })
   }
   const maxPower = Math.max(Number.EPSILON, ...mixPowers)
