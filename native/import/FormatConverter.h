@@ -1,79 +1,58 @@
 #pragma once
 
-#include <audioapi/dsp/r8brain/CDSPResampler.h>
-
 #include <algorithm>
 #include <cstdint>
-#include <memory>
-#include <span>
+#include <future>
+#include <utility>
 #include <vector>
 
-#include "../files/Wav.h"
-#include "Decoder.h"
-#include "Downmix.h"
+#include "ChannelResampler.h"
 
 namespace trunkline::importing {
 
-// Converts a stream of interleaved frames to 16-bit mono or stereo at 44,100 Hz.
+// Converts a stream of interleaved frames to 16-bit mono or stereo at 44,100 Hz. Each channel is resampled on its
+// own thread, while the caller writes the previous batch and decodes the next.
 class FormatConverter {
  public:
-  explicit FormatConverter(const StreamInfo &input) : inputChannelCount_(input.channelCount) {
+  explicit FormatConverter(const StreamInfo &input) {
     for (size_t channel = 0; channel < std::min<size_t>(input.channelCount, 2); ++channel) {
-      channels_.push_back({getDownmixGains(input.channelCount, channel),
-                           std::make_unique<r8b::CDSPResampler16>(input.sampleRate, SAMPLE_RATE, BLOCK_FRAMES)});
+      resamplers_.emplace_back(input, channel);
     }
   }
 
-  size_t getOutputChannelCount() const { return channels_.size(); }
+  size_t getOutputChannelCount() const { return resamplers_.size(); }
 
-  // Returns the output that is ready, valid until the next call. The resampler holds back the latest frames until
-  // more input, or silence, follows them.
-  std::span<const int16_t> convertFrames(std::span<const float> input) {
-    output_.clear();
-    while (!input.empty()) {
-      const std::span<const float> block = input.first(std::min(input.size(), BLOCK_FRAMES * inputChannelCount_));
-      const size_t outputOffset = output_.size();
-      for (size_t channel = 0; channel < channels_.size(); ++channel) convertChannel(block, channel, outputOffset);
-      input = input.subspan(block.size());
+  // Starts converting `batch` and returns the output of the previous one. The latest frames are held back until more
+  // input, or silence, follows them.
+  std::vector<int16_t> convertBatch(std::vector<float> batch) {
+    std::vector<std::vector<int16_t>> channels;
+    for (auto &pendingChannel : pendingChannels_) channels.push_back(pendingChannel.get());
+    pendingChannels_.clear();
+
+    batch_ = std::move(batch);
+    for (ChannelResampler &resampler : resamplers_) {
+      pendingChannels_.push_back(
+          std::async(std::launch::async, &ChannelResampler::resampleFrames, &resampler, std::span(batch_)));
     }
-    return output_;
+    return interleaveChannels(channels);
   }
 
  private:
-  static constexpr int BLOCK_FRAMES = 4096;
-
-  struct OutputChannel {
-    std::vector<float> inputGains;
-    std::unique_ptr<r8b::CDSPResampler16> resampler;
-  };
-
-  void mixBlock(std::span<const float> block, const std::vector<float> &inputGains) {
-    mix_.assign(block.size() / inputChannelCount_, 0);
-    for (size_t inputChannel = 0; inputChannel < inputChannelCount_; ++inputChannel) {
-      const float gain = inputGains[inputChannel];
-      if (gain == 0) continue;
-      for (size_t frame = 0; frame < mix_.size(); ++frame) {
-        mix_[frame] += gain * block[frame * inputChannelCount_ + inputChannel];
+  static std::vector<int16_t> interleaveChannels(const std::vector<std::vector<int16_t>> &channels) {
+    if (channels.empty()) return {};
+    std::vector<int16_t> samples(channels.size() * channels.front().size());
+    for (size_t channel = 0; channel < channels.size(); ++channel) {
+      for (size_t frame = 0; frame < channels[channel].size(); ++frame) {
+        samples[frame * channels.size() + channel] = channels[channel][frame];
       }
     }
+    return samples;
   }
 
-  void convertChannel(std::span<const float> block, size_t channel, size_t outputOffset) {
-    mixBlock(block, channels_[channel].inputGains);
-    double *resampled = nullptr;
-    const auto frameCount = static_cast<size_t>(
-        channels_[channel].resampler->process(mix_.data(), static_cast<int>(mix_.size()), resampled));
-    const size_t channelCount = channels_.size();
-    output_.resize(outputOffset + frameCount * channelCount);
-    for (size_t frame = 0; frame < frameCount; ++frame) {
-      output_[outputOffset + frame * channelCount + channel] = convertToInt16(static_cast<float>(resampled[frame]));
-    }
-  }
-
-  const size_t inputChannelCount_;
-  std::vector<OutputChannel> channels_;
-  std::vector<double> mix_;
-  std::vector<int16_t> output_;
+  std::vector<ChannelResampler> resamplers_;
+  std::vector<float> batch_;
+  // Declared last: destroying a future waits for its thread, which uses the members above.
+  std::vector<std::future<std::vector<int16_t>>> pendingChannels_;
 };
 
 }  // namespace trunkline::importing

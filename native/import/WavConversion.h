@@ -1,4 +1,4 @@
-// Converts an imported file to the app's WAV format, a few thousand frames at a time. See docs/import.md.
+// Converts an imported file to the app's WAV format, about two seconds at a time. See docs/import.md.
 #pragma once
 
 #include <algorithm>
@@ -27,6 +27,9 @@ constexpr double MAX_SAMPLE_RATE = 6'144'000;
 constexpr size_t MAX_CHANNEL_COUNT = 64;
 // A declared duration can include the encoder's padding, so near the limit only decoding decides.
 constexpr double DECLARED_DURATION_TOLERANCE_SECONDS = 1;
+// A batch is long enough that starting its threads costs little.
+constexpr double BATCH_SECONDS = 2;
+constexpr size_t MAX_BATCH_SAMPLE_COUNT = 1 << 19;
 
 enum class ConversionStatus { CONVERTED, UNSUPPORTED, TOO_LONG };
 
@@ -62,14 +65,28 @@ inline bool isSupportedStream(const StreamInfo &stream) {
          stream.channelCount <= MAX_CHANNEL_COUNT;
 }
 
+// Returns the next interleaved frames. An empty result is the end of the stream.
+inline std::vector<float> readBatch(Decoder &decoder, const StreamInfo &stream) {
+  const auto frameCount = static_cast<size_t>(BATCH_SECONDS * stream.sampleRate);
+  const size_t sampleCount = std::min(frameCount * stream.channelCount, MAX_BATCH_SAMPLE_COUNT);
+  std::vector<float> batch;
+  batch.reserve(sampleCount + DECODER_CHUNK_FRAMES * stream.channelCount);
+  while (batch.size() < sampleCount) {
+    const std::span<const float> samples = decoder.readFrames();
+    if (samples.empty()) break;
+    batch.insert(batch.end(), samples.begin(), samples.end());
+  }
+  return batch;
+}
+
 // Feeds silence to `converter` until `writer` has exactly `frameCount` frames.
 inline void flushConverter(FormatConverter &converter, size_t inputChannelCount, size_t frameCount,
                            WavFileWriter &writer) {
   const std::vector<float> silence(DECODER_CHUNK_FRAMES * inputChannelCount);
   while (writer.getFrameCount() < frameCount) {
-    const std::span<const int16_t> samples = converter.convertFrames(silence);
+    const std::vector<int16_t> samples = converter.convertBatch(silence);
     const size_t missingSampleCount = (frameCount - writer.getFrameCount()) * converter.getOutputChannelCount();
-    writer.appendSamples(samples.first(std::min(samples.size(), missingSampleCount)));
+    writer.appendSamples(std::span(samples).first(std::min(samples.size(), missingSampleCount)));
   }
 }
 
@@ -79,11 +96,13 @@ inline ConversionResult writeStream(Decoder &decoder, const std::string &wavPath
   WavFileWriter writer(wavPath, converter.getOutputChannelCount());
   double inputFrameCount = 0;
   size_t frameCount = 0;
-  for (auto samples = decoder.readFrames(); !samples.empty() && !writer.getFailure(); samples = decoder.readFrames()) {
-    inputFrameCount += static_cast<double>(samples.size() / stream.channelCount);
+  while (!writer.getFailure()) {
+    std::vector<float> batch = readBatch(decoder, stream);
+    if (batch.empty()) break;
+    inputFrameCount += static_cast<double>(batch.size() / stream.channelCount);
     frameCount = static_cast<size_t>(std::round(inputFrameCount * SAMPLE_RATE / stream.sampleRate));
     if (frameCount > maxFrameCount) return {ConversionStatus::TOO_LONG};
-    writer.appendSamples(converter.convertFrames(samples));
+    writer.appendSamples(converter.convertBatch(std::move(batch)));
   }
   flushConverter(converter, stream.channelCount, frameCount, writer);
   if (const Failure failure = writer.closeFile()) throw std::runtime_error(*failure);
