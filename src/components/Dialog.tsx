@@ -8,6 +8,7 @@ import { RADII } from '@/theme/metrics'
 import { createThemedStyles } from '@/theme/theme'
 
 import { Button } from './Button'
+import { useOverlayTapGuard } from './DoubleTapGuard'
 import { Text } from './Text'
 import { useBackHandler } from './useBackHandler'
 
@@ -40,6 +41,7 @@ export function Dialog({
   const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }))
   useEffect(() => opacity.set(withTiming(1, { duration: FADE_DURATION_MS })), [opacity])
   useBackHandler(onClose)
+  useOverlayTapGuard()
 
   function confirmAction(): void {
     onClose()

@@ -6,6 +6,8 @@ import { getGlassStyle } from '@/theme/glass'
 import { MAX_OVERLAY_WIDTH, RADII } from '@/theme/metrics'
 import { createThemedStyles } from '@/theme/theme'
 
+import { useOverlayTapGuard } from './DoubleTapGuard'
+
 const DOCK_HEIGHT = 68
 const DOCK_MARGIN = 12
 
@@ -21,6 +23,7 @@ export function useDockClearance(): number {
 /** The floating capsule that holds a screen's main actions. */
 export function Dock({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles()
+  useOverlayTapGuard()
   const bottom = useDockBottom()
   return (
     <View style={[styles.frame, { bottom }]}>

@@ -2,6 +2,7 @@ import { type ReactElement, useEffect, useMemo, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Card } from '@/components/Card'
+import { useBlockSecondTap } from '@/components/DoubleTapGuard'
 import { SongCover } from '@/components/SongCover'
 import { Text } from '@/components/Text'
 import { useApp, useStoreState } from '@/core/appContext'
@@ -26,6 +27,7 @@ interface ExportCardProps {
 
 export function ExportCard({ project, onOpenOverlay }: ExportCardProps): ReactElement {
   const app = useApp()
+  const blockSecondTap = useBlockSecondTap()
   const samples = useStoreState('library', (state) => state.samples)
   const runningOptions = useStoreState('exports', ({ job }) => (job?.project.id === project.id ? job.options : null))
   const format = usePreferredFormat()
@@ -45,6 +47,7 @@ export function ExportCard({ project, onOpenOverlay }: ExportCardProps): ReactEl
   }
 
   async function confirmAndStartJob(): Promise<void> {
+    blockSecondTap()
     const warnings = await listExportWarnings(app, plan)
     if (warnings.length === 0) startJob()
     else onOpenOverlay({ kind: 'warnings', warnings, onConfirm: startJob })

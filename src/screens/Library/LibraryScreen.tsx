@@ -2,6 +2,7 @@ import ListMusic from 'lucide-react-native/icons/list-music'
 import { type ReactElement, useState } from 'react'
 import { Keyboard } from 'react-native'
 
+import { useBlockSecondTap } from '@/components/DoubleTapGuard'
 import { IconButton } from '@/components/IconButton'
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
@@ -27,6 +28,7 @@ type LibraryOverlayState = BrowserOverlayState | { kind: 'trackPicker' } | { kin
 
 export function LibraryScreen({ initialTab = 'bundled', initialTrackId = null }: RouteParams['library']): ReactElement {
   const app = useApp()
+  const blockSecondTap = useBlockSecondTap()
   const project = useOpenProject()
   const target = useAddTarget(initialTrackId)
   const [filter, setFilter] = useState({ ...DEFAULT_SAMPLE_FILTER, tab: initialTab })
@@ -43,6 +45,7 @@ export function LibraryScreen({ initialTab = 'bundled', initialTrackId = null }:
       setOverlay({ kind: 'songPicker', sample })
       return
     }
+    blockSecondTap()
     addSampleToProject(app, sample, { trackId: target.trackId })
     showToast(app, libraryText.getAddedMessage(sample.name, project.name))
   }

@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react'
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
+import { DoubleTapGuard } from '@/components/DoubleTapGuard'
 import { type ScreenHost, ScreenHostContext } from '@/components/screenHost'
 import { useApp, useStoreState } from '@/core/appContext'
 import { createTheme, type Theme, ThemeContext } from '@/theme/theme'
@@ -40,7 +41,9 @@ export function ScreenProviders({ isVisible, children }: { isVisible: boolean; c
     <GestureHandlerRootView style={styles.root}>
       <display.SafeAreaProvider>
         <ThemeContext value={theme}>
-          <ScreenHostContext value={host}>{children}</ScreenHostContext>
+          <ScreenHostContext value={host}>
+            <DoubleTapGuard>{children}</DoubleTapGuard>
+          </ScreenHostContext>
         </ThemeContext>
       </display.SafeAreaProvider>
     </GestureHandlerRootView>

@@ -2,6 +2,7 @@ import Circle from 'lucide-react-native/icons/circle'
 import Square from 'lucide-react-native/icons/square'
 import type { ReactElement } from 'react'
 
+import { useBlockSecondTap } from '@/components/DoubleTapGuard'
 import { IconButton } from '@/components/IconButton'
 import { useApp, useStoreState } from '@/core/appContext'
 import { recordMix } from '@/core/playback/recording'
@@ -10,8 +11,15 @@ import { recordingText } from '@/lang/playback'
 
 export function RecordButton(): ReactElement {
   const app = useApp()
+  const blockSecondTap = useBlockSecondTap()
   const status = useStoreState('playback', (state) => state.recordingStatus)
   const isIdle = status === 'idle'
+
+  function startRecording(): void {
+    blockSecondTap()
+    void recordMix(app)
+  }
+
   return (
     <IconButton
       label={isIdle ? recordingText.record : recordingText.stopRecording}
@@ -20,7 +28,7 @@ export function RecordButton(): ReactElement {
       iconColor="error"
       isIconFilled
       disabled={status === 'saving'}
-      onPress={isIdle ? () => void recordMix(app) : () => pausePlayback(app)}
+      onPress={isIdle ? startRecording : () => pausePlayback(app)}
     />
   )
 }

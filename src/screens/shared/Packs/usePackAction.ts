@@ -4,6 +4,7 @@ import Download from 'lucide-react-native/icons/download'
 import Pause from 'lucide-react-native/icons/pause'
 import RotateCw from 'lucide-react-native/icons/rotate-cw'
 
+import { useBlockSecondTap } from '@/components/DoubleTapGuard'
 import { useApp, useStoreState } from '@/core/appContext'
 import { downloadPack, pausePackDownload } from '@/core/packs/packDownloads'
 import type { SamplePack } from '@/domain/library/samplePack'
@@ -25,8 +26,14 @@ export function useIsPackUnreachable({ status }: SamplePack): boolean {
 /** Returns the next step of the pack's download, or null if there is none. */
 export function usePackAction(pack: SamplePack): PackAction | null {
   const app = useApp()
+  const blockSecondTap = useBlockSecondTap()
   const { status } = pack
-  const startDownload = (): void => void downloadPack(app, pack.id)
+
+  function startDownload(): void {
+    blockSecondTap()
+    void downloadPack(app, pack.id)
+  }
+
   if (useIsPackUnreachable(pack)) return { label: packsText.download, icon: CloudOff, onPress: startDownload }
   switch (status.state) {
     case 'remote':
