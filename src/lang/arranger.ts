@@ -12,6 +12,8 @@ export const arrangerText = {
   track: 'Track',
   addTrack: 'Add track',
   addAnotherTrack: 'Add another track',
+  addSoundToTrack: 'Add sound to the selected track',
+  sound: 'Sound',
   newTrack: 'New track',
   pattern: 'Pattern',
   addPatternHere: 'Add a pattern here',

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus'
 import SlidersVertical from 'lucide-react-native/icons/sliders-vertical'
 import { memo, type ReactElement } from 'react'
 import { useWindowDimensions } from 'react-native'
@@ -12,6 +11,7 @@ import { useTheme } from '@/theme/theme'
 import { useSetOverlay } from '../overlays/overlayState'
 import { DockButton } from './DockButton'
 import { SnapButton } from './SnapButton'
+import { useAddAction } from './useAddAction'
 import { useHistoryActions } from './useHistoryActions'
 
 const MIN_INLINE_LABELS_WIDTH = 385
@@ -19,18 +19,13 @@ const MIN_REGULAR_BUTTON_WIDTH = 350
 
 export const ProjectDock = memo(function ProjectDock(): ReactElement {
   const setOverlay = useSetOverlay()
+  const addAction = useAddAction()
   const { undo, redo } = useHistoryActions()
   const { width } = useWindowDimensions()
   const isStacked = width < MIN_INLINE_LABELS_WIDTH * useTheme().fontScale
   return (
     <Dock>
-      <Button
-        aria-label={arrangerText.addTrack}
-        label={arrangerText.track}
-        icon={Plus}
-        size={width < MIN_REGULAR_BUTTON_WIDTH ? 'small' : undefined}
-        onPress={() => setOverlay({ kind: 'sampleBrowser', trackId: null })}
-      />
+      <Button {...addAction} size={width < MIN_REGULAR_BUTTON_WIDTH ? 'small' : undefined} />
       <SnapButton isStacked={isStacked} />
       <DockButton
         label={arrangerText.mixer}

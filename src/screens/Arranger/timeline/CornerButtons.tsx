@@ -1,17 +1,15 @@
 import Check from 'lucide-react-native/icons/check'
-import Plus from 'lucide-react-native/icons/plus'
 import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { useApp } from '@/core/appContext'
 import { setSelection } from '@/core/editor/editor'
-import { arrangerText } from '@/lang/arranger'
 import { commonText } from '@/lang/common'
 
 import { DockButton } from '../dock/DockButton'
 import { SnapButton } from '../dock/SnapButton'
+import { useAddAction } from '../dock/useAddAction'
 import { useHistoryActions } from '../dock/useHistoryActions'
-import { useSetOverlay } from '../overlays/overlayState'
 import { useViewport } from '../viewport/viewport'
 
 /** The buttons beside the ruler in the landscape layout, which has no dock. */
@@ -21,7 +19,7 @@ export const CornerButtons = memo(function CornerButtons({
   isClipSelected: boolean
 }): ReactElement {
   const app = useApp()
-  const setOverlay = useSetOverlay()
+  const addAction = useAddAction()
   const { undo, redo } = useHistoryActions()
   const { laneLeft } = useViewport().layout
   return (
@@ -35,14 +33,7 @@ export const CornerButtons = memo(function CornerButtons({
           onPress={() => setSelection(app, null)}
         />
       ) : (
-        <DockButton
-          aria-label={arrangerText.addTrack}
-          label={arrangerText.track}
-          icon={Plus}
-          color="accent"
-          isStacked
-          onPress={() => setOverlay({ kind: 'sampleBrowser', trackId: null })}
-        />
+        <DockButton {...addAction} color="accent" isStacked />
       )}
       <SnapButton isStacked />
       <DockButton {...undo} isStacked />

@@ -44,7 +44,7 @@ export function TrackRows(props: TrackRowsProps): ReactElement {
   const rows = project.tracks
     .slice(renderWindow.startRowIndex, renderWindow.endRowIndex)
     .map((track, index) => ({ track, rowIndex: renderWindow.startRowIndex + index }))
-  const offerRow = rows.find(({ track }) => selection?.clipId === null && selection.trackId === track.id)
+  const selectedRow = rows.find(({ track }) => selection?.clipId === null && selection.trackId === track.id)
   const isAnyTrackSoloed = project.tracks.some((track) => track.solo)
   const rowsHeight = project.tracks.length * layout.rowHeight
 
@@ -85,7 +85,12 @@ export function TrackRows(props: TrackRowsProps): ReactElement {
           {rows.map((row) => (
             <TrackStrip key={row.track.id} {...row} />
           ))}
-          {offerRow && <LaneOffer {...offerRow} beat={tappedBeat} />}
+          {selectedRow && (
+            <View
+              style={[styles.selectedRow, { top: selectedRow.rowIndex * layout.rowHeight, height: layout.rowHeight }]}
+            />
+          )}
+          {selectedRow && tappedBeat !== null && <LaneOffer {...selectedRow} beat={tappedBeat} />}
           <AddTrackRow top={rowsHeight} />
         </View>
       </GestureDetector>
@@ -101,6 +106,15 @@ const useStyles = createThemedStyles(({ colors }) => ({
     right: 0,
     height: StyleSheet.hairlineWidth,
     backgroundColor: colors.border,
+  },
+  selectedRow: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    borderWidth: 2,
+    borderRadius: 8,
+    borderColor: colors.accent,
+    pointerEvents: 'none',
   },
   lanes: { position: 'absolute', top: 0, right: 0, bottom: 0, overflow: 'hidden' },
   strips: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },

@@ -17,8 +17,13 @@ import { type ClipHold, useClipHold } from './useClipHold'
 interface LaneGestures {
   gesture: ComposedGesture
   hold: ClipHold
-  /** The position of the tap that selected an empty part of a lane. */
-  tappedBeat: number
+  /** The position of the lane tap that made the current selection, or null if none did. */
+  tappedBeat: number | null
+}
+
+interface LaneTap {
+  selection: Selection | null
+  beat: number
 }
 
 /** Combines scrolling with the tap that selects and the long press that holds a clip. */
@@ -26,7 +31,9 @@ export function useLaneGestures(project: Project, scroll: ScrollGestures): LaneG
   const app = useApp()
   const { layout, timeAxis } = useViewport()
   const samples = useStoreState('library', (state) => state.samples)
-  const [tappedBeat, setTappedBeat] = useState(0)
+  const selection = useStoreState('editor', (state) => state.selection)
+  const [lastTap, setLastTap] = useState<LaneTap | null>(null)
+  const tappedBeat = lastTap?.selection === selection ? lastTap.beat : null
 
   function findTarget({ x, y }: Point): Selection | null {
     const track = project.tracks[Math.floor(y / layout.rowHeight)]
@@ -38,8 +45,8 @@ export function useLaneGestures(project: Project, scroll: ScrollGestures): LaneG
 
   function handleTap(point: Point): void {
     const target = findTarget(point)
-    const isDeselecting = target?.clipId === null && target.trackId === app.stores.editor.getState().selection?.trackId
-    setTappedBeat(convertXToBeat(point.x, timeAxis.get()))
+    const isDeselecting = target?.clipId === null && target.trackId === selection?.trackId
+    setLastTap({ selection: target, beat: convertXToBeat(point.x, timeAxis.get()) })
     setSelection(app, isDeselecting ? null : target)
   }
 
