@@ -1,5 +1,5 @@
-import Plus from 'lucide-react-native/icons/plus'
 import type { LucideIcon } from 'lucide-react-native'
+import Plus from 'lucide-react-native/icons/plus'
 
 import { useStoreState } from '@/core/appContext'
 import { arrangerText } from '@/lang/arranger'
