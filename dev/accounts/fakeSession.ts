@@ -13,7 +13,6 @@ import type { FaultStore } from '../faults'
 const LATENCY_MS = 15
 const TRANSFER_STEP_COUNT = 5
 const TOKEN_LIFETIME_MS = 3_600_000
-const STATUS_OK = 200
 
 export type SignInPage = Pick<AuthorizationConfig, 'authorizationEndpoint' | 'authorizationParams'>
 
@@ -72,7 +71,7 @@ export function createFakeSession(
   async function simulateRequest(): Promise<void> {
     await sendAuthorized(async () => {
       await simulateLatency(faults)
-      return { status: faults.getState().isTokenExpired ? HTTP_STATUS.unauthorized : STATUS_OK }
+      return { status: faults.getState().isTokenExpired ? HTTP_STATUS.unauthorized : HTTP_STATUS.ok }
     })
   }
 

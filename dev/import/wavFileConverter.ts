@@ -5,11 +5,7 @@ import { SAMPLE_RATE } from '@/config/limits'
 import type { WavConverter } from '@/services/audio/wavConversion'
 import type { FileSystem } from '@/services/fileSystem'
 
-interface WavFormat {
-  numChannels: number
-  sampleRate: number
-  blockAlign: number
-}
+import type { WavFormat } from '../wasm/wavDecoder'
 
 function parseMonoOrStereoWav(bytes: Uint8Array): WaveFile | null {
   try {

@@ -7,7 +7,7 @@ import type { Table } from './table'
 
 const FREE_BYTES = 20 * 1024 ** 3
 
-export type AssetReader = (file: FileLocation) => Promise<Uint8Array>
+type AssetReader = (file: FileLocation) => Promise<Uint8Array>
 
 function getKey({ root, path }: FileLocation): string {
   return path === '' ? root : `${root}/${path}`

@@ -1,5 +1,5 @@
 import type { PcmBuffer } from '@/services/audio/audioGraph'
-import { createBufferRegistry, getChannelFrameCount } from '@/services/audio/pcmBuffers'
+import { createBufferRegistry } from '@/services/audio/pcmBuffers'
 
 /** The samples stay in JavaScript, and each renderer that plays them holds its own copy. */
 export interface ArraySamples {
@@ -11,6 +11,16 @@ export interface ArrayBuffers {
   /** Takes ownership of `channels`. */
   adoptChannels: (channels: readonly Float32Array[]) => PcmBuffer
   getSamples: (buffer: PcmBuffer) => ArraySamples
+}
+
+/** Returns the common length of one or two channels. */
+function getChannelFrameCount(channels: readonly Float32Array[]): number {
+  const lengths = channels.map((channel) => channel.length)
+  const [frameCount] = lengths
+  if (frameCount === undefined || lengths.length > 2 || lengths.some((length) => length !== frameCount)) {
+    throw new RangeError(`channels must be 1 or 2 arrays of equal length, received lengths [${lengths.join(', ')}]`)
+  }
+  return frameCount
 }
 
 export function createArrayBuffers(): ArrayBuffers {

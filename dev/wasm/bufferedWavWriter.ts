@@ -6,7 +6,7 @@ import type { ArrayBuffers } from './arrayBuffers'
 import type { LocalOrRemote } from './rendererDriver'
 import type { WasmTasks } from './wasmTasks'
 
-/** Collects the encoded samples in memory, because the file systems of Jest and the preview cannot append. */
+/** Collects the encoded samples in memory, because `FileSystem` cannot rewrite the header of a file in place. */
 export function createBufferedWavWriter(
   getWorker: () => Promise<{ api: LocalOrRemote<WasmTasks> }>,
   buffers: ArrayBuffers,

@@ -42,10 +42,10 @@ async function runAndTerminate<Result>(
 ): Promise<Result> {
   try {
     signal.throwIfAborted()
-    const abortion = new Promise<never>((_, reject) =>
+    const abortRejection = new Promise<never>((_, reject) =>
       signal.addEventListener('abort', () => reject(signal.reason as Error)),
     )
-    return await Promise.race([runTask(), abortion])
+    return await Promise.race([runTask(), abortRejection])
   } finally {
     worker.terminate()
   }

@@ -5,7 +5,8 @@ import type { FrameRange } from '@/domain/time'
 
 const INT16_SCALE = 32_768
 
-interface WavFormat {
+export interface WavFormat {
+  blockAlign: number
   numChannels: number
   sampleRate: number
   bitsPerSample: number

@@ -1,11 +1,12 @@
 import { LIMITER_CEILING_DBFS } from '@/config/limits'
+import { convertDbToGain } from '@/domain/decibels'
 import { findMixTrack, type Mix } from '@/domain/events/mix'
 import type { FileLocation } from '@/services/fileSystem'
 
 import { writeMix } from './mixWriter'
 import { type RenderContext, writeTracks } from './offlineRender'
 
-const CEILING = 10 ** (LIMITER_CEILING_DBFS / 20)
+const CEILING_AMPLITUDE = convertDbToGain(LIMITER_CEILING_DBFS)
 /** The progress after the mix, and after the stems. The remainder is for a second pass, which few songs need. */
 const MIX_END_PROGRESS = 0.3
 const STEMS_END_PROGRESS = 0.9
@@ -47,7 +48,7 @@ export async function writeStems(
   }
 
   const peak = await writePass(1, scaleProgress(context, MIX_END_PROGRESS, STEMS_END_PROGRESS))
-  if (peak > CEILING) await writePass(CEILING / peak, scaleProgress(context, STEMS_END_PROGRESS, 1))
+  if (peak > CEILING_AMPLITUDE) await writePass(CEILING_AMPLITUDE / peak, scaleProgress(context, STEMS_END_PROGRESS, 1))
   context.onProgress(1)
   return frameCount
 }

@@ -6,9 +6,10 @@ import { RADII } from '@/theme/metrics'
 import type { ColorRole } from '@/theme/palette'
 import { createThemedStyles, useTheme } from '@/theme/theme'
 
+import type { Size } from './geometry'
 import { GraphHandle, type GraphHandleSpec } from './GraphHandle'
 import { Text } from './Text'
-import type { Size, UnitPoint } from './usePointDrag'
+import type { UnitPoint } from './usePointDrag'
 
 export interface GraphProps {
   /** From left to right. The parts above and below the graph are clipped. */

@@ -8,7 +8,8 @@ import type { ColorRole } from '@/theme/palette'
 import { useTheme } from '@/theme/theme'
 
 import { type Adjustable, getAdjustableProps } from './adjustableProps'
-import { type PointDrag, type Size, usePointDrag } from './usePointDrag'
+import type { Size } from './geometry'
+import { type PointDrag, usePointDrag } from './usePointDrag'
 
 const TARGET_SIZE = 44
 

@@ -4,6 +4,8 @@ import { type StyleProp, View, type ViewStyle } from 'react-native'
 import { RADII } from '@/theme/metrics'
 import { createThemedStyles } from '@/theme/theme'
 
+import { getProgressProps } from './progressProps'
+
 interface ProgressBarProps {
   /** The accessible name. */
   label: string
@@ -16,15 +18,7 @@ export function ProgressBar({ label, progress, style }: ProgressBarProps): React
   const styles = useStyles()
   const percent = Math.round(progress * 100)
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={label}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      style={[styles.track, style]}
-    >
+    <View {...getProgressProps(label, progress)} style={[styles.track, style]}>
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   )

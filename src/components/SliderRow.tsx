@@ -1,10 +1,11 @@
-import { type ReactElement, useState } from 'react'
+import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { createThemedStyles } from '@/theme/theme'
 
 import { Slider, type SliderProps } from './Slider'
 import { Text } from './Text'
+import { useDraggedValue } from './useDraggedValue'
 
 const MAX_FONT_SCALE = 1.2
 
@@ -14,26 +15,16 @@ interface SliderRowProps extends SliderProps {
 }
 
 /** A slider between its label and its current value. */
-export function SliderRow({ title, style, onChange, onCommit, ...props }: SliderRowProps): ReactElement {
+export function SliderRow({ title, style, ...props }: SliderRowProps): ReactElement {
   const styles = useStyles()
-  const [draggedValue, setDraggedValue] = useState<number | null>(null)
-
-  function handleChange(value: number): void {
-    setDraggedValue(value)
-    onChange?.(value)
-  }
-
-  function handleCommit(value: number): void {
-    setDraggedValue(null)
-    onCommit(value)
-  }
+  const [draggedValue, handlers] = useDraggedValue(props)
 
   return (
     <View style={[styles.row, style]}>
       <Text aria-hidden variant="secondary" color="textSecondary" maxFontScale={MAX_FONT_SCALE} style={styles.title}>
         {title ?? props.label}
       </Text>
-      <Slider {...props} onChange={handleChange} onCommit={handleCommit} style={styles.slider} />
+      <Slider {...props} {...handlers} style={styles.slider} />
       <Text aria-hidden variant="label" isTabular maxFontScale={MAX_FONT_SCALE} style={styles.value}>
         {props.formatValue(draggedValue ?? props.value)}
       </Text>

@@ -12,19 +12,36 @@ export interface Adjustable {
   onCommit: (value: number) => void
 }
 
-/** Returns the props that let a screen reader announce and adjust a slider, knob or drag handle. */
-export function getAdjustableProps({ label, value, range, formatValue, onCommit }: Adjustable): ViewProps {
+export interface Steppable {
+  /** The accessible name. */
+  label: string
+  valueText: string
+  onStep: (direction: 1 | -1) => void
+}
+
+/** Returns the props that let a screen reader step a value that has no range, such as a position on the timeline. */
+export function getSteppableProps({ label, valueText, onStep }: Steppable): ViewProps {
   return {
     accessible: true,
     accessibilityRole: 'adjustable',
     'aria-label': label,
+    'aria-valuetext': valueText,
+    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    onAccessibilityAction: (event) => onStep(event.nativeEvent.actionName === 'increment' ? 1 : -1),
+  }
+}
+
+/** Returns the props that let a screen reader announce and adjust a slider, knob or drag handle. */
+export function getAdjustableProps({ label, value, range, formatValue, onCommit }: Adjustable): ViewProps {
+  return {
+    ...getSteppableProps({
+      label,
+      valueText: formatValue(value),
+      onStep: (direction) => onCommit(adjustValue(value, direction, range)),
+    }),
     // The native accessibility value holds integers only, so it is a percentage of the travel.
     'aria-valuemin': 0,
     'aria-valuemax': 100,
     'aria-valuenow': Math.round(convertValueToPosition(value, range) * 100),
-    'aria-valuetext': formatValue(value),
-    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
-    onAccessibilityAction: (event) =>
-      onCommit(adjustValue(value, event.nativeEvent.actionName === 'increment' ? 1 : -1, range)),
   }
 }

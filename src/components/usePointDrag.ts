@@ -4,15 +4,12 @@ import { scheduleOnRN } from 'react-native-worklets'
 
 import { clampToRange, UNIT_RANGE } from '@/domain/range'
 
+import type { Size } from './geometry'
+
 /** Both coordinates are in [0, 1], from the bottom left corner. */
 export interface UnitPoint {
   x: number
   y: number
-}
-
-export interface Size {
-  width: number
-  height: number
 }
 
 export interface PointDrag {

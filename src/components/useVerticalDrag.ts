@@ -1,7 +1,7 @@
-import { useState } from 'react'
 import type { PanGesture } from 'react-native-gesture-handler'
 
 import type { SliderProps } from './Slider'
+import { useDraggedValue } from './useDraggedValue'
 import { type UnitPoint, usePointDrag } from './usePointDrag'
 import { convertPositionToValue, convertValueToPosition } from './valueScale'
 
@@ -13,18 +13,9 @@ export function useVerticalDrag(
   { value, range, disabled = false, onChange, onCommit }: SliderProps,
   travelLength: number,
 ): { gesture: PanGesture; displayedValue: number } {
-  const [draggedValue, setDraggedValue] = useState<number | null>(null)
-
-  function handleChange({ y }: UnitPoint): void {
-    const changedValue = convertPositionToValue(y, range)
-    setDraggedValue(changedValue)
-    onChange?.(changedValue)
-  }
-
-  function handleCommit({ y }: UnitPoint): void {
-    setDraggedValue(null)
-    onCommit(convertPositionToValue(y, range))
-  }
+  const [draggedValue, handlers] = useDraggedValue({ onChange, onCommit })
+  const handleChange = ({ y }: UnitPoint): void => handlers.onChange(convertPositionToValue(y, range))
+  const handleCommit = ({ y }: UnitPoint): void => handlers.onCommit(convertPositionToValue(y, range))
 
   const point = { x: 0, y: convertValueToPosition(value, range) }
   const gesture = usePointDrag(

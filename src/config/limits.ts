@@ -10,6 +10,7 @@ export const DEFAULT_BPM = 140
 export const BPM_RANGE: NumberRange = { min: 60, max: 200 }
 export const BEATS_PER_BAR_RANGE: NumberRange = { min: 2, max: 7 }
 export const PITCH_SEMITONES_RANGE: NumberRange = { min: -12, max: 12 }
+export const PAN_RANGE: NumberRange = { min: -1, max: 1 }
 export const MAX_EFFECT_SLOT_COUNT = 8
 
 export const LOOP_COUNT_RANGE: NumberRange = { min: 1, max: 64 }

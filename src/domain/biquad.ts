@@ -1,6 +1,8 @@
 // The magnitude responses of the standard second-order filters, as the bilinear transform realizes them.
 import { SAMPLE_RATE } from '@/config/limits'
 
+import { convertGainToDb } from './decibels'
+
 export type BiquadFilter = { frequencyHz: number; q: number } & (
   { type: 'lowpass' | 'highpass' | 'bandpass' } | { type: 'peaking' | 'highshelf'; gainDb: number }
 )
@@ -48,5 +50,5 @@ export function getResponseDb(filters: readonly BiquadFilter[], frequencyHz: num
     const frequencyRatio = prewarpFrequency(frequencyHz) / prewarpFrequency(filter.frequencyHz)
     gain *= getMagnitude(numerator, frequencyRatio) / getMagnitude(denominator, frequencyRatio)
   }
-  return 20 * Math.log10(gain)
+  return convertGainToDb(gain)
 }

@@ -18,6 +18,10 @@ export function getMetronomeMeter({ bpm, metronome }: Project): Meter {
   return { bpm: metronome.bpmOverride ?? bpm, beatsPerBar: metronome.beatsPerBar }
 }
 
+export function getRecordingClickGain({ onRecord, volume }: MetronomeSettings): number {
+  return onRecord ? volume : 0
+}
+
 export function setMetronomeSettings(project: Project, changes: Partial<MetronomeSettings>): Project {
   return { ...project, metronome: { ...project.metronome, ...changes } }
 }

@@ -17,6 +17,10 @@ export function findClip(project: Project, address: ClipAddress): Clip | undefin
   return findTrack(project, address.trackId)?.clips.find((clip) => clip.id === address.clipId)
 }
 
+export function hasAnyClip(project: Project): boolean {
+  return project.tracks.some((track) => track.clips.length > 0)
+}
+
 /** Returns `items` itself if `id` is absent or `update` returns its argument. */
 export function updateById<Item extends { id: string }>(
   items: Item[],
@@ -36,6 +40,11 @@ export function updateById<Item extends { id: string }>(
 export function updateTrack(project: Project, trackId: string, update: (track: Track) => Track): Project {
   const tracks = updateById(project.tracks, trackId, update)
   return tracks === project.tracks ? project : { ...project, tracks }
+}
+
+export function updateAllTracks(project: Project, update: (track: Track) => Track): Project {
+  const tracks = project.tracks.map(update)
+  return tracks.every((track, index) => track === project.tracks[index]) ? project : { ...project, tracks }
 }
 
 export function updateClip(project: Project, address: ClipAddress, update: (clip: Clip) => Clip): Project {

@@ -1,6 +1,7 @@
 import { BPM_RANGE } from '@/config/limits'
 
 import { clampToRange } from './range'
+import { MS_PER_MINUTE } from './time'
 
 /** A longer pause starts a new measurement. */
 const MAX_TAP_INTERVAL_MS = 2000
@@ -15,5 +16,5 @@ export function appendTap(tapTimesMs: readonly number[], timeMs: number): number
 export function getTappedBpm(tapTimesMs: readonly number[]): number | null {
   if (tapTimesMs.length < 2) return null
   const intervalMs = (Math.max(...tapTimesMs) - Math.min(...tapTimesMs)) / (tapTimesMs.length - 1)
-  return clampToRange(Math.round(60_000 / intervalMs), BPM_RANGE)
+  return clampToRange(Math.round(MS_PER_MINUTE / intervalMs), BPM_RANGE)
 }

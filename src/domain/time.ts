@@ -1,6 +1,7 @@
 import { SAMPLE_RATE } from '@/config/limits'
 
-const MS_PER_MINUTE = 60_000
+export const MS_PER_MINUTE = 60_000
+export const SIXTEENTHS_PER_BEAT = 4
 
 /** `endFrame` is exclusive. */
 export interface FrameRange {
@@ -11,6 +12,11 @@ export interface FrameRange {
 export function convertBeatsToMs(beats: number, bpm: number): number {
   'worklet'
   return (beats * MS_PER_MINUTE) / bpm
+}
+
+export function convertBeatsToSeconds(beats: number, bpm: number): number {
+  'worklet'
+  return (beats * 60) / bpm
 }
 
 export function convertMsToBeats(durationMs: number, bpm: number): number {

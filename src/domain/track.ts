@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { MAX_EFFECT_SLOT_COUNT, PITCH_SEMITONES_RANGE } from '@/config/limits'
+import { MAX_EFFECT_SLOT_COUNT, PAN_RANGE, PITCH_SEMITONES_RANGE } from '@/config/limits'
 
 import { clipSchema } from './clip'
 import { effectSlotSchema } from './effects/effectSlot'
@@ -28,7 +28,7 @@ export const trackSchema = z.object({
   category: z.enum(SAMPLE_CATEGORIES),
   /** Linear gain. */
   volume: createRangeSchema(UNIT_RANGE),
-  pan: z.number().min(-1).max(1),
+  pan: createRangeSchema(PAN_RANGE),
   pitchSemitones: createRangeSchema(PITCH_SEMITONES_RANGE).int(),
   /** Whether tonal loops on this track are transposed to the project's key. */
   followsKey: z.boolean(),
@@ -60,7 +60,17 @@ export function createTrack(sample: Sample): Track {
   }
 }
 
+export function hasSoloedTrack(tracks: readonly Track[]): boolean {
+  return tracks.some((track) => track.solo)
+}
+
 /** Mute takes precedence over solo. */
 export function isTrackAudible(track: Track, isAnyTrackSoloed: boolean): boolean {
   return !track.muted && (track.solo || !isAnyTrackSoloed)
+}
+
+/** Returns the track's own sample, or that of its first clip if no clip plays the track's own. */
+export function getMainSampleId(track: Track): string {
+  const mainClip = track.clips.find((clip) => clip.sampleId === track.sampleId) ?? track.clips[0]
+  return mainClip?.sampleId ?? track.sampleId
 }

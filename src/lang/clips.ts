@@ -1,8 +1,6 @@
 import type { Clip } from '@/domain/clip'
 import type { Sample } from '@/domain/sample'
 
-import { formatSigned } from './format'
-
 export const clipText = {
   edit: 'Edit',
   editPattern: 'Edit pattern',
@@ -32,7 +30,6 @@ export const clipText = {
   noFade: 'Off',
   reverse: 'Reverse',
   reverseDetails: { audio: 'Plays the clip backwards', pattern: 'Plays each hit backwards' },
-  formatGain: (gainDb: number): string => `${formatSigned(gainDb, 1)} dB`,
   getLabel: (name: string, position: string): string => `${name} clip, ${position}`,
 }
 

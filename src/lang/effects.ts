@@ -12,6 +12,7 @@ import type { BarRange } from '@/domain/project'
 
 import { formatDecibels, formatFrequency, formatShortDuration } from './audioUnits'
 import { formatCount, formatPercent, formatSigned } from './format'
+import { formatBarRange } from './position'
 
 export const effectsText = {
   addEffect: 'Add effect',
@@ -38,8 +39,7 @@ export const effectsText = {
     return `${formatCount(bandCount, 'band')}${hasLowCut ? ' + low cut' : ''}`
   },
   getHandleLabel: (bandName: string): string => `${bandName} point`,
-  getLoopStatus: ({ startBar, endBar }: BarRange): string =>
-    `Looping ${endBar - startBar === 1 ? `bar ${endBar}` : `bars ${startBar + 1}–${endBar}`} solo`,
+  getLoopStatus: (passage: BarRange): string => `Looping ${formatBarRange(passage).toLowerCase()} solo`,
   getPosition: (index: number, count: number): string => `${index + 1} of ${count}`,
   getPresetSummary: (name: string): string => `Preset: ${name}`,
   getRemovedMessage: (name: string): string => `${name} removed`,

@@ -1,4 +1,4 @@
-import type { Key, Scale } from '@/domain/key'
+import { type Key, type Scale, SEMITONES_PER_OCTAVE } from '@/domain/key'
 import type { SampleCategory } from '@/domain/sample'
 
 const PITCH_CLASS_NAMES = ['C', 'D♭', 'D', 'E♭', 'E', 'F', 'G♭', 'G', 'A♭', 'A', 'B♭', 'B']
@@ -19,12 +19,16 @@ export const categoryNames: Record<SampleCategory, string> = {
 }
 
 export function formatPitchClass(midiNote: number): string {
-  return PITCH_CLASS_NAMES[midiNote % 12] ?? ''
+  return PITCH_CLASS_NAMES[midiNote % SEMITONES_PER_OCTAVE] ?? ''
+}
+
+export function formatOctave(midiNote: number): string {
+  return String(Math.floor(midiNote / SEMITONES_PER_OCTAVE) - 1)
 }
 
 /** Returns scientific pitch notation: MIDI note 60 is "C4". */
 export function formatNote(midiNote: number): string {
-  return `${formatPitchClass(midiNote)}${Math.floor(midiNote / 12) - 1}`
+  return formatPitchClass(midiNote) + formatOctave(midiNote)
 }
 
 export function formatKey(key: Key): string {

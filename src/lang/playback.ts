@@ -1,4 +1,5 @@
 import { MAX_RENDER_DURATION_MS } from '@/config/limits'
+import { MS_PER_MINUTE } from '@/domain/time'
 
 export const playbackText = {
   play: 'Play',
@@ -18,7 +19,7 @@ export const recordingText = {
   recording: 'Recording',
   saving: 'Saving your take…',
   saved: 'Take saved to your exports',
-  savedAtLimit: `Take saved at the ${MAX_RENDER_DURATION_MS / 60_000}-minute limit`,
+  savedAtLimit: `Take saved at the ${MAX_RENDER_DURATION_MS / MS_PER_MINUTE}-minute limit`,
   savedAtLowSpace: 'Take saved early: storage is almost full',
   show: 'Show',
   failed: "Couldn't save the take — storage full?",

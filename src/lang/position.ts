@@ -1,6 +1,7 @@
 // Positions and lengths on the timeline. All are worklets, so that a drag can show them without a React render.
+import type { BarRange } from '@/domain/project'
+import { convertBeatsToSeconds, SIXTEENTHS_PER_BEAT } from '@/domain/time'
 
-const SIXTEENTHS_PER_BEAT = 4
 const WHOLE_NUMBER_TOLERANCE = 0.001
 
 function isWholeNumber(value: number): boolean {
@@ -23,12 +24,11 @@ export function formatLength(beats: number, bpm: number, beatsPerBar: number): s
   'worklet'
   const [count, unit] = isWholeNumber(beats / beatsPerBar) ? [beats / beatsPerBar, 'bar'] : [beats, 'beat']
   if (isWholeNumber(count)) return `${Math.round(count)} ${unit}${Math.round(count) === 1 ? '' : 's'}`
-  const seconds = (beats * 60) / bpm
+  const seconds = convertBeatsToSeconds(beats, bpm)
   return seconds < 1 ? `${Math.round(seconds * 1000)} ms` : `${seconds.toFixed(2)} s`
 }
 
-/** `endBar` is exclusive and both are zero-based. */
-export function formatBarRange({ startBar, endBar }: { startBar: number; endBar: number }): string {
+export function formatBarRange({ startBar, endBar }: BarRange): string {
   'worklet'
   return endBar - startBar === 1 ? `Bar ${endBar}` : `Bars ${startBar + 1}–${endBar}`
 }

@@ -2,6 +2,7 @@ import type { BarRange, StyleId } from '@/domain/project'
 import type { PartId } from '@/domain/styles/style'
 
 import { formatDuration } from './format'
+import { formatBarRange } from './position'
 
 export const styleNames: Record<StyleId, string> = {
   darkTrap: 'Dark Trap',
@@ -22,10 +23,6 @@ export const partNames: Record<PartId, string> = {
   chords: 'Chords',
 }
 
-function formatBars({ startBar, endBar }: BarRange): string {
-  return endBar - startBar === 1 ? `bar ${endBar}` : `bars ${startBar + 1}–${endBar}`
-}
-
 export const stylesText = {
   startFrom: 'Start from',
   blank: 'Blank',
@@ -38,7 +35,7 @@ export const stylesText = {
   replaceTitle: 'Replace the timeline?',
   replace: 'Replace',
   getReplaceMessage: (loop: BarRange): string =>
-    `The song is built from ${formatBars(loop)}, and everything else on the timeline is replaced. Undo brings it back.`,
+    `The song is built from ${formatBarRange(loop).toLowerCase()}, and everything else on the timeline is replaced. Undo brings it back.`,
   getArrangedText: (durationMs: number): string => `Your loop is now a ${formatDuration(durationMs)} song`,
   trackRegenerated: 'New part generated',
 }

@@ -2,6 +2,7 @@ import { DEFAULT_BPM } from '@/config/limits'
 import type { BeatGrid } from '@/domain/synth/beatGrid'
 import { subtractPitches } from '@/domain/synth/heldKeys'
 import { BASIC_SOUND, type SynthSound } from '@/domain/synth/patch'
+import { callOnAbort } from '@/services/abortSignal'
 import type { FileLocation } from '@/services/fileSystem'
 
 import type { LiveOutput, OutputLease } from '../liveOutput'
@@ -32,7 +33,7 @@ export function createSynth(liveOutput: LiveOutput): Synth {
   let take: TakeRecorder | null = null
 
   /** Applies a change to the audible instrument, and to the take with the frame at which the user made it. */
-  function applyNow(applyChange: (target: Instrument | TakeRecorder, frame: number) => void): void {
+  function applyToInstruments(applyChange: (target: Instrument | TakeRecorder, frame: number) => void): void {
     if (session === null) return
     const frame = session.output.graph.getCurrentFrame()
     applyChange(session.instrument, frame + KEY_LEAD_FRAMES)
@@ -40,7 +41,7 @@ export function createSynth(liveOutput: LiveOutput): Synth {
   }
 
   function changePitches(previousPitches: readonly number[]): void {
-    applyNow((target, frame) => {
+    applyToInstruments((target, frame) => {
       // Presses come first, so that a sliding finger plays legato.
       for (const pitch of subtractPitches(pitches, previousPitches)) target.pressKey(pitch, frame)
       for (const pitch of subtractPitches(previousPitches, pitches)) target.releaseKey(pitch, frame)
@@ -71,8 +72,7 @@ export function createSynth(liveOutput: LiveOutput): Synth {
     try {
       for (const pitch of pitches) recorder.pressKey(pitch, session.output.graph.getCurrentFrame())
       const recording = await recorder.startRecording(file)
-      if (signal.aborted) recording.stop()
-      signal.addEventListener('abort', recording.stop)
+      callOnAbort(signal, recording.stop)
       return await recording.completion
     } finally {
       if (take === recorder) take = null
@@ -91,7 +91,7 @@ export function createSynth(liveOutput: LiveOutput): Synth {
     },
     setSound: (nextSound) => {
       sound = nextSound
-      applyNow((target, frame) => target.setSound(sound, frame))
+      applyToInstruments((target, frame) => target.setSound(sound, frame))
     },
     setPitches: (nextPitches) => {
       const previousPitches = pitches

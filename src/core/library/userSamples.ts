@@ -1,9 +1,9 @@
 // The samples that the user recorded or imported.
 import { SAMPLE_RATE } from '@/config/limits'
 import { createId } from '@/domain/id'
+import { applySampleDetails } from '@/domain/library/applySampleDetails'
 import { removeSampleClips } from '@/domain/library/sampleUsage'
 import { createUniqueName } from '@/domain/name'
-import { applySampleDetails } from '@/domain/pattern/applySampleDetails'
 import type { Sample } from '@/domain/sample'
 import { commonText } from '@/lang/common'
 import { libraryText } from '@/lang/library'

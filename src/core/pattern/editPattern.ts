@@ -11,6 +11,7 @@ import type { Project } from '@/domain/project'
 import { type ClipAddress, findClip, findTrack } from '@/domain/projectTree'
 import type { Random } from '@/domain/random'
 import type { Sample, SamplesById } from '@/domain/sample'
+import { SIXTEENTHS_PER_BEAT } from '@/domain/time'
 import { notesText } from '@/lang/pattern'
 
 import type { App } from '../app'
@@ -61,7 +62,7 @@ function createBassNotes({ project, clip, voicing }: OpenPattern, kickBeats: num
 export function randomizePattern(app: App, openPattern: OpenPattern, random: Random): void {
   const { project, clip, sample, voicing } = openPattern
   const { beatsPerBar, styleId } = project
-  const pattern: Pattern = { ...clip.pattern, stepsPerBeat: 4 }
+  const pattern: Pattern = { ...clip.pattern, stepsPerBeat: SIXTEENTHS_PER_BEAT }
   const barCount = getBarCount(pattern, beatsPerBar)
   const request = { role: sample?.role ?? 'other', barCount, beatsPerBar, pitch: voicing.pitch, styleId }
   const rhythm = generatePattern(request, random)

@@ -1,10 +1,9 @@
 import { addClip } from '@/domain/edits/clipEdits'
-import { getMainSampleId } from '@/domain/edits/replaceTrackSample'
 import { convertToPattern } from '@/domain/pattern/convertToPattern'
 import { canEditAsPattern, createEmptyPatternClip } from '@/domain/pattern/patternClips'
 import { getVoicing } from '@/domain/pattern/voicing'
 import { type ClipAddress, findClip, findTrack, updateTrack } from '@/domain/projectTree'
-import type { Track } from '@/domain/track'
+import { getMainSampleId, type Track } from '@/domain/track'
 import { createPatternName } from '@/lang/pattern'
 
 import type { App } from '../app'

@@ -1,4 +1,5 @@
 // Which project the song player holds, and in which version.
+import { getRecordingClickGain } from '@/domain/metronome'
 import type { Project } from '@/domain/project'
 import type { BeatRange } from '@/domain/transport'
 
@@ -24,7 +25,7 @@ function loadVersion(app: App, project: Project): void {
     soloTrackId: app.stores.playback.getState().focus?.loop.soloTrackId ?? null,
     loop: getActiveLoop(app, project),
   })
-  app.audio.recorder.setClickGain(project.metronome.onRecord ? project.metronome.volume : 0)
+  app.audio.recorder.setClickGain(getRecordingClickGain(project.metronome))
 }
 
 /** Gives the player the stored version of the loaded project. */

@@ -1,4 +1,5 @@
 import type { Project } from '@/domain/project'
+import { hasAnyClip } from '@/domain/projectTree'
 import { playbackText } from '@/lang/playback'
 
 import type { App } from '../app'
@@ -8,7 +9,7 @@ import { getActiveLoop, getLoadedProject, loadProject } from './loadedProject'
 /** Returns the loaded project if it has a clip. Otherwise tells the user what to do. */
 export function requirePlayableProject(app: App): Project | undefined {
   const project = getLoadedProject(app)
-  if (project?.tracks.some((track) => track.clips.length > 0) === true) return project
+  if (project !== undefined && hasAnyClip(project)) return project
   showToast(app, playbackText.nothingToPlay)
   return undefined
 }

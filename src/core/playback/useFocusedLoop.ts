@@ -2,13 +2,14 @@ import { useEffect } from 'react'
 
 import type { FocusedLoop } from '@/store/playbackStore'
 
-import { useApp, useStoreState } from '../appContext'
+import { useApp } from '../appContext'
 import { startFocusedLoop, stopFocusedLoop } from './focusedLoop'
+import { useIsRecording } from './useIsRecording'
 
 /** Plays `loop` while it is non-null and the component is mounted, except during a take. */
 export function useFocusedLoop(loop: FocusedLoop | null): void {
   const app = useApp()
-  const isRecording = useStoreState('playback', (state) => state.recordingStatus !== 'idle')
+  const isRecording = useIsRecording()
   const isActive = loop !== null && !isRecording
   const { startBeat = 0, endBeat = 0, soloTrackId = null } = loop ?? {}
 

@@ -1,6 +1,8 @@
 import { CLOCK_POLL_INTERVAL_MS, SCHEDULING_LEAD_FRAMES } from '@/audio/liveOutput'
 import { MIN_TRIMMED_DURATION_MS } from '@/config/limits'
+import { getRecordingClickGain } from '@/domain/metronome'
 import type { Project } from '@/domain/project'
+import { hasAnyClip } from '@/domain/projectTree'
 import type { BeatGrid } from '@/domain/synth/beatGrid'
 import { NO_HELD_KEYS } from '@/domain/synth/heldKeys'
 import { convertBeatToFrame, convertFrameToBeat, convertMsToFrames } from '@/domain/time'
@@ -37,7 +39,7 @@ function isCurrentTake(app: App, { controller }: TakeJob): boolean {
 /** Returns the context frame that follows a one-bar count-in. The song starts there if `options.playsSong` is set. */
 async function scheduleDownbeat(app: App, { project, options, startBeat }: TakeJob): Promise<number> {
   const delayFrames = convertBeatToFrame(project.beatsPerBar, project.bpm) + 2 * SCHEDULING_LEAD_FRAMES
-  if (options.playsSong && project.tracks.some((track) => track.clips.length > 0)) {
+  if (options.playsSong && hasAnyClip(project)) {
     await app.audio.songPlayer.startPlayback({ delayFrames, getStartBeat: () => startBeat })
   }
   const { transport } = app.audio.songPlayer.store.getState()
@@ -46,7 +48,7 @@ async function scheduleDownbeat(app: App, { project, options, startBeat }: TakeJ
 
 async function startCountIn(app: App, { bpm, beatsPerBar, metronome }: Project, downbeatFrame: number): Promise<void> {
   const originFrame = downbeatFrame - convertBeatToFrame(beatsPerBar, bpm)
-  await startMetronome(app, { bpm, beatsPerBar, originFrame, gain: metronome.onRecord ? metronome.volume : 0 })
+  await startMetronome(app, { bpm, beatsPerBar, originFrame, gain: getRecordingClickGain(metronome) })
 }
 
 function reportProgress(app: App, job: TakeJob, grid: BeatGrid): void {

@@ -1,8 +1,7 @@
 // Which tracks play in which part of a song.
-import { getMainSampleId } from '../edits/replaceTrackSample'
 import type { SectionKind } from '../project'
 import type { SampleCategory, SampleRole, SamplesById } from '../sample'
-import type { Track } from '../track'
+import { getMainSampleId, type Track } from '../track'
 
 /** From the layer that can best carry a section alone to the one that can least. */
 const LAYERS = ['lead', 'backing', 'hats', 'backbeat', 'bass', 'kick', 'accents'] as const

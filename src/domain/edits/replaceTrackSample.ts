@@ -10,7 +10,7 @@ import { updateTrack } from '../projectTree'
 import { clampToRange } from '../range'
 import type { Sample, SamplesById } from '../sample'
 import { getClipDurationMs, getClipEndBeat } from '../timeline'
-import { createTrack, type Track } from '../track'
+import { createTrack, getMainSampleId } from '../track'
 
 /** Keeps notes near the new root note. Between pitched samples the shift is whole octaves, which keeps the key. */
 function getTransposition(oldSample: Sample | undefined, newSample: Sample): number {
@@ -53,12 +53,6 @@ function replaceAudioSample(clip: AudioClip, oldSample: Sample | undefined, newS
     fadeInBeats: 0,
   }
   return [{ ...repeatedClip, fadeOutBeats: 0 }, lastRepeat]
-}
-
-/** Returns the track's own sample, or that of its first clip if no clip plays the track's own. */
-export function getMainSampleId(track: Track): string {
-  const mainClip = track.clips.find((clip) => clip.sampleId === track.sampleId) ?? track.clips[0]
-  return mainClip?.sampleId ?? track.sampleId
 }
 
 /** Replaces the track's main sample in every clip that plays it. A name that the user chose is kept. */

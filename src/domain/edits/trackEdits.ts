@@ -1,4 +1,4 @@
-import { type NumberRange, PITCH_SEMITONES_RANGE } from '@/config/limits'
+import { PAN_RANGE, PITCH_SEMITONES_RANGE } from '@/config/limits'
 
 import { createId } from '../id'
 import { createUniqueName, isValidName } from '../name'
@@ -7,8 +7,6 @@ import { findTrack, updateTrack } from '../projectTree'
 import { clampToRange, UNIT_RANGE } from '../range'
 import type { Track } from '../track'
 import { applyChanges } from './applyChanges'
-
-const PAN_RANGE: NumberRange = { min: -1, max: 1 }
 
 type TrackMix = Pick<Track, 'volume' | 'pan' | 'pitchSemitones' | 'followsKey' | 'muted' | 'solo'>
 

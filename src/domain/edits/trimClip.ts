@@ -33,7 +33,12 @@ function getTrimmedOffBeats(clip: Clip, sample: Sample | undefined, projectBpm: 
 }
 
 /** Returns how far `edge` can move, in beats. Negative is earlier. The range always contains 0. */
-export function getTrimRange(clip: Clip, edge: ClipEdge, sample: Sample | undefined, projectBpm: number): NumberRange {
+export function getEdgeDeltaRange(
+  clip: Clip,
+  edge: ClipEdge,
+  sample: Sample | undefined,
+  projectBpm: number,
+): NumberRange {
   const extensionBeats = Math.max(0, getTrimmedOffBeats(clip, sample, projectBpm)[edge])
   const reductionBeats = Math.max(
     0,
@@ -44,7 +49,7 @@ export function getTrimRange(clip: Clip, edge: ClipEdge, sample: Sample | undefi
     : { min: -reductionBeats, max: extensionBeats }
 }
 
-/** Moves `edge` by `deltaBeats` without checking `getTrimRange`. The first repeat's content keeps its position. */
+/** Moves `edge` by `deltaBeats` without checking `getEdgeDeltaRange`. The first repeat's content keeps its position. */
 export function shiftClipEdge(
   clip: Clip,
   edge: ClipEdge,
@@ -75,7 +80,7 @@ export function trimClip(
 ): Project {
   return updateClip(project, address, (clip) => {
     const sample = samples[clip.sampleId]
-    const limitedBeats = clampToRange(deltaBeats, getTrimRange(clip, edge, sample, project.bpm))
+    const limitedBeats = clampToRange(deltaBeats, getEdgeDeltaRange(clip, edge, sample, project.bpm))
     return Math.abs(limitedBeats) < BEAT_EPSILON ? clip : shiftClipEdge(clip, edge, limitedBeats, sample, project.bpm)
   })
 }

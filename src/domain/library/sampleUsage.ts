@@ -1,4 +1,5 @@
 import { type Project, sortNewestFirst } from '../project'
+import { updateAllTracks } from '../projectTree'
 import type { Track } from '../track'
 
 /** Returns the projects that have a clip of any sample in `sampleIds`, newest first. */
@@ -19,6 +20,5 @@ function removeClipsFromTrack(track: Track, sampleId: string): Track {
 
 /** Tracks are kept. One whose sound was `sampleId` takes the sound of its first remaining clip, if it has any. */
 export function removeSampleClips(project: Project, sampleId: string): Project {
-  const tracks = project.tracks.map((track) => removeClipsFromTrack(track, sampleId))
-  return tracks.every((track, index) => track === project.tracks[index]) ? project : { ...project, tracks }
+  return updateAllTracks(project, (track) => removeClipsFromTrack(track, sampleId))
 }

@@ -30,14 +30,16 @@ export function listOnsetBeats(clip: Clip, sample: Sample | undefined, bpm: numb
     .map((beat) => Math.max(0, beat - range.startBeat))
 }
 
-function playsDuring(clip: PatternClip, { startBeat, endBeat }: BeatRange, bpm: number): boolean {
+function overlapsRange(clip: PatternClip, { startBeat, endBeat }: BeatRange, bpm: number): boolean {
   return clip.startBeat < endBeat - BEAT_TOLERANCE && getClipEndBeat(clip, undefined, bpm) > startBeat + BEAT_TOLERANCE
 }
 
 /** Whether another pattern of `track` plays at the same time as `clip`. */
 export function overlapsOtherPattern({ track, clip }: TrackPattern, bpm: number): boolean {
   const range = { startBeat: clip.startBeat, endBeat: getClipEndBeat(clip, undefined, bpm) }
-  return track.clips.some((other) => other.id !== clip.id && other.kind === 'pattern' && playsDuring(other, range, bpm))
+  return track.clips.some(
+    (other) => other.id !== clip.id && other.kind === 'pattern' && overlapsRange(other, range, bpm),
+  )
 }
 
 /**
@@ -53,8 +55,8 @@ export function listConcurrentPatterns(
     const clips = track.clips.filter((other) => other.kind === 'pattern')
     const concurrentClip =
       clips.find((other) => other.id === clip.id) ??
-      clips.find((other) => playsDuring(other, preferredRange, bpm)) ??
-      clips.find((other) => playsDuring(other, getFirstRepeatRange(clip), bpm))
+      clips.find((other) => overlapsRange(other, preferredRange, bpm)) ??
+      clips.find((other) => overlapsRange(other, getFirstRepeatRange(clip), bpm))
     return concurrentClip === undefined ? [] : { track, clip: concurrentClip }
   })
 }

@@ -4,10 +4,10 @@ import type { AudioClip, Clip, PatternClip, SampleRegion } from '../clip'
 import { cutClip } from '../edits/splitClip'
 import type { Project } from '../project'
 import type { Sample } from '../sample'
-import { convertBeatsToMs } from '../time'
+import { convertBeatsToMs, SIXTEENTHS_PER_BEAT } from '../time'
 import { getRepeatLengthBeats, roundUpToBars } from '../timeline'
 import { setNotes } from './noteEdits'
-import { createEmptyPatternClip, DEFAULT_STEPS_PER_BEAT } from './patternClips'
+import { createEmptyPatternClip } from './patternClips'
 import { createStepNote } from './stepEdits'
 import type { Voicing } from './voicing'
 
@@ -25,7 +25,7 @@ interface Conversion {
 function listRepeatSteps(clip: AudioClip, { project, sample }: Conversion): number[] {
   const repeatBeats = getRepeatLengthBeats(clip, sample, project.bpm)
   return Array.from({ length: clip.loopCount }, (_, index) =>
-    Math.round(((clip.startBeat % project.beatsPerBar) + index * repeatBeats) * DEFAULT_STEPS_PER_BEAT),
+    Math.round(((clip.startBeat % project.beatsPerBar) + index * repeatBeats) * SIXTEENTHS_PER_BEAT),
   )
 }
 
@@ -43,7 +43,7 @@ function createPatternOfRepeats(clip: AudioClip, conversion: Conversion): Patter
   const { project, sample, voicing, patternName } = conversion
   const { id, gainDb, reversed, fadeInBeats, fadeOutBeats } = clip
   const stepIndices = listRepeatSteps(clip, conversion)
-  const barCount = roundUpToBars((Math.max(...stepIndices) + 1) / DEFAULT_STEPS_PER_BEAT, project)
+  const barCount = roundUpToBars((Math.max(...stepIndices) + 1) / SIXTEENTHS_PER_BEAT, project)
   const emptyClip = createEmptyPatternClip(project, sample.id, clip.startBeat, patternName, barCount)
   const holdBeats = Math.min(voicing.holdBeats, getRepeatLengthBeats(clip, sample, project.bpm))
   const notes = [...new Set(stepIndices)].map((stepIndex) =>
@@ -66,7 +66,7 @@ function createPatternOfRepeats(clip: AudioClip, conversion: Conversion): Patter
  */
 export function convertToPattern(clip: AudioClip, conversion: Conversion): Clip[] {
   const { project, sample } = conversion
-  const maxStepCount = PATTERN_BAR_COUNT_RANGE.max * project.beatsPerBar * DEFAULT_STEPS_PER_BEAT
+  const maxStepCount = PATTERN_BAR_COUNT_RANGE.max * project.beatsPerBar * SIXTEENTHS_PER_BEAT
   const noteCount = listRepeatSteps(clip, conversion).filter((stepIndex) => stepIndex < maxStepCount).length
   const cutBeat = clip.startBeat + noteCount * getRepeatLengthBeats(clip, sample, project.bpm)
   return cutClip(clip, cutBeat, sample, project.bpm).map((piece) =>

@@ -1,11 +1,11 @@
 import type { StyleId } from '../project'
 import type { Random } from '../random'
 import type { SampleRole } from '../sample'
+import { SIXTEENTHS_PER_BEAT } from '../time'
 import { createNote, type Note } from './pattern'
 import { addRolls } from './randomRolls'
 import { getRhythms } from './rhythms'
 
-const STEPS_PER_BEAT = 4
 const RHYTHM_BAR_STEPS = 16
 const OPTIONAL_HIT_PROBABILITY = 0.4
 
@@ -26,8 +26,9 @@ function drawVelocity(symbol: string, random: Random): number | null {
 
 /** Fits a bar of four beats to `beatsPerBar`: two beats are its first and third, and other lengths cut or repeat it. */
 function fitBar(bar: string, beatsPerBar: number): string {
-  if (beatsPerBar === 2) return bar.slice(0, STEPS_PER_BEAT) + bar.slice(2 * STEPS_PER_BEAT, 3 * STEPS_PER_BEAT)
-  return (bar + bar.slice(STEPS_PER_BEAT)).slice(0, beatsPerBar * STEPS_PER_BEAT)
+  if (beatsPerBar === 2)
+    return bar.slice(0, SIXTEENTHS_PER_BEAT) + bar.slice(2 * SIXTEENTHS_PER_BEAT, 3 * SIXTEENTHS_PER_BEAT)
+  return (bar + bar.slice(SIXTEENTHS_PER_BEAT)).slice(0, beatsPerBar * SIXTEENTHS_PER_BEAT)
 }
 
 /** Returns a rhythm that is idiomatic for `role`, on a grid of sixteenths. It always has at least one note. */
@@ -40,7 +41,7 @@ export function generatePattern(request: PatternRequest, random: Random): Note[]
   }).join('')
 
   const createStepNote = (stepIndex: number, velocity: number): Note =>
-    createNote({ startBeat: stepIndex / STEPS_PER_BEAT, lengthBeats: 1 / STEPS_PER_BEAT, pitch, velocity })
+    createNote({ startBeat: stepIndex / SIXTEENTHS_PER_BEAT, lengthBeats: 1 / SIXTEENTHS_PER_BEAT, pitch, velocity })
   const notes = Array.from(steps).flatMap((symbol, stepIndex) => {
     const velocity = drawVelocity(symbol, random)
     return velocity === null ? [] : createStepNote(stepIndex, velocity)

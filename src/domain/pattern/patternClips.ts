@@ -5,10 +5,10 @@ import type { Project } from '../project'
 import { type ClipAddress, updateClip } from '../projectTree'
 import { clampToRange } from '../range'
 import type { Sample } from '../sample'
+import { SIXTEENTHS_PER_BEAT } from '../time'
 import type { BeatRange } from '../transport'
 import { BEAT_TOLERANCE, type Pattern } from './pattern'
 
-export const DEFAULT_STEPS_PER_BEAT = 4
 /** A longer sample without a tempo is a recording, such as a vocal, and not a one-shot. */
 const MAX_ONE_SHOT_DURATION_MS = 15_000
 
@@ -26,7 +26,7 @@ export function createEmptyPatternClip(
 ): PatternClip {
   const startBeat = Math.floor(beat / beatsPerBar) * beatsPerBar
   const lengthBeats = clampToRange(barCount, PATTERN_BAR_COUNT_RANGE) * beatsPerBar
-  return createPatternClip(sampleId, startBeat, { name, lengthBeats, stepsPerBeat: DEFAULT_STEPS_PER_BEAT, notes: [] })
+  return createPatternClip(sampleId, startBeat, { name, lengthBeats, stepsPerBeat: SIXTEENTHS_PER_BEAT, notes: [] })
 }
 
 /** A pattern of a new length plays untrimmed, and a looped clip keeps about the same length in the song. */

@@ -4,9 +4,9 @@ import { listOnsetBeats } from '../pattern/concurrentClips'
 import type { Project, StyleId } from '../project'
 import type { Random } from '../random'
 import type { SamplesById } from '../sample'
+import { SIXTEENTHS_PER_BEAT } from '../time'
 import { createTrack, type Track } from '../track'
 import { generatePart } from './generatePart'
-import { STEPS_PER_BEAT } from './motif'
 import { type PartContext, PHRASE_BAR_COUNT } from './partContext'
 import { listPartSamples, PART_IDS, type PartId } from './style'
 import { STYLES } from './styles'
@@ -29,7 +29,7 @@ function generateTrack(partId: PartId, context: PartContext, request: StyleReque
   const clip = createPatternClip(sample.id, 0, {
     name: request.patternNames[partId],
     lengthBeats: barCount * context.beatsPerBar,
-    stepsPerBeat: STEPS_PER_BEAT,
+    stepsPerBeat: SIXTEENTHS_PER_BEAT,
     notes: generatePart(sample, { ...context, chordDegrees: context.chordDegrees.slice(0, barCount) }, random),
   })
   return {

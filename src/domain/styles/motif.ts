@@ -1,4 +1,4 @@
-export const STEPS_PER_BEAT = 4
+import { SIXTEENTHS_PER_BEAT } from '../time'
 
 export interface MotifNote {
   startBeat: number
@@ -15,10 +15,10 @@ export function parseMotif(motif: string, beatsPerBar: number): MotifNote[] {
   const steps = motif
     .replaceAll(' ', '')
     .repeat(2)
-    .slice(0, beatsPerBar * STEPS_PER_BEAT)
+    .slice(0, beatsPerBar * SIXTEENTHS_PER_BEAT)
   return Array.from(steps.matchAll(/(\d)-*/g), (match) => ({
-    startBeat: match.index / STEPS_PER_BEAT,
-    lengthBeats: match[0].length / STEPS_PER_BEAT,
+    startBeat: match.index / SIXTEENTHS_PER_BEAT,
+    lengthBeats: match[0].length / SIXTEENTHS_PER_BEAT,
     degree: Number(match[1]) - 1,
   }))
 }

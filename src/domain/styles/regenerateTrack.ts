@@ -1,14 +1,14 @@
 import type { Clip, PatternClip } from '../clip'
-import { getMainSampleId, replaceTrackSample } from '../edits/replaceTrackSample'
+import { replaceTrackSample } from '../edits/replaceTrackSample'
 import type { Note } from '../pattern/pattern'
 import type { Project } from '../project'
 import { findTrack, updateTrack } from '../projectTree'
 import type { Random } from '../random'
 import type { Sample, SampleRole, SamplesById } from '../sample'
-import type { Track } from '../track'
+import { SIXTEENTHS_PER_BEAT } from '../time'
+import { getMainSampleId, type Track } from '../track'
 import { readAccompaniment } from './accompaniment'
 import { generatePart } from './generatePart'
-import { STEPS_PER_BEAT } from './motif'
 import { listPartSamples } from './style'
 import { STYLES } from './styles'
 
@@ -90,7 +90,7 @@ function regenerateClips(project: Project, track: Track, samples: SamplesById, r
   return track.clips.map((clip) => {
     if (clip.kind !== 'pattern') return clip
     const notes = notesByPart.get(getPartKey(clip))?.filter((note) => note.startBeat < clip.pattern.lengthBeats)
-    return notes ? { ...clip, pattern: { ...clip.pattern, stepsPerBeat: STEPS_PER_BEAT, notes } } : clip
+    return notes ? { ...clip, pattern: { ...clip.pattern, stepsPerBeat: SIXTEENTHS_PER_BEAT, notes } } : clip
   })
 }
 

@@ -2,6 +2,7 @@ import { z } from 'zod'
 
 import type { NumberRange } from '@/config/limits'
 
+import { idSchema } from '../id'
 import { nameSchema } from '../name'
 import { createRangeSchema, UNIT_RANGE } from '../range'
 
@@ -63,7 +64,7 @@ export type SynthSound = z.infer<typeof soundSchema>
 
 export const patchSchema = z.object({
   formatVersion: z.literal(1),
-  id: z.string().min(1),
+  id: idSchema,
   name: nameSchema,
   sound: soundSchema,
 })

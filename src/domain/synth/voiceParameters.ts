@@ -1,5 +1,6 @@
 // Converts a sound's settings to the values of a voice's nodes.
 import type { BiquadFilter } from '../biquad'
+import { convertDbToGain, convertGainToDb } from '../decibels'
 import { convertSemitonesToRate, SEMITONES_PER_OCTAVE } from '../key'
 import { CUTOFF_HZ_RANGE, type OscillatorSettings, type SynthSound } from './patch'
 
@@ -35,13 +36,13 @@ export function getLfoSwing({ lfo }: SynthSound, target: SynthSound['lfo']['targ
 }
 
 export function getBiquadFilter({ type, cutoffHz, resonance }: SynthSound['filter']): BiquadFilter {
-  return { type, frequencyHz: cutoffHz, q: Math.SQRT1_2 * 10 ** ((resonance * MAX_RESONANCE_DB) / 20) }
+  return { type, frequencyHz: cutoffHz, q: Math.SQRT1_2 * convertDbToGain(resonance * MAX_RESONANCE_DB) }
 }
 
 /** Web Audio takes the Q of a low-pass or high-pass filter in decibels. */
 export function getFilterNodeQ({ filter }: SynthSound): number {
   const { q } = getBiquadFilter(filter)
-  return filter.type === 'bandpass' ? q : 20 * Math.log10(q)
+  return filter.type === 'bandpass' ? q : convertGainToDb(q)
 }
 
 /** Lowered as far as the LFO needs, because a filter that is swept past the Nyquist frequency clicks. */

@@ -4,13 +4,13 @@ import { StyleSheet } from 'react-native'
 import type { GraphHandleSpec } from '@/components/GraphHandle'
 import { ResponseGraph } from '@/components/ResponseGraph'
 import { SegmentedControl } from '@/components/SegmentedControl'
+import { type DragHandlers, useDraggedValue } from '@/components/useDraggedValue'
 import type { ParameterName, ParameterValues } from '@/domain/effects/effectParameters'
 import { type EffectSlot, getParameter, getParameterValue, setParameterValues } from '@/domain/effects/effectSlot'
 import { EQ_BAND_IDS, type EqBandId, getEqFilters } from '@/domain/effects/eqBands'
 import { formatFrequency } from '@/lang/audioUnits'
 import { effectsText, eqBandNames } from '@/lang/effects'
 
-import { type LiveEdit, useDisplayedEdit } from '../shared/useLiveEdit'
 import { convertPointToBandValues, EQ_LEVEL_RANGE_DB, getHandlePoint } from './eqGeometry'
 import { ParameterControl } from './ParameterControl'
 
@@ -21,9 +21,9 @@ function listParameterNames(bandId: EqBandId): ParameterName<'paramEq'>[] {
 }
 
 /** The EQ's curve, and the sliders of the selected band. Dragging either moves the other. */
-export function EqControls({ slot, edit }: { slot: EffectSlot; edit: LiveEdit<ParameterValues> }): ReactElement {
+export function EqControls({ slot, edit }: { slot: EffectSlot; edit: DragHandlers<ParameterValues> }): ReactElement {
   const [selectedBandId, setSelectedBandId] = useState<EqBandId>('low')
-  const [draggedValues, displayedEdit] = useDisplayedEdit(edit)
+  const [draggedValues, displayedEdit] = useDraggedValue(edit)
   const displayedSlot = setParameterValues(slot, draggedValues ?? {})
 
   function createHandle(bandId: EqBandId): GraphHandleSpec {

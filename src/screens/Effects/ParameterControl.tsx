@@ -5,16 +5,15 @@ import { SegmentedControl } from '@/components/SegmentedControl'
 import { SliderRow } from '@/components/SliderRow'
 import { Switch } from '@/components/Switch'
 import { Text } from '@/components/Text'
+import type { DragHandlers } from '@/components/useDraggedValue'
 import { DISTORTION_MODES, type ParameterName, type ParameterValues } from '@/domain/effects/effectParameters'
 import { type EffectSlot, getParameter, getParameterValue, isParameterActive } from '@/domain/effects/effectSlot'
 import { formatParameterValue, parameterNames } from '@/lang/effects'
 
-import type { LiveEdit } from '../shared/useLiveEdit'
-
 interface ParameterControlProps {
   slot: EffectSlot
   name: ParameterName
-  edit: LiveEdit<ParameterValues>
+  edit: DragHandlers<ParameterValues>
 }
 
 export function ParameterControl({ slot, name, edit }: ParameterControlProps): ReactElement {

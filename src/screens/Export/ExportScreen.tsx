@@ -1,31 +1,26 @@
-import { type ReactElement, useEffect, useState } from 'react'
+import { type ReactElement, useState } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 
 import { Screen } from '@/components/Screen'
 import { ScreenHeader } from '@/components/ScreenHeader'
-import { useScreenHost } from '@/components/screenHost'
 import { useContentStyle } from '@/components/useContentStyle'
-import { useApp, useStoreState } from '@/core/appContext'
-import { stopAudition } from '@/core/playback/audition'
+import { useStoreState } from '@/core/appContext'
 import { exportsText } from '@/lang/exports'
 import type { RouteParams } from '@/services/navigator'
 
+import { useStopAuditionOnHide } from '../shared/useStopAuditionOnHide'
 import { ExportCard } from './ExportCard'
 import { ExportList } from './ExportList'
 import { ExportOverlay, type ExportOverlayState } from './ExportOverlay'
 
 export function ExportScreen({ projectId }: RouteParams['export']): ReactElement {
-  const app = useApp()
-  const { isVisible } = useScreenHost()
   const contentStyle = useContentStyle()
   const project = useStoreState('projects', (state) =>
     projectId === undefined ? undefined : state.projects[projectId],
   )
   const [overlay, setOverlay] = useState<ExportOverlayState | null>(null)
 
-  useEffect(() => {
-    if (isVisible) return () => stopAudition(app)
-  }, [app, isVisible])
+  useStopAuditionOnHide()
 
   return (
     <Screen overlay={overlay && <ExportOverlay overlay={overlay} onClose={() => setOverlay(null)} />}>

@@ -1,6 +1,7 @@
 import { type ReactElement, useCallback, useState } from 'react'
-import { StyleSheet, View, type ViewProps } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
+import { getProgressProps } from '@/components/progressProps'
 import { Waveform } from '@/components/Waveform'
 import type { App } from '@/core/app'
 import { useStoreState } from '@/core/appContext'
@@ -12,17 +13,6 @@ import { useLoadedValue } from '../shared/useLoadedValue'
 
 const HEIGHT = 44
 
-function getProgressProps(progress: number): ViewProps {
-  return {
-    accessible: true,
-    role: 'progressbar',
-    'aria-label': exportsText.progress,
-    'aria-valuemin': 0,
-    'aria-valuemax': 100,
-    'aria-valuenow': Math.round(progress * 100),
-  }
-}
-
 /** The song's waveform, lit as far as its export has progressed. */
 export function ProgressWaveform({ project }: { project: Project }): ReactElement {
   const [width, setWidth] = useState(0)
@@ -32,7 +22,7 @@ export function ProgressWaveform({ project }: { project: Project }): ReactElemen
   const isCompleted = useStoreState('exports', ({ outcome }) => outcome?.status === 'completed')
   return (
     <View
-      {...(progress !== null && getProgressProps(progress))}
+      {...(progress !== null && getProgressProps(exportsText.progress, progress))}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
       style={styles.frame}
     >

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native'
 import { Card } from '@/components/Card'
 import { Graph } from '@/components/Graph'
 import { SliderRow } from '@/components/SliderRow'
+import { useDraggedValue } from '@/components/useDraggedValue'
 import type { UnitPoint } from '@/components/usePointDrag'
 import type { ValueScale } from '@/components/valueScale'
 import { DUCKING_RELEASE_MS_RANGE, setDucking } from '@/domain/effects/ducking'
@@ -16,7 +17,7 @@ import { formatPercent } from '@/lang/format'
 import { mixerText } from '@/lang/mixer'
 import type { ColorRole } from '@/theme/palette'
 
-import { useDisplayedEdit, useLiveEdit } from '../shared/useLiveEdit'
+import { useLiveEdit } from '../shared/useLiveEdit'
 
 const DEPTH_SCALE: ValueScale = { ...UNIT_RANGE, step: 0.01 }
 const RELEASE_SCALE: ValueScale = { ...DUCKING_RELEASE_MS_RANGE, step: 5, scale: 'logarithmic' }
@@ -43,7 +44,7 @@ interface DuckingShapeCardProps {
 }
 
 export function DuckingShapeCard({ trackId, ducking, color }: DuckingShapeCardProps): ReactElement {
-  const [draggedDucking, edit] = useDisplayedEdit(
+  const [draggedDucking, edit] = useDraggedValue(
     useLiveEdit((project, value: Ducking) => setDucking(project, trackId, value)),
   )
   return (

@@ -7,11 +7,12 @@ import { MeterRow } from '@/components/MeterRow'
 import { usePeakHold } from '@/components/usePeakHold'
 import { useApp } from '@/core/appContext'
 import { readLimiterReductionDb, readMasterMeter } from '@/core/playback/meters'
+import { convertGainToDb } from '@/domain/decibels'
 import { formatDecibels } from '@/lang/audioUnits'
 import { mixerText } from '@/lang/mixer'
 
 import { PlayPauseButton } from '../shared/PlayPauseButton'
-import { convertPeakToDb, convertPeakToPosition } from './meterScale'
+import { convertPeakToPosition } from './meterScale'
 import { StereoMeter } from './StereoMeter'
 
 const LIMITER_METER_RANGE_DB = 12
@@ -23,7 +24,7 @@ function MasterLevel(): ReactElement {
   return (
     <MeterRow
       title={mixerText.master}
-      valueText={isSilent ? mixerText.silent : formatDecibels(convertPeakToDb(heldPeak))}
+      valueText={isSilent ? mixerText.silent : formatDecibels(convertGainToDb(heldPeak))}
       valueColor={isSilent ? 'textSecondary' : 'textPrimary'}
     >
       <StereoMeter origin="left" color="accent" readMeter={() => readMasterMeter(app)} onPeak={reportPeak} />

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { ListState } from '@/components/ListState'
 import { Sheet } from '@/components/Sheet'
 import { useOpenProject } from '@/core/editor/useOpenProject'
-import { isTrackAudible, type Track } from '@/domain/track'
+import { hasSoloedTrack, isTrackAudible, type Track } from '@/domain/track'
 import { mixerText } from '@/lang/mixer'
 import { SCREEN_MARGIN } from '@/theme/metrics'
 
@@ -23,7 +23,7 @@ interface StripListProps {
 
 function StripList({ tracks, onOpenSheet }: StripListProps): ReactElement {
   const height = getStripHeight(useWindowDimensions().height)
-  const isAnyTrackSoloed = tracks.some((track) => track.solo)
+  const isAnyTrackSoloed = hasSoloedTrack(tracks)
   return (
     <View style={[styles.list, { height }]}>
       <FlashList

@@ -16,7 +16,7 @@ import { useFocusedLoop } from '@/core/playback/useFocusedLoop'
 import { getBarCount } from '@/domain/pattern/barEdits'
 import { overlapsOtherPattern } from '@/domain/pattern/concurrentClips'
 import { getFirstRepeatRange } from '@/domain/pattern/patternClips'
-import { isTrackAudible } from '@/domain/track'
+import { hasSoloedTrack, isTrackAudible } from '@/domain/track'
 import { formatCount, joinDetails } from '@/lang/format'
 import { keyText, patternText } from '@/lang/pattern'
 
@@ -35,8 +35,7 @@ const MIN_DOCK_WINDOW_HEIGHT = 500
 
 function getNotice({ project, track, clip, sample }: OpenPattern): string | null {
   if (sample?.downloaded !== true) return patternText.missingSound
-  const isAnyTrackSoloed = project.tracks.some(({ solo }) => solo)
-  if (!isTrackAudible(track, isAnyTrackSoloed)) return patternText.silentTrack
+  if (!isTrackAudible(track, hasSoloedTrack(project.tracks))) return patternText.silentTrack
   if (overlapsOtherPattern({ track, clip }, project.bpm)) return patternText.overlapping
   return clip.trimStartBeat > 0 || clip.trimEndBeat < clip.pattern.lengthBeats ? patternText.trimmed : null
 }

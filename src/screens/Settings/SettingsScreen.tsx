@@ -12,9 +12,9 @@ import { clearCache, measureStorageUsage, type StorageKind } from '@/core/settin
 import { commonText } from '@/lang/common'
 import { settingsText } from '@/lang/settings'
 
-import { AccountsSection } from '../shared/AccountsSection'
 import { useLoadedValue } from '../shared/useLoadedValue'
 import { AboutSection } from './AboutSection'
+import { AccountsSection } from './AccountsSection'
 import { PreferencesSection } from './PreferencesSection'
 import { StorageCard } from './StorageCard'
 

@@ -6,6 +6,7 @@ import { Chip } from '@/components/Chip'
 import { useApp, useStoreState } from '@/core/appContext'
 import { useOpenProject } from '@/core/editor/useOpenProject'
 import { startBackingLoop, stopBackingLoop } from '@/core/synth/backingLoop'
+import { hasAnyClip } from '@/domain/projectTree'
 import { synthText } from '@/lang/synth'
 
 /** Renders nothing while the song has no clips. */
@@ -13,7 +14,7 @@ export function BackingLoopButton({ disabled }: { disabled: boolean }): ReactEle
   const app = useApp()
   const project = useOpenProject()
   const isLooping = useStoreState('playback', (state) => state.focus !== null)
-  if (!project?.tracks.some((track) => track.clips.length > 0)) return null
+  if (project === undefined || !hasAnyClip(project)) return null
   return (
     <Chip
       role="switch"

@@ -7,11 +7,12 @@ import { SliderRow } from '@/components/SliderRow'
 import { Stepper } from '@/components/Stepper'
 import { SwitchRow } from '@/components/SwitchRow'
 import { BPM_RANGE } from '@/config/limits'
-import { useApp, useStoreState } from '@/core/appContext'
+import { useApp } from '@/core/appContext'
 import { editProject } from '@/core/editor/editor'
 import { useOpenProject } from '@/core/editor/useOpenProject'
 import { previewEdit } from '@/core/playback/loadedProject'
 import { setMetronomeGain } from '@/core/playback/metronome'
+import { useIsRecording } from '@/core/playback/useIsRecording'
 import { getMetronomeMeter, setMetronomeSettings } from '@/domain/metronome'
 import type { MetronomeSettings } from '@/domain/project'
 import { UNIT_RANGE } from '@/domain/range'
@@ -31,7 +32,7 @@ interface MetronomeSheetProps {
 export function MetronomeSheet({ onClose, isInSynth = false }: MetronomeSheetProps): ReactElement | null {
   const app = useApp()
   const project = useOpenProject()
-  const isRecording = useStoreState('playback', (state) => state.recordingStatus !== 'idle')
+  const isRecording = useIsRecording()
   if (project === undefined) return null
   const { bpmOverride, onRecord, onSynth, volume } = project.metronome
   const meter = getMetronomeMeter(project)

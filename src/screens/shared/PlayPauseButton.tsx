@@ -5,6 +5,7 @@ import type { ReactElement } from 'react'
 import { IconButton } from '@/components/IconButton'
 import { useApp, useStoreState } from '@/core/appContext'
 import { pausePlayback, resumePlayback } from '@/core/playback/transport'
+import { useIsRecording } from '@/core/playback/useIsRecording'
 
 interface PlayPauseButtonProps {
   playLabel: string
@@ -16,7 +17,7 @@ interface PlayPauseButtonProps {
 export function PlayPauseButton({ playLabel, pauseLabel, disabled = false }: PlayPauseButtonProps): ReactElement {
   const app = useApp()
   const isPlaying = useStoreState('playback', (state) => state.isPlaying)
-  const isRecording = useStoreState('playback', (state) => state.recordingStatus !== 'idle')
+  const isRecording = useIsRecording()
   return (
     <IconButton
       label={isPlaying ? pauseLabel : playLabel}

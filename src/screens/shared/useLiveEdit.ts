@@ -1,19 +1,13 @@
-import { useEffect, useRef, useState } from 'react'
+import { useEffect, useRef } from 'react'
 
+import type { DragHandlers } from '@/components/useDraggedValue'
 import { useApp } from '@/core/appContext'
 import { editProject } from '@/core/editor/editor'
 import { cancelPreviewEdit, previewEdit } from '@/core/playback/loadedProject'
 import type { Project } from '@/domain/project'
 
-export interface LiveEdit<Value> {
-  /** Makes `value` audible without storing it. */
-  onChange: (value: Value) => void
-  /** Stores `value` as one undo entry. */
-  onCommit: (value: Value) => void
-}
-
-/** Returns the handlers of a control whose value is heard while it is dragged. */
-export function useLiveEdit<Value>(edit: (project: Project, value: Value) => Project): LiveEdit<Value> {
+/** Returns the handlers of a control whose value is heard during a drag, and stored as one undo entry at its end. */
+export function useLiveEdit<Value>(edit: (project: Project, value: Value) => Project): DragHandlers<Value> {
   const app = useApp()
   const isPreviewing = useRef(false)
 
@@ -37,20 +31,4 @@ export function useLiveEdit<Value>(edit: (project: Project, value: Value) => Pro
       isPreviewing.current = false
     },
   }
-}
-
-/** Wraps `edit` so that the value of a drag in progress, which is not in the store, can be drawn. */
-export function useDisplayedEdit<Value>(edit: LiveEdit<Value>): [Value | null, LiveEdit<Value>] {
-  const [draggedValue, setDraggedValue] = useState<Value | null>(null)
-  const displayedEdit: LiveEdit<Value> = {
-    onChange(value) {
-      edit.onChange(value)
-      setDraggedValue(value)
-    },
-    onCommit(value) {
-      edit.onCommit(value)
-      setDraggedValue(null)
-    },
-  }
-  return [draggedValue, displayedEdit]
 }

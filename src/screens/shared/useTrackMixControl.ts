@@ -1,5 +1,5 @@
 import type { SliderProps } from '@/components/Slider'
-import { PITCH_SEMITONES_RANGE } from '@/config/limits'
+import { PAN_RANGE, PITCH_SEMITONES_RANGE } from '@/config/limits'
 import { setTrackMix } from '@/domain/edits/trackEdits'
 import { UNIT_RANGE } from '@/domain/range'
 import type { Track } from '@/domain/track'
@@ -11,7 +11,7 @@ import { useLiveEdit } from './useLiveEdit'
 
 const CONTROL_SCALES = {
   volume: { range: { ...UNIT_RANGE, step: 0.01 }, formatValue: formatPercent },
-  pan: { range: { min: -1, max: 1, step: 0.05 }, formatValue: mixerText.formatPan },
+  pan: { range: { ...PAN_RANGE, step: 0.05 }, formatValue: mixerText.formatPan },
   pitchSemitones: { range: { ...PITCH_SEMITONES_RANGE, step: 1 }, formatValue: trackText.formatSemitones },
 }
 

@@ -27,13 +27,3 @@ export function createBufferRegistry<Samples>(releaseSamples: (samples: Samples)
     },
   }
 }
-
-/** Returns the common length of one or two channels. */
-export function getChannelFrameCount(channels: readonly Float32Array[]): number {
-  const lengths = channels.map((channel) => channel.length)
-  const [frameCount] = lengths
-  if (frameCount === undefined || lengths.length > 2 || lengths.some((length) => length !== frameCount)) {
-    throw new RangeError(`channels must be 1 or 2 arrays of equal length, received lengths [${lengths.join(', ')}]`)
-  }
-  return frameCount
-}

@@ -1,6 +1,7 @@
 // SVG paths for one tile of a clip, in the tile's coordinates.
 import { createWaveformPath, getMaxPeak } from '@/components/waveformPath'
 import type { AudioClip, Clip, PatternClip } from '@/domain/clip'
+import { convertDbToGain } from '@/domain/decibels'
 import { listNoteHits, type NoteHit } from '@/domain/pattern/noteHits'
 import { FRAMES_PER_PEAK } from '@/domain/sample'
 import { convertMsToFrames } from '@/domain/time'
@@ -34,7 +35,7 @@ function getGainAtX(clip: Clip, x: number, tile: TileGeometry): number {
   const remainingBeats = (tile.repeatWidth * clip.loopCount) / tile.pointsPerBeat - elapsedBeats
   const fadeInGain = elapsedBeats < clip.fadeInBeats ? elapsedBeats / clip.fadeInBeats : 1
   const fadeOutGain = remainingBeats < clip.fadeOutBeats ? remainingBeats / clip.fadeOutBeats : 1
-  return 10 ** (clip.gainDb / 20) * fadeInGain * fadeOutGain
+  return convertDbToGain(clip.gainDb) * fadeInGain * fadeOutGain
 }
 
 /** Returns the x at which each repeat that overlaps the tile starts. */

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native'
 
 import { Card } from '@/components/Card'
 import { IconButton } from '@/components/IconButton'
-import { useStoreState } from '@/core/appContext'
 import { useFocusedLoop } from '@/core/playback/useFocusedLoop'
+import { useIsRecording } from '@/core/playback/useIsRecording'
 import { getClipEndBeat, getRepeatLengthBeats, roundUpToBars } from '@/domain/timeline'
 import { clipText } from '@/lang/clips'
 
@@ -20,7 +20,7 @@ export function ClipPreview({ project, track, clip, sample }: ClipDetails): Reac
   const [width, setWidth] = useState(0)
   const repeatWidth = width / clip.loopCount
   const [isLooping, setIsLooping] = useState(false)
-  const isRecording = useStoreState('playback', (state) => state.recordingStatus !== 'idle')
+  const isRecording = useIsRecording()
   const { bpm, beatsPerBar } = project
   const startBar = Math.floor(clip.startBeat / beatsPerBar)
   const endBar = roundUpToBars(getClipEndBeat(clip, sample, bpm), project)

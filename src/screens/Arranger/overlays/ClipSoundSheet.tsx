@@ -8,16 +8,18 @@ import type { SliderProps } from '@/components/Slider'
 import { SliderRow } from '@/components/SliderRow'
 import { StepperRow } from '@/components/StepperRow'
 import { SwitchRow } from '@/components/SwitchRow'
+import { useDraggedValue } from '@/components/useDraggedValue'
 import { CLIP_GAIN_DB_RANGE, LOOP_COUNT_RANGE } from '@/config/limits'
 import { useApp } from '@/core/appContext'
 import { changeLoopCount } from '@/core/editor/clipEditing'
 import { type ClipSound, setClipSound } from '@/domain/edits/clipEdits'
-import { getRepeatLengthBeats } from '@/domain/timeline'
+import { getClipLengthBeats } from '@/domain/timeline'
+import { formatDecibels } from '@/lang/audioUnits'
 import { clipText, getClipName } from '@/lang/clips'
 import { joinDetails } from '@/lang/format'
 import { formatLength, formatLoopCount, formatPosition } from '@/lang/position'
 
-import { useDisplayedEdit, useLiveEdit } from '../../shared/useLiveEdit'
+import { useLiveEdit } from '../../shared/useLiveEdit'
 import { ClipPreview } from './ClipPreview'
 import type { ClipSheetProps } from './sheetProps'
 
@@ -29,10 +31,10 @@ const FADE_STEP_BEATS = 0.25
 export function ClipSoundSheet({ details, onClose }: ClipSheetProps): ReactElement {
   const { project, clip, address, sample } = details
   const app = useApp()
-  const [draggedValues, edit] = useDisplayedEdit(
+  const [draggedValues, edit] = useDraggedValue(
     useLiveEdit((openProject, changes: Partial<ClipSound>) => setClipSound(openProject, address, changes)),
   )
-  const lengthBeats = getRepeatLengthBeats(clip, sample, project.bpm) * clip.loopCount
+  const lengthBeats = getClipLengthBeats(clip, sample, project.bpm)
   const formatBeats = (beats: number): string => formatLength(beats, project.bpm, project.beatsPerBar)
   const fadeProps = {
     range: { min: 0, max: lengthBeats, step: lengthBeats >= MIN_STEPPED_LENGTH_BEATS ? FADE_STEP_BEATS : undefined },
@@ -56,12 +58,7 @@ export function ClipSoundSheet({ details, onClose }: ClipSheetProps): ReactEleme
     >
       <ClipPreview {...details} clip={{ ...clip, ...draggedValues }} />
       <Card tone="inset" style={styles.sliders}>
-        <SliderRow
-          label={clipText.gain}
-          range={GAIN_RANGE}
-          formatValue={clipText.formatGain}
-          {...bindSlider('gainDb')}
-        />
+        <SliderRow label={clipText.gain} range={GAIN_RANGE} formatValue={formatDecibels} {...bindSlider('gainDb')} />
         <SliderRow label={clipText.fadeIn} {...fadeProps} {...bindSlider('fadeInBeats')} />
         <SliderRow label={clipText.fadeOut} {...fadeProps} {...bindSlider('fadeOutBeats')} />
       </Card>

@@ -7,6 +7,7 @@ import { Slider } from '@/components/Slider'
 import { Stepper } from '@/components/Stepper'
 import { SwitchRow } from '@/components/SwitchRow'
 import { Text } from '@/components/Text'
+import { useDraggedValue } from '@/components/useDraggedValue'
 import { useApp } from '@/core/appContext'
 import { editProject } from '@/core/editor/editor'
 import { setTrackMix } from '@/domain/edits/trackEdits'
@@ -16,17 +17,13 @@ import { playbackText } from '@/lang/playback'
 import { trackText } from '@/lang/tracks'
 
 import { PlayPauseButton } from '../../shared/PlayPauseButton'
-import { useDisplayedEdit } from '../../shared/useLiveEdit'
 import { useTrackMixControl } from '../../shared/useTrackMixControl'
 import type { TrackSheetProps } from './sheetProps'
 
 export function PitchSheet({ project: { key }, track, onClose }: TrackSheetProps): ReactElement {
   const app = useApp()
   const control = useTrackMixControl(track, 'pitchSemitones')
-  const [draggedSemitones, edit] = useDisplayedEdit<number>({
-    onChange: (value) => control.onChange?.(value),
-    onCommit: control.onCommit,
-  })
+  const [draggedSemitones, edit] = useDraggedValue(control)
 
   return (
     <Sheet title={track.name} subtitle={trackText.pitchInSemitones} helpTopicId="tracks" onClose={onClose}>

@@ -1,10 +1,9 @@
 // The arithmetic of dragging the selected clip and its handles.
+import type { Point } from '@/components/geometry'
 import { LOOP_COUNT_RANGE, type NumberRange } from '@/config/limits'
 import { snapBeat } from '@/domain/edits/snap'
 import type { ClipEdge } from '@/domain/edits/trimClip'
 import { clampToRange } from '@/domain/range'
-
-import type { Point } from '../viewport/viewportGeometry'
 
 /** A drag within this distance keeps the start, so that moving an off-grid clip to another track does not snap it. */
 const MOVE_DEAD_ZONE = 4

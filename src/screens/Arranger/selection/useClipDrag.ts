@@ -2,17 +2,17 @@ import type { PanGesture } from 'react-native-gesture-handler'
 import { type SharedValue, useAnimatedReaction } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
+import type { Point } from '@/components/geometry'
 import { useScreenHost } from '@/components/screenHost'
 import { useApp } from '@/core/appContext'
 import { changeLoopCount, moveClipEdge, moveSelectedClip } from '@/core/editor/clipEditing'
 import { useGridBeats } from '@/core/editor/snapping'
-import { getTrimRange } from '@/domain/edits/trimClip'
+import { getEdgeDeltaRange } from '@/domain/edits/trimClip'
 import { formatLength, formatLoopCount, formatPosition } from '@/lang/position'
 
 import type { ClipHold } from '../timeline/useClipHold'
 import { useTimelineDrag } from '../viewport/useTimelineDrag'
 import { useViewport } from '../viewport/viewport'
-import type { Point } from '../viewport/viewportGeometry'
 import type { ClipDetails } from './clipDetails'
 import { type ClipHandle, type ClipPlacement, getDraggedPlacement } from './clipDrag'
 
@@ -42,7 +42,10 @@ function useDragCallbacks(handle: ClipHandle, { details, placement, draft }: Dra
     gridBeats: useGridBeats(beatsPerBar),
     rowHeight: layout.rowHeight,
     rowCount: project.tracks.length,
-    trimRanges: { start: getTrimRange(clip, 'start', sample, bpm), end: getTrimRange(clip, 'end', sample, bpm) },
+    trimRanges: {
+      start: getEdgeDeltaRange(clip, 'start', sample, bpm),
+      end: getEdgeDeltaRange(clip, 'end', sample, bpm),
+    },
   }
 
   function commitPlacement({ rowIndex, startBeat, repeatBeats, loopCount }: ClipPlacement): void {

@@ -2,11 +2,11 @@ import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
+import { getSteppableProps } from '@/components/adjustableProps'
 import { clampToRange } from '@/domain/range'
 import { arrangerText } from '@/lang/arranger'
 import { createThemedStyles } from '@/theme/theme'
 
-import { getSteppableProps } from '../viewport/DragHandle'
 import { useViewport } from '../viewport/viewport'
 
 const MIN_THUMB_HEIGHT = 28

@@ -4,10 +4,9 @@ import { GestureDetector } from 'react-native-gesture-handler'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import type { Project } from '@/domain/project'
-import { convertBeatsToMs } from '@/domain/time'
+import { convertBeatsToSeconds } from '@/domain/time'
 import { createThemedStyles } from '@/theme/theme'
 
-import { RecordingBanner } from '../../shared/RecordingBanner'
 import { Ruler } from '../ruler/Ruler'
 import { SectionRow } from '../ruler/SectionRow'
 import type { ClipDetails } from '../selection/clipDetails'
@@ -23,6 +22,7 @@ import { CornerButtons } from './CornerButtons'
 import { DragReadout } from './DragReadout'
 import { DropHighlight } from './DropHighlight'
 import { EmptyProject } from './EmptyProject'
+import { RecordingBanner } from './RecordingBanner'
 import { RowScrollBar } from './RowScrollBar'
 import { TrackRows } from './TrackRows'
 import { useRevealChanges } from './useRevealChanges'
@@ -47,7 +47,7 @@ export function Timeline({ project, lengthBars, selectedClip }: TimelineProps): 
 
   const contentBars = Math.max(lengthBars, loopRegion?.endBar ?? 0, sections.at(-1)?.endBar ?? 0)
   const maxScrollY = Math.max(0, tracks.length * layout.rowHeight + ADD_TRACK_ROW_HEIGHT - unobscuredHeight)
-  const scrollGestures = useScrollGestures(convertBeatsToMs(contentBars * beatsPerBar, bpm) / 1000, maxScrollY)
+  const scrollGestures = useScrollGestures(convertBeatsToSeconds(contentBars * beatsPerBar, bpm), maxScrollY)
   useEdgeScroll(maxScrollY)
   useFollowPlayhead()
   useRevealChanges(project, lengthBars, selectedClip)

@@ -2,6 +2,7 @@ import { Gesture, type GestureType, type PanGesture } from 'react-native-gesture
 import { type SharedValue, useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
+import type { Point } from '@/components/geometry'
 import { useScreenHost } from '@/components/screenHost'
 import { useApp } from '@/core/appContext'
 import { setSelection } from '@/core/editor/editor'
@@ -11,7 +12,6 @@ import { useSetOverlay } from '../overlays/overlayState'
 import type { ScrollGestures } from '../viewport/useScrollGestures'
 import { useTimelineDrag } from '../viewport/useTimelineDrag'
 import { useViewport } from '../viewport/viewport'
-import type { Point } from '../viewport/viewportGeometry'
 
 const HOLD_DURATION_MS = 350
 const MENU_DELAY_MS = 750

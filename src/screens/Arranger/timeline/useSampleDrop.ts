@@ -1,6 +1,7 @@
 import { useCallback, useEffect } from 'react'
 import { useAnimatedReaction, useSharedValue } from 'react-native-reanimated'
 
+import type { Point } from '@/components/geometry'
 import { useApp } from '@/core/appContext'
 import { addSampleToProject } from '@/core/editor/sampleEditing'
 import { useGridBeats } from '@/core/editor/snapping'
@@ -13,7 +14,6 @@ import { getRecentTranslation } from '../../shared/edgeScroll'
 import type { SampleDrag } from '../../shared/SampleBrowser/sampleDrag'
 import { convertXToBeat } from '../viewport/timeAxis'
 import { useViewport } from '../viewport/viewport'
-import type { Point } from '../viewport/viewportGeometry'
 
 /** Returns the timeline's side of a drag from the sample browser. A drop below the last track creates a track. */
 export function useSampleDrop({ tracks, bpm, beatsPerBar }: Project): SampleDrag {

@@ -1,8 +1,9 @@
 import { useMemo } from 'react'
 import { type SharedValue, useSharedValue } from 'react-native-reanimated'
 
+import type { Point } from '@/components/geometry'
+
 import type { ClipPlacement } from '../selection/clipDrag'
-import type { Point } from './viewportGeometry'
 
 interface DragPointer {
   /** In window coordinates. */

@@ -1,8 +1,9 @@
 import { Gesture, type PanGesture } from 'react-native-gesture-handler'
 import { type SharedValue, useAnimatedReaction, useSharedValue } from 'react-native-reanimated'
 
+import type { Point } from '@/components/geometry'
+
 import { useViewport } from './viewport'
-import type { Point } from './viewportGeometry'
 
 const DRAG_ACTIVATION_DISTANCE = 4
 

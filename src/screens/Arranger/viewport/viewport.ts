@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native'
 import { type DerivedValue, type SharedValue, useDerivedValue, useSharedValue } from 'react-native-reanimated'
 
 import { useSafeBounds } from '@/components/useSafeBounds'
+import { convertBeatsToSeconds } from '@/domain/time'
 
 import { usePlayheadBeat } from '../../shared/usePlayheadBeat'
 import { type InteractionState, useInteractionState } from './interactionState'
@@ -41,7 +42,9 @@ export function useViewportState(bpm: number, initialVisibleBeats: number): View
   )
   const scrollX = useSharedValue(0)
   const scrollY = useSharedValue(0)
-  const pointsPerSecond = useSharedValue(fitTimeRange(0, (initialVisibleBeats * 60) / bpm, layout).pointsPerSecond)
+  const pointsPerSecond = useSharedValue(
+    fitTimeRange(0, convertBeatsToSeconds(initialVisibleBeats, bpm), layout).pointsPerSecond,
+  )
   const timeAxis = useDerivedValue(() => ({
     zeroX: layout.originX - scrollX.get(),
     pointsPerBeat: getPointsPerBeat(pointsPerSecond.get(), bpm),

@@ -2,6 +2,7 @@ import { withTiming } from 'react-native-reanimated'
 import { scheduleOnUI } from 'react-native-worklets'
 
 import { clampToRange } from '@/domain/range'
+import { convertBeatsToSeconds } from '@/domain/time'
 
 import { convertBeatToX } from './timeAxis'
 import type { Viewport } from './viewport'
@@ -17,7 +18,10 @@ function setHorizontalView({ scrollX, pointsPerSecond }: Viewport, view: Horizon
 }
 
 export function zoomToBeats(viewport: Viewport, startBeat: number, endBeat: number, bpm: number): void {
-  setHorizontalView(viewport, fitTimeRange((startBeat * 60) / bpm, (endBeat * 60) / bpm, viewport.layout))
+  setHorizontalView(
+    viewport,
+    fitTimeRange(convertBeatsToSeconds(startBeat, bpm), convertBeatsToSeconds(endBeat, bpm), viewport.layout),
+  )
 }
 
 /** Keeps the time at the lane's left edge. */

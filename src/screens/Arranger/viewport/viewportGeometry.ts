@@ -12,11 +12,6 @@ const OVERSCAN_WIDTH = 150
 const OVERSCAN_ROW_COUNT = 1
 const PINCH_ZOOM_LEVELS_PER_DOUBLING = 2
 
-export interface Point {
-  x: number
-  y: number
-}
-
 export interface HorizontalView {
   scrollX: number
   pointsPerSecond: number
@@ -69,3 +64,5 @@ export function fitTimeRange(startSeconds: number, endSeconds: number, layout: T
   const centerX = ((startSeconds + endSeconds) / 2) * pointsPerSecond
   return { pointsPerSecond, scrollX: Math.max(0, centerX - width / 2) }
 }
+
+export type { Point } from '@/components/geometry'

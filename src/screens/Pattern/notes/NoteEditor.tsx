@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
+import type { Size } from '@/components/geometry'
 import { useContentStyle } from '@/components/useContentStyle'
 
 import { BarPicker } from '../BarPicker'
@@ -8,11 +9,10 @@ import { type EditorProps, getSelectedNote } from '../editorView'
 import { NoteGrid } from './NoteGrid'
 import { NoteInspector } from './NoteInspector'
 import { NoteToolbar } from './NoteToolbar'
-import type { GridSize } from './useGridViewport'
 
 export function NoteEditor({ isLandscape, ...props }: EditorProps & { isLandscape: boolean }): ReactElement {
   const { paddingHorizontal } = useContentStyle()
-  const [size, setSize] = useState<GridSize | null>(null)
+  const [size, setSize] = useState<Size | null>(null)
   const [barPressCount, setBarPressCount] = useState(0)
   // Other rows need another scroll position, so the grid starts anew.
   const gridKey = `${String(props.view.isScaleLocked)}:${props.openPattern.voicing.pitch}`

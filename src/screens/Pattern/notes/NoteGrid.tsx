@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
+import type { Size } from '@/components/geometry'
 import { getPatternOriginBeat } from '@/domain/pattern/patternClips'
 import { notesText } from '@/lang/pattern'
 import { createThemedStyles } from '@/theme/theme'
@@ -17,10 +18,10 @@ import { PITCH_LABEL_WIDTH, PitchRows } from './PitchRows'
 import { useBarTracking } from './useBarTracking'
 import { useGridEditing } from './useGridEditing'
 import { useGridGesture } from './useGridGesture'
-import { type GridSize, useGridViewport } from './useGridViewport'
+import { useGridViewport } from './useGridViewport'
 
 interface NoteGridProps extends EditorProps {
-  size: GridSize
+  size: Size
   /** Each change scrolls to the selected bar. */
   barPressCount: number
 }

@@ -1,4 +1,5 @@
 // The note grid's rows, hit testing and drag arithmetic. Points are relative to the grid's content.
+import type { Point } from '@/components/geometry'
 import { snapBeat } from '@/domain/edits/snap'
 import { isInKey, type Key, MIDI_NOTE_RANGE } from '@/domain/key'
 import { BEAT_TOLERANCE, type Note } from '@/domain/pattern/pattern'
@@ -9,11 +10,6 @@ export const ROW_HEIGHT = 44
 export const HANDLE_WIDTH = 22
 const INNER_HANDLE_WIDTH = 14
 const PITCH_SPAN_SEMITONES = 24
-
-export interface GridPoint {
-  x: number
-  y: number
-}
 
 export interface GridModel {
   notes: readonly Note[]
@@ -55,7 +51,7 @@ export function getCellBeat({ gridBeats }: GridModel, beat: number): number {
   return Math.floor(beat / gridBeats) * gridBeats
 }
 
-export function findNoteAt(model: GridModel, point: GridPoint, beatWidth: number): Note | undefined {
+export function findNoteAt(model: GridModel, point: Point, beatWidth: number): Note | undefined {
   'worklet'
   const pitch = getPitchAt(model, point.y)
   const beat = point.x / beatWidth
@@ -65,7 +61,7 @@ export function findNoteAt(model: GridModel, point: GridPoint, beatWidth: number
 }
 
 /** Returns what a drag from `point` changes, or null if it scrolls. */
-export function findNoteDrag(model: GridModel, point: GridPoint, beatWidth: number): NoteDrag | null {
+export function findNoteDrag(model: GridModel, point: Point, beatWidth: number): NoteDrag | null {
   'worklet'
   const getDistancePastEnd = (note: Note): number => point.x - (note.startBeat + note.lengthBeats) * beatWidth
   const { selectedNote } = model
@@ -80,7 +76,7 @@ export function findNoteDrag(model: GridModel, point: GridPoint, beatWidth: numb
 }
 
 /** Returns the note after a drag by `offset`, snapped to the grid and kept inside the pattern. */
-export function getDraggedNote(model: GridModel, { note, part }: NoteDrag, offset: GridPoint, beatWidth: number): Note {
+export function getDraggedNote(model: GridModel, { note, part }: NoteDrag, offset: Point, beatWidth: number): Note {
   'worklet'
   const { pitches, lengthBeats, gridBeats } = model
   const offsetBeats = offset.x / beatWidth

@@ -1,12 +1,13 @@
 import { useState } from 'react'
 
+import type { Point } from '@/components/geometry'
 import { useScreenHost } from '@/components/screenHost'
 import { findNote } from '@/domain/pattern/noteEdits'
 import { createNote, type Note } from '@/domain/pattern/pattern'
 
 import type { EditorProps } from '../editorView'
 import { useNoteActions } from '../useNoteActions'
-import { findNoteAt, getCellBeat, getPitchAt, type GridModel, type GridPoint } from './noteGeometry'
+import { findNoteAt, getCellBeat, getPitchAt, type GridModel } from './noteGeometry'
 import type { GridHandlers } from './useGridGesture'
 
 const DEFAULT_NOTE_BEATS = 1
@@ -26,7 +27,7 @@ export function useGridEditing(props: EditorProps, model: GridModel): GridEditin
   const [resizedBeats, setResizedBeats] = useState<number | null>(null)
   const newNoteBeats = resizedBeats ?? (voicing.holdBeats === 0 ? model.gridBeats : DEFAULT_NOTE_BEATS)
 
-  function insertNoteAt(point: GridPoint, beatWidth: number): void {
+  function insertNoteAt(point: Point, beatWidth: number): void {
     const pitch = getPitchAt(model, point.y)
     const beat = point.x / beatWidth
     if (pitch === undefined || beat < 0 || beat >= model.lengthBeats) return

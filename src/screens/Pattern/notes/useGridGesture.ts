@@ -2,7 +2,9 @@ import { type ComposedGesture, Gesture } from 'react-native-gesture-handler'
 import { cancelAnimation, withDecay } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
-import type { GridModel, GridPoint } from './noteGeometry'
+import type { Point } from '@/components/geometry'
+
+import type { GridModel } from './noteGeometry'
 import type { GridViewport } from './useGridViewport'
 import { type NoteDragHandlers, useNoteDrag } from './useNoteDrag'
 
@@ -11,7 +13,7 @@ const PAN_ACTIVATION_DISTANCE = 8
 const SCROLL_DECELERATION = 0.99
 
 export interface GridHandlers extends NoteDragHandlers {
-  onTap: (point: GridPoint, beatWidth: number) => void
+  onTap: (point: Point, beatWidth: number) => void
 }
 
 /** A drag moves or resizes the note on which it starts, and otherwise scrolls. A pinch zooms. */

@@ -2,32 +2,28 @@ import { useCallback, useEffect } from 'react'
 import { type SharedValue, useSharedValue } from 'react-native-reanimated'
 import { scheduleOnUI } from 'react-native-worklets'
 
+import type { Point, Size } from '@/components/geometry'
 import { SEMITONES_PER_OCTAVE } from '@/domain/key'
 import type { Voicing } from '@/domain/pattern/voicing'
 import { clampToRange } from '@/domain/range'
 
-import { getRowTop, type GridModel, type GridPoint, HANDLE_WIDTH, ROW_HEIGHT } from './noteGeometry'
+import { getRowTop, type GridModel, HANDLE_WIDTH, ROW_HEIGHT } from './noteGeometry'
 
 const MAX_BEAT_WIDTH = 360
 /** Slightly more than a bar of four, which shows that a longer pattern scrolls. */
 const INITIAL_VISIBLE_BEATS = 4.25
 const MAX_INITIAL_BEAT_WIDTH = 100
 
-export interface GridSize {
-  width: number
-  height: number
-}
-
 export interface GridViewport {
-  size: GridSize
+  size: Size
   scrollX: SharedValue<number>
   scrollY: SharedValue<number>
   beatWidth: SharedValue<number>
   maxScrollY: number
   getMaxScrollX: () => number
   /** Converts a point in the viewport to one in the content. */
-  getContentPoint: (point: GridPoint) => GridPoint
-  scrollBy: (offset: GridPoint) => void
+  getContentPoint: (point: Point) => Point
+  scrollBy: (offset: Point) => void
   /** Keeps the beat at `focalX` of the viewport in place. */
   zoomTo: (beatWidth: number, focalX: number) => void
 }
@@ -41,7 +37,7 @@ function getInitialScrollY({ notes, pitches }: GridModel, voicing: Voicing, heig
   return Math.max((top + bottom - height) / 2, bottom - height)
 }
 
-export function useGridViewport(model: GridModel, size: GridSize, voicing: Voicing): GridViewport {
+export function useGridViewport(model: GridModel, size: Size, voicing: Voicing): GridViewport {
   const { width, height } = size
   const { lengthBeats } = model
   const minBeatWidth = (width - HANDLE_WIDTH) / lengthBeats
@@ -58,12 +54,12 @@ export function useGridViewport(model: GridModel, size: GridSize, voicing: Voici
     return Math.max(0, lengthBeats * beatWidth.get() + HANDLE_WIDTH - width)
   }, [lengthBeats, beatWidth, width])
 
-  function getContentPoint({ x, y }: GridPoint): GridPoint {
+  function getContentPoint({ x, y }: Point): Point {
     'worklet'
     return { x: x + scrollX.get(), y: y + scrollY.get() }
   }
 
-  function scrollBy({ x, y }: GridPoint): void {
+  function scrollBy({ x, y }: Point): void {
     'worklet'
     scrollX.set(clampToRange(scrollX.get() + x, { min: 0, max: getMaxScrollX() }))
     scrollY.set(clampToRange(scrollY.get() + y, { min: 0, max: maxScrollY }))

@@ -1,10 +1,11 @@
 import { useAnimatedReaction, useFrameCallback, useSharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
+import type { Point } from '@/components/geometry'
 import type { Note } from '@/domain/pattern/pattern'
 
 import { getEdgeScrollVelocity } from '../../shared/edgeScroll'
-import { findNoteDrag, getDraggedNote, type GridModel, type GridPoint, type NoteDrag } from './noteGeometry'
+import { findNoteDrag, getDraggedNote, type GridModel, type NoteDrag } from './noteGeometry'
 import type { GridViewport } from './useGridViewport'
 
 export interface NoteDragHandlers {
@@ -17,16 +18,16 @@ export interface NoteDragHandlers {
 /** Worklets. Each `point` is relative to the viewport. */
 interface NoteDragControls {
   /** Starts a drag if there is a note at `point`. */
-  beginDrag: (point: GridPoint) => void
+  beginDrag: (point: Point) => void
   isDragging: () => boolean
-  moveDrag: (point: GridPoint) => void
+  moveDrag: (point: Point) => void
   endDrag: (isCompleted: boolean) => void
 }
 
 interface ActiveDrag extends NoteDrag {
-  startPoint: GridPoint
-  startContentPoint: GridPoint
-  point: GridPoint
+  startPoint: Point
+  startContentPoint: Point
+  point: Point
   draggedNote: Note
 }
 
@@ -41,7 +42,7 @@ export function useNoteDrag(model: GridModel, viewport: GridViewport, handlers: 
   const { onDrag, onDrop } = handlers
   const activeDrag = useSharedValue<ActiveDrag | null>(null)
 
-  function beginDrag(point: GridPoint): void {
+  function beginDrag(point: Point): void {
     'worklet'
     const startContentPoint = getContentPoint(point)
     const drag = findNoteDrag(model, startContentPoint, beatWidth.get())
@@ -53,7 +54,7 @@ export function useNoteDrag(model: GridModel, viewport: GridViewport, handlers: 
     return activeDrag.get() !== null
   }
 
-  function moveDrag(point: GridPoint): void {
+  function moveDrag(point: Point): void {
     'worklet'
     const drag = activeDrag.get()
     if (drag === null) return

@@ -1,10 +1,11 @@
-import { useEffect, useMemo, useState } from 'react'
+import { useMemo, useState } from 'react'
 
-import { useScreenHost } from '@/components/screenHost'
 import { useApp, useStoreState } from '@/core/appContext'
 import { auditionProject, stopAudition } from '@/core/playback/audition'
 import { createStyleDraft } from '@/core/styles/styles'
 import { type Project, STYLE_IDS, type StyleId } from '@/domain/project'
+
+import { useStopAuditionOnHide } from '../../shared/useStopAuditionOnHide'
 
 type Drafts = Partial<Record<StyleId, Project>>
 
@@ -21,7 +22,6 @@ export interface StyleChoice {
 
 export function useStyleChoice(): StyleChoice {
   const app = useApp()
-  const { isVisible } = useScreenHost()
   const isLibraryReady = useStoreState('library', (state) => state.status === 'ready')
   const auditionId = useStoreState('playback', (state) => state.auditionId)
   const [selectedStyleId, setSelectedStyleId] = useState<StyleId | null>(null)
@@ -32,9 +32,7 @@ export function useStyleChoice(): StyleChoice {
   )
   const drafts = { ...initialDrafts, ...shuffledDrafts }
 
-  useEffect(() => {
-    if (isVisible) return () => stopAudition(app)
-  }, [app, isVisible])
+  useStopAuditionOnHide()
 
   function selectStyle(styleId: StyleId | null): void {
     setSelectedStyleId(styleId)

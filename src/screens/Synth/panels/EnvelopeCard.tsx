@@ -10,7 +10,8 @@ import { envelopeStageNames, synthText } from '@/lang/synth'
 
 import { createEnvelopeCurve, ENVELOPE_STAGES, getHandlePoints, moveHandle, STAGE_SCALES } from './envelopeGeometry'
 import { PanelCard, panelStyles } from './PanelCard'
-import { SoundKnob, useSoundDrag } from './SoundKnob'
+import { SoundKnob } from './SoundKnob'
+import { useSoundDrag } from './useSoundDrag'
 
 interface EnvelopeCardProps {
   name: 'ampEnv' | 'filterEnv'

@@ -19,7 +19,8 @@ import { filterTypeNames, synthText } from '@/lang/synth'
 
 import { EnvelopeCard } from './EnvelopeCard'
 import { PanelCard, panelStyles } from './PanelCard'
-import { SoundKnob, useSoundDrag } from './SoundKnob'
+import { SoundKnob } from './SoundKnob'
+import { useSoundDrag } from './useSoundDrag'
 
 const TYPE_OPTIONS = FILTER_TYPES.map((value) => ({ value, label: filterTypeNames[value] }))
 const LEVEL_RANGE_DB = { min: -26, max: 24 }

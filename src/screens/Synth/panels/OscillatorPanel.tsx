@@ -17,7 +17,8 @@ import { useTheme } from '@/theme/theme'
 
 import { useSynthLayout } from '../useSynthLayout'
 import { PanelCard, panelStyles } from './PanelCard'
-import { SoundKnob, useSoundDrag } from './SoundKnob'
+import { SoundKnob } from './SoundKnob'
+import { useSoundDrag } from './useSoundDrag'
 
 const WAVE_PATHS: Record<OscillatorSettings['wave'], string> = {
   sine: 'M2 8Q7 -4 12 8T22 8',

@@ -9,7 +9,7 @@ import { synthText } from '@/lang/synth'
 
 import { EnvelopeCard } from './EnvelopeCard'
 import { PanelCard, panelStyles } from './PanelCard'
-import { useSoundDrag } from './SoundKnob'
+import { useSoundDrag } from './useSoundDrag'
 
 const VOICE_OPTIONS = [
   { value: false, label: synthText.poly },

@@ -3,13 +3,14 @@ import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { scheduleOnRN } from 'react-native-worklets'
 
+import type { Point } from '@/components/geometry'
 import type { Sample } from '@/domain/sample'
 
-import type { DragPoint, RowDrag } from './sampleDrag'
+import type { RowDrag } from './sampleDrag'
 
 /** A finger that moves sooner fails the gesture and scrolls the list. */
 const HOLD_DURATION_MS = 300
-/** A release nearer than this to where the finger went down was a slow tap, and places nothing. */
+/** A release nearer than this to where the finger went down was a slow tap, and adds nothing. */
 const MIN_DROP_DISTANCE = 16
 
 interface DraggableSampleProps {
@@ -20,15 +21,15 @@ interface DraggableSampleProps {
 
 export function DraggableSample({ sample, drag, children }: DraggableSampleProps): ReactElement {
   const { x, y } = drag
-  const liftSample = (): void => drag.onLift(sample)
-  const releaseSample = (point: DragPoint | null): void => drag.onRelease(sample, point)
+  const startDrag = (): void => drag.onDragStart(sample)
+  const endDrag = (point: Point | null): void => drag.onDragEnd(sample, point)
 
   const gesture = Gesture.Pan()
     .activateAfterLongPress(HOLD_DURATION_MS)
     .onStart((event) => {
       x.set(event.absoluteX)
       y.set(event.absoluteY)
-      scheduleOnRN(liftSample)
+      scheduleOnRN(startDrag)
     })
     .onUpdate((event) => {
       x.set(event.absoluteX)
@@ -36,7 +37,7 @@ export function DraggableSample({ sample, drag, children }: DraggableSampleProps
     })
     .onEnd((event, isCompleted) => {
       const isDrop = isCompleted && Math.hypot(event.translationX, event.translationY) >= MIN_DROP_DISTANCE
-      scheduleOnRN(releaseSample, isDrop ? { x: event.absoluteX, y: event.absoluteY } : null)
+      scheduleOnRN(endDrag, isDrop ? { x: event.absoluteX, y: event.absoluteY } : null)
     })
 
   return (

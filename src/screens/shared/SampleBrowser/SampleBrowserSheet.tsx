@@ -4,6 +4,7 @@ import { type ReactElement, useState } from 'react'
 import { Keyboard, StyleSheet } from 'react-native'
 
 import { Button } from '@/components/Button'
+import type { Point } from '@/components/geometry'
 import { IconButton } from '@/components/IconButton'
 import { useScreenHost } from '@/components/screenHost'
 import { Text } from '@/components/Text'
@@ -16,7 +17,7 @@ import { libraryText } from '@/lang/library'
 
 import { BrowserSheet } from './BrowserSheet'
 import { DraggedSampleChip } from './DraggedSampleChip'
-import type { DragPoint, SampleDrag } from './sampleDrag'
+import type { SampleDrag } from './sampleDrag'
 import { createAddAction } from './SampleRow'
 import { TrackPickerSheet } from './TrackPickerSheet'
 import { useAddTarget } from './useAddTarget'
@@ -91,17 +92,17 @@ export function SampleBrowserSheet({ initialTrackId, drag, onClose }: SampleBrow
     app.services.navigator.pushScreen('library', { initialTrackId: target.trackId })
   }
 
-  function liftSample(sample: Sample): void {
+  function startDrag(sample: Sample): void {
     Keyboard.dismiss()
     playHaptic('impact')
     setDraggedSample(sample)
     drag.onStart(sample)
   }
 
-  function releaseSample(sample: Sample, point: DragPoint | null): void {
-    const isPlaced = point !== null && drag.onDrop(sample, point)
+  function endDrag(sample: Sample, point: Point | null): void {
+    const isAdded = point !== null && drag.onDrop(sample, point)
     drag.onEnd()
-    if (isPlaced) onClose()
+    if (isAdded) onClose()
     else setDraggedSample(null)
   }
 
@@ -112,7 +113,7 @@ export function SampleBrowserSheet({ initialTrackId, drag, onClose }: SampleBrow
         subtitle={target.description}
         initialFilter={{ ...DEFAULT_SAMPLE_FILTER, packId: initialPackId }}
         getAction={(sample) => createAddAction(sample, addSample)}
-        drag={{ x: drag.x, y: drag.y, isActive: draggedSample !== null, onLift: liftSample, onRelease: releaseSample }}
+        drag={{ x: drag.x, y: drag.y, isActive: draggedSample !== null, onDragStart: startDrag, onDragEnd: endDrag }}
         buttons={
           <SheetButtons
             hasTracks={target.tracks.length > 0}

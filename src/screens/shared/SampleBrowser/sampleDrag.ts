@@ -1,12 +1,7 @@
 import type { SharedValue } from 'react-native-reanimated'
 
+import type { Point } from '@/components/geometry'
 import type { Sample } from '@/domain/sample'
-
-/** In window coordinates. */
-export interface DragPoint {
-  x: number
-  y: number
-}
 
 /** The finger's window coordinates during a drag, written on the UI thread. */
 export interface DragPosition {
@@ -17,8 +12,8 @@ export interface DragPosition {
 /** The receiver of a sample that is dragged out of the browser sheet. */
 export interface SampleDrag extends DragPosition {
   onStart: (sample: Sample) => void
-  /** Returns whether the sample was placed. */
-  onDrop: (sample: Sample, point: DragPoint) => boolean
+  /** `point` is in window coordinates. Returns whether the sample was added. */
+  onDrop: (sample: Sample, point: Point) => boolean
   /** Follows a drop and a cancellation. */
   onEnd: () => void
 }
@@ -26,7 +21,7 @@ export interface SampleDrag extends DragPosition {
 /** What a row of the browser reports its drag to. */
 export interface RowDrag extends DragPosition {
   isActive: boolean
-  onLift: (sample: Sample) => void
-  /** `point` is null if the drag was cancelled. */
-  onRelease: (sample: Sample, point: DragPoint | null) => void
+  onDragStart: (sample: Sample) => void
+  /** `point` is null if the drag was canceled. */
+  onDragEnd: (sample: Sample, point: Point | null) => void
 }

@@ -7,7 +7,7 @@ import type { NumberRange } from '@/config/limits'
 import { SEMITONES_PER_OCTAVE } from '@/domain/key'
 import { DEFAULT_ROOT_NOTE } from '@/domain/pattern/pattern'
 import { sampleDetailsText } from '@/lang/library'
-import { formatPitchClass } from '@/lang/music'
+import { formatOctave, formatPitchClass } from '@/lang/music'
 
 /** C0 to B8. */
 const ROOT_NOTE_RANGE: NumberRange = { min: 12, max: 119 }
@@ -15,10 +15,6 @@ const ROOT_NOTE_RANGE: NumberRange = { min: 12, max: 119 }
 interface RootNoteFieldProps {
   rootNote: number | null
   onChange: (rootNote: number | null) => void
-}
-
-function formatOctave(midiNote: number): string {
-  return String(Math.floor(midiNote / SEMITONES_PER_OCTAVE) - 1)
 }
 
 export function RootNoteField({ rootNote, onChange }: RootNoteFieldProps): ReactElement {

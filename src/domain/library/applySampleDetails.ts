@@ -1,7 +1,8 @@
-import { getMainSampleId, retunePattern } from '../edits/replaceTrackSample'
+import { retunePattern } from '../edits/replaceTrackSample'
 import type { Project } from '../project'
+import { updateAllTracks } from '../projectTree'
 import type { Sample } from '../sample'
-import type { Track } from '../track'
+import { getMainSampleId, type Track } from '../track'
 
 function applyToTrack(track: Track, oldSample: Sample, newSample: Sample): Track {
   const takesCategory = newSample.category !== oldSample.category && getMainSampleId(track) === newSample.id
@@ -18,6 +19,5 @@ function applyToTrack(track: Track, oldSample: Sample, newSample: Sample): Track
  * whether they are monophonic. Returns `project` itself if nothing changes.
  */
 export function applySampleDetails(project: Project, oldSample: Sample, newSample: Sample): Project {
-  const tracks = project.tracks.map((track) => applyToTrack(track, oldSample, newSample))
-  return tracks.every((track, index) => track === project.tracks[index]) ? project : { ...project, tracks }
+  return updateAllTracks(project, (track) => applyToTrack(track, oldSample, newSample))
 }

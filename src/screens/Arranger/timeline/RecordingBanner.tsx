@@ -15,7 +15,7 @@ import { getGlassStyle } from '@/theme/glass'
 import { RADII } from '@/theme/metrics'
 import { createThemedStyles, useTheme } from '@/theme/theme'
 
-import { BeatDisplay } from './BeatDisplay'
+import { BeatDisplay } from '../../shared/BeatDisplay'
 
 const CLOCK_INTERVAL_MS = 40
 
