@@ -52,7 +52,7 @@ export function SegmentedControl<Value>({
             aria-checked={isTabs ? undefined : isSelected}
             disabled={disabled}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, options.length === 2 && styles.halfTarget]}
           >
             <View style={[styles.pill, isSelected && styles.selectedPill]}>
               {option.renderGlyph?.(color) ?? (
@@ -76,7 +76,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.controlFill,
   },
   target: { flexGrow: 1, flexShrink: 1, minHeight: TOUCH_TARGET_SIZE, paddingVertical: 4 },
-
+  halfTarget: { flexBasis: '50%' },
   pill: {
     flexGrow: 1,
     alignItems: 'center',

@@ -32,6 +32,8 @@ interface SheetProps {
   footer?: ReactNode
   /** `fit` is as tall as its content and scrolls. `fill` takes the full height, for content with its own list. */
   layout?: 'fit' | 'fill'
+  /** Takes the full width of a tablet or a landscape window. */
+  isWide?: boolean
   /** Leaves closing to the close and back buttons, so that a stray touch does not discard the input. */
   hasUnsavedInput?: boolean
   /** Slides the sheet out of view while it stays mounted, so that a drag that began in it continues. */
@@ -49,6 +51,7 @@ export function Sheet({
   children,
   footer,
   layout = 'fit',
+  isWide = false,
   hasUnsavedInput = false,
   isRetracted = false,
   isCovered = false,
@@ -91,7 +94,7 @@ export function Sheet({
           aria-modal
           aria-label={title}
           onAccessibilityEscape={dismissSheet}
-          style={[styles.panel, layout === 'fill' && styles.fill, panelStyle]}
+          style={[styles.panel, layout === 'fill' && styles.fill, isWide && styles.widePanel, panelStyle]}
         >
           <GestureDetector gesture={dragGesture}>
             <View collapsable={false}>
@@ -136,6 +139,7 @@ const useStyles = createThemedStyles(({ colors }) => ({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
+  widePanel: { maxWidth: '100%' },
   grabber: {
     alignSelf: 'center',
     width: 36,

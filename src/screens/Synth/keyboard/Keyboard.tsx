@@ -9,6 +9,7 @@ import { playShortNote } from '@/core/synth/playing'
 import { isInKey, SEMITONES_PER_OCTAVE } from '@/domain/key'
 import { formatNote } from '@/lang/music'
 import { synthText } from '@/lang/synth'
+import { applyOpacity } from '@/theme/palette'
 import { createThemedStyles } from '@/theme/theme'
 
 import { BLACK_KEY_HEIGHT_FRACTION, type KeyRange, type KeyShape, listKeys } from './keyboardGeometry'
@@ -90,7 +91,7 @@ const useStyles = createThemedStyles(({ colors, isDark }) => {
       height: '100%',
       borderRadius: 9,
       borderWidth: isDark ? 0 : 1,
-      borderColor: colors.overlayBorder,
+      borderColor: applyOpacity(darkColor, 0.35),
       backgroundColor: lightColor,
     },
     blackKey: {
