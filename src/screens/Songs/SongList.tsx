@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
-import { useDockClearance } from '@/components/Dock'
+import { Dock, useDockClearance } from '@/components/Dock'
 import { Text } from '@/components/Text'
 import { UnreadableRow } from '@/components/UnreadableRow'
 import { useContentStyle } from '@/components/useContentStyle'
@@ -16,34 +16,51 @@ import { HeroCard } from './HeroCard'
 import { ROW_COVER_SIZE, SongRow } from './SongRow'
 import type { SongsOverlayState } from './SongsOverlay'
 
+/** In a shorter window the hero card and the dock would leave no room for a row. */
+const MIN_ONE_COLUMN_HEIGHT = 480
+
 interface SongListProps {
   /** Newest first. */
   projects: readonly Project[]
   unreadableProjects: readonly UnreadableDocument[]
+  newProjectButton: ReactElement
   onOpenOverlay: (overlay: SongsOverlayState) => void
 }
 
-export function SongList({ projects, unreadableProjects, onOpenOverlay }: SongListProps): ReactElement {
+export function SongList({
+  projects,
+  unreadableProjects,
+  newProjectButton,
+  onOpenOverlay,
+}: SongListProps): ReactElement {
   const { navigator } = useApp().services
-  const contentStyle = { ...useContentStyle(), paddingBottom: useDockClearance() }
+  const { paddingHorizontal, paddingBottom } = useContentStyle()
+  const dockClearance = useDockClearance()
+  const { width, height } = useWindowDimensions()
+  const hasColumns = width > height && height < MIN_ONE_COLUMN_HEIGHT
   const [latestProject] = projects
 
   function openArranger(project: Project): void {
     navigator.pushScreen('arranger', { projectId: project.id })
   }
 
-  return (
+  const heroCard = latestProject && (
+    <HeroCard key={latestProject.id} project={latestProject} onOpen={() => openArranger(latestProject)} />
+  )
+  const list = (
     <FlashList
       data={projects}
       keyExtractor={(project) => project.id}
-      contentContainerStyle={contentStyle}
+      contentContainerStyle={
+        hasColumns
+          ? { paddingRight: paddingHorizontal, paddingBottom }
+          : { paddingHorizontal, paddingBottom: dockClearance }
+      }
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <>
-          {latestProject && (
-            <HeroCard key={latestProject.id} project={latestProject} onOpen={() => openArranger(latestProject)} />
-          )}
-          <View style={styles.heading}>
+          {!hasColumns && heroCard}
+          <View style={[styles.heading, hasColumns && styles.columnHeading]}>
             <Text role="heading" variant="title">
               {songsText.recent}
             </Text>
@@ -75,9 +92,34 @@ export function SongList({ projects, unreadableProjects, onOpenOverlay }: SongLi
       }
     />
   )
+
+  return hasColumns ? (
+    <View style={[styles.columns, { paddingLeft: paddingHorizontal }]}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        contentContainerStyle={[styles.heroContent, { paddingBottom }]}
+        style={styles.heroColumn}
+      >
+        {heroCard}
+        <View style={styles.buttonRow}>{newProjectButton}</View>
+      </ScrollView>
+      <View style={styles.listColumn}>{list}</View>
+    </View>
+  ) : (
+    <>
+      {list}
+      <Dock>{newProjectButton}</Dock>
+    </>
+  )
 }
 
 const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row', gap: 20 },
+  heroColumn: { flexGrow: 0, width: '44%' },
+  heroContent: { gap: 12 },
+  buttonRow: { flexDirection: 'row' },
+  listColumn: { flex: 1 },
+  columnHeading: { paddingTop: 0 },
   heading: {
     flexDirection: 'row',
     alignItems: 'baseline',

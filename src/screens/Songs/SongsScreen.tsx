@@ -3,7 +3,6 @@ import { type ReactElement, useMemo, useState } from 'react'
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 
 import { Button } from '@/components/Button'
-import { Dock } from '@/components/Dock'
 import { ListState } from '@/components/ListState'
 import { Screen } from '@/components/Screen'
 import { StepRecord } from '@/components/StepRecord'
@@ -60,12 +59,12 @@ export function SongsScreen(): ReactElement {
       )
     }
     return (
-      <>
-        <SongList projects={sortedProjects} unreadableProjects={unreadableProjects} onOpenOverlay={setOverlay} />
-        <Dock>
-          <Button {...newProjectAction} style={styles.dockButton} />
-        </Dock>
-      </>
+      <SongList
+        projects={sortedProjects}
+        unreadableProjects={unreadableProjects}
+        onOpenOverlay={setOverlay}
+        newProjectButton={<Button {...newProjectAction} style={styles.newProjectButton} />}
+      />
     )
   }
 
@@ -79,5 +78,5 @@ export function SongsScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   emptyContent: { flexGrow: 1, paddingBottom: 48 },
-  dockButton: { flex: 1 },
+  newProjectButton: { flex: 1 },
 })
