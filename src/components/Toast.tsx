@@ -63,6 +63,8 @@ const useStyles = createThemedStyles(({ colors }) => ({
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: 6,
     borderRadius: TOUCH_TARGET_SIZE / 2,
+    borderWidth: 1,
+    borderColor: colors.textSecondary,
     backgroundColor: colors.background,
     boxShadow: `0 6px 20px ${colors.shadow}`,
   },

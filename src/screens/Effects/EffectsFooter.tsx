@@ -9,6 +9,7 @@ import { MAX_EFFECT_SLOT_COUNT } from '@/config/limits'
 import { useStoreState } from '@/core/appContext'
 import type { Track } from '@/domain/track'
 import { effectsText } from '@/lang/effects'
+import { useTheme } from '@/theme/theme'
 
 import { PlayPauseButton } from '../shared/PlayPauseButton'
 
@@ -24,7 +25,7 @@ interface EffectsFooterProps {
 export function EffectsFooter({ track, onNextPassage, onAdd }: EffectsFooterProps): ReactElement {
   const isRecording = useStoreState('playback', (state) => state.recordingStatus !== 'idle')
   const isFull = track.effects.length >= MAX_EFFECT_SLOT_COUNT
-  const isWide = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_COUNT
+  const isWide = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_COUNT * useTheme().fontScale
   const hasCount = isWide || isFull || onNextPassage === null
   return (
     <View style={styles.row}>

@@ -16,6 +16,8 @@ import { DuckingSheet } from './DuckingSheet'
 import { MasterCard } from './MasterCard'
 import { getStripHeight, STRIP_GAP } from './stripLayout'
 
+const MIN_WIDE_TRACK_COUNT = 4
+
 interface StripListProps {
   tracks: readonly Track[]
   onOpenSheet: (sheet: TrackSheet) => void
@@ -56,6 +58,7 @@ export function MixerSheet({ onClose }: { onClose: () => void }): ReactElement {
         title={mixerText.title}
         subtitle={mixerText.getSubtitle(tracks.length)}
         helpTopicId="mixer"
+        isWide={tracks.length >= MIN_WIDE_TRACK_COUNT}
         isCovered={trackSheet !== null}
         onClose={onClose}
       >

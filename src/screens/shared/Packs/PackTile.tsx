@@ -26,7 +26,7 @@ export function PackTile({ pack, size, isCompact = false, isSelected, onPress }:
   const isUnreachable = useIsPackUnreachable(pack)
   const statusText = isUnreachable && !isCompact ? packsText.offline : describePackStatus(pack)
   const hasFailed = !isUnreachable && pack.status.state === 'failed' && pack.status.reason !== 'interrupted'
-  const textProps = isCompact ? { numberOfLines: 1, maxFontScale: 1.15 } : { numberOfLines: 2 }
+  const textProps = isCompact ? { numberOfLines: 1, maxFontScale: 1.1 } : { numberOfLines: 2 }
   return (
     <Touchable
       aria-label={packsText.getOpenLabel(pack.title)}
