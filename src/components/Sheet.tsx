@@ -11,6 +11,7 @@ import { getGlassStyle } from '@/theme/glass'
 import { MAX_OVERLAY_WIDTH, RADII, SCREEN_MARGIN } from '@/theme/metrics'
 import { createThemedStyles } from '@/theme/theme'
 
+import { useOverlayTapGuard } from './DoubleTapGuard'
 import { HelpButton } from './HelpButton'
 import { IconButton } from './IconButton'
 import { TitleBlock } from './TitleBlock'
@@ -64,6 +65,7 @@ export function Sheet({
     onClose,
   })
   useBackHandler(dismissSheet)
+  useOverlayTapGuard()
   const framePadding = {
     paddingTop: insets.top + EDGE_GAP,
     paddingBottom: Math.max(EDGE_GAP, insets.bottom - EDGE_GAP),

@@ -5,6 +5,8 @@ import { Slider } from '@/components/Slider'
 import { StripButton } from '@/components/StripButton'
 import { Text } from '@/components/Text'
 import { Touchable } from '@/components/Touchable'
+import { useApp } from '@/core/appContext'
+import { setSelection } from '@/core/editor/editor'
 import type { Track } from '@/domain/track'
 import { commonText } from '@/lang/common'
 import { trackText } from '@/lang/tracks'
@@ -23,6 +25,7 @@ interface TrackStripProps {
 
 /** A track's controls: one line above its lane in portrait, and two lines beside it in landscape. */
 export const TrackStrip = memo(function TrackStrip({ track, rowIndex }: TrackStripProps): ReactElement {
+  const app = useApp()
   const styles = useStyles()
   const { colors } = useTheme()
   const setOverlay = useSetOverlay()
@@ -31,6 +34,11 @@ export const TrackStrip = memo(function TrackStrip({ track, rowIndex }: TrackStr
   const { isLandscape } = layout
   const top = rowIndex * layout.rowHeight
   const pitchText = trackText.formatSemitones(track.pitchSemitones)
+
+  function openTrackMenu(): void {
+    setSelection(app, { trackId: track.id, clipId: null })
+    setOverlay({ kind: 'trackMenu', trackId: track.id })
+  }
 
   function previewVolume(volume: number): void {
     readoutText.set(volumeControl.formatValue(volume))
@@ -44,11 +52,7 @@ export const TrackStrip = memo(function TrackStrip({ track, rowIndex }: TrackStr
 
   const nameAndSwitches = (
     <>
-      <Touchable
-        aria-label={commonText.getMoreLabel(track.name)}
-        onPress={() => setOverlay({ kind: 'trackMenu', trackId: track.id })}
-        style={styles.nameButton}
-      >
+      <Touchable aria-label={commonText.getMoreLabel(track.name)} onPress={openTrackMenu} style={styles.nameButton}>
         <View style={[styles.colorMark, { backgroundColor: colors[track.category] }]} />
         <Text variant="label" numberOfLines={isLandscape ? 1 : 2} maxFontScale={1.15} style={styles.name}>
           {track.name}
