@@ -4,11 +4,12 @@ import { getExportFileLocation } from '@/services/exportRepository'
 
 import { exportProject, listDocumentNames, listExportRecords } from '../../../tests/support/exportApp'
 import { BAR_FRAME_COUNT, buildThreeTrackProject } from '../../../tests/support/exports'
-import { buildAudioClip, buildProject, buildTrack } from '../../../tests/support/factories'
+import { buildAudioClip, buildProject, buildSample, buildTrack } from '../../../tests/support/factories'
 import { buildSampleTrack } from '../../../tests/support/sampleTrack'
 import { findOnsetFrames } from '../../../tests/support/signal/measure'
 import { parseWav } from '../../../tests/support/signal/wav'
 import { createTestServices, startTestApp } from '../../../tests/support/testApp'
+import { putSamples } from '../library/samples'
 import { cancelExportJob, listExportWarnings, watchExportOutcome } from './exportJob'
 
 async function readWav(app, file) {
@@ -202,6 +203,14 @@ test.each([
   app.services.fileSystem.getFreeBytes = async () => freeBytes
 
   expect(await listWarningTitles(app, buildThreeTrackProject())).toEqual(expected)
+})
+
+test('warns about a sample whose file is missing', async () => {
+  const app = await startTestApp()
+  putSamples(app, [buildSample({ id: 'chop', fileRoot: 'documents', filePath: 'samples/absent.wav' })])
+  const tracks = [buildTrack({ clips: [buildAudioClip({ sampleId: 'chop' })] })]
+
+  expect(await listWarningTitles(app, buildProject({ tracks }))).toEqual(['Some sounds are missing'])
 })
 
 test('warns about a clip whose sample is missing', async () => {

@@ -4,6 +4,7 @@ import type { Project } from '@/domain/project'
 import { commonText } from '@/lang/common'
 import { exportsText } from '@/lang/exports'
 import { sharingText } from '@/lang/sharing'
+import { getSampleLocation } from '@/services/library/sampleFiles'
 import type { Unsubscribe } from '@/services/subscription'
 import type { ExportJob, ExportOutcome } from '@/store/exportsStore'
 
@@ -36,9 +37,25 @@ function findMissingSoundsWarning({ missingClipCount }: ExportPlan): ExportWarni
   return { title: exportsText.missingSoundsTitle, message: exportsText.getMissingSoundsMessage(missingClipCount) }
 }
 
+async function findMissingFilesWarning(app: App, { requiredSamples }: ExportPlan): Promise<ExportWarning | null> {
+  const { fileSystem, logError } = app.services
+  const storedSamples = requiredSamples.filter((sample) => sample.fileRoot !== 'bundledSamples')
+  const fileSizes = await Promise.all(
+    storedSamples.map((sample) => fileSystem.getFileSize(getSampleLocation(sample)).catch(logError)),
+  )
+  const names = storedSamples.filter((_, index) => fileSizes[index] === null).map((sample) => sample.name)
+  if (names.length === 0) return null
+  return { title: exportsText.missingSoundsTitle, message: exportsText.getMissingFilesMessage(names) }
+}
+
 /** Returns what the user must confirm before `plan` is rendered. */
 export async function listExportWarnings(app: App, plan: ExportPlan): Promise<ExportWarning[]> {
-  return [findMissingSoundsWarning(plan), await findLowSpaceWarning(app, plan)].filter((warning) => warning !== null)
+  const warnings = [
+    findMissingSoundsWarning(plan),
+    await findMissingFilesWarning(app, plan),
+    await findLowSpaceWarning(app, plan),
+  ]
+  return warnings.filter((warning) => warning !== null)
 }
 
 /** The native writers report a full disk in different ways, so the free space identifies that cause. */

@@ -3,7 +3,7 @@ import { MAX_RENDER_DURATION_MS } from '@/config/limits'
 
 import type { Clip } from '../clip'
 import type { Project } from '../project'
-import type { SamplesById } from '../sample'
+import type { Sample, SamplesById } from '../sample'
 import { getProjectDurationMs } from '../timeline'
 import { isTrackAudible, type Track } from '../track'
 import { type AudioFormat, estimateFileSizeBytes } from './audioFormat'
@@ -27,6 +27,8 @@ export interface ExportPlan {
   /** Without effect tails. */
   durationMs: number
   stemTracks: Track[]
+  /** The samples whose files the render reads. */
+  requiredSamples: Sample[]
   /** The clips of audible tracks that would be silent because their sample is missing. */
   missingClipCount: number
   estimatedSizeBytes: number
@@ -49,6 +51,7 @@ export function createExportPlan(project: Project, samples: SamplesById, options
   const hasSample = (clip: Clip): boolean => samples[clip.sampleId]?.downloaded === true
   const audibleTracks = listAudibleTracks(project)
   const soundingTracks = audibleTracks.filter((track) => track.clips.some(hasSample))
+  const audibleClips = audibleTracks.flatMap((track) => track.clips)
   const stemTracks = options.kind === 'stems' ? soundingTracks : []
   // An AAC encoder adds leading silence that not every program removes, so M4A stems would not line up with the grid.
   const format = options.kind === 'stems' ? 'wav' : options.format
@@ -60,7 +63,8 @@ export function createExportPlan(project: Project, samples: SamplesById, options
     format,
     durationMs,
     stemTracks,
-    missingClipCount: audibleTracks.flatMap((track) => track.clips).filter((clip) => !hasSample(clip)).length,
+    requiredSamples: [...new Set(audibleClips.filter(hasSample).flatMap((clip) => samples[clip.sampleId] ?? []))],
+    missingClipCount: audibleClips.filter((clip) => !hasSample(clip)).length,
     estimatedSizeBytes,
     recommendedFreeBytes: FREE_SPACE_FACTOR * estimatedSizeBytes + intermediateSizeBytes,
   }
