@@ -26,7 +26,7 @@ interface FakeSession {
   account: Account
   /** Fails as a real request would while the device is offline or the token is expired. */
   simulateRequest: () => Promise<void>
-  /** A stalled transfer stops after its first step, until it times out or is cancelled. */
+  /** A stalled transfer stops after its first step, until it times out or is canceled. */
   simulateTransfer: (options: TransferOptions, isStalled: boolean) => Promise<void>
 }
 

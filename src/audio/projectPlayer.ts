@@ -1,14 +1,9 @@
 import { createStore, type StoreApi } from 'zustand'
 import { shallow } from 'zustand/shallow'
 
+import { areBeatRangesEqual, type BeatRange } from '@/domain/beatRange'
 import { compileMix, getMixEndBeat, type Mix, type MixInput } from '@/domain/events/mix'
-import {
-  areBeatRangesEqual,
-  type BeatRange,
-  createTransport,
-  getTransportBeat,
-  type SongTransport,
-} from '@/domain/transport'
+import { createTransport, getTransportBeat, type SongTransport } from '@/domain/transport'
 import type { TrackNode } from '@/services/audio/audioGraph'
 
 import { createBatchCompiler } from './batchCompiler'

@@ -4,8 +4,9 @@ import type { HelpTopicId } from '@/domain/helpTopic'
 import { commonText } from '@/lang/common'
 
 import { Button } from './Button'
-import { NameField, useNameInput } from './NameField'
+import { NameField } from './NameField'
 import { Sheet } from './Sheet'
+import { useNameInput } from './useNameInput'
 
 interface NameSheetProps {
   title: string

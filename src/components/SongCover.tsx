@@ -9,7 +9,7 @@ import { StepRecord } from './StepRecord'
 
 export function SongCover({ cover, size }: { cover: Cover; size: number }): ReactElement {
   return (
-    <View style={[styles.sleeve, { width: size, height: size }]}>
+    <View style={[styles.cover, { width: size, height: size }]}>
       <GradientFill colors={getHueGradient(cover.hue)} />
       <View style={{ marginRight: size * 0.02 }}>
         <StepRecord rings={cover.rings} size={size * 0.86} />
@@ -19,5 +19,5 @@ export function SongCover({ cover, size }: { cover: Cover; size: number }): Reac
 }
 
 const styles = StyleSheet.create({
-  sleeve: { alignItems: 'flex-end', justifyContent: 'center', borderRadius: RADII.cover, overflow: 'hidden' },
+  cover: { alignItems: 'flex-end', justifyContent: 'center', borderRadius: RADII.cover, overflow: 'hidden' },
 })

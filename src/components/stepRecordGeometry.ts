@@ -25,8 +25,8 @@ export const LOGO_RINGS = ['.x.xx.x..x..x.x.', '..xxx..x...x...x', 'xxxx..xx.x..
 /** Returns an SVG path with an arc for each true value of `steps`. */
 export function createRingPath(radius: number, steps: readonly boolean[]): string {
   return steps
-    .map((isLit, index) =>
-      isLit ? createArcPath(radius, index / steps.length, (index + 1 - STEP_GAP_FRACTION) / steps.length) : '',
+    .map((isActive, index) =>
+      isActive ? createArcPath(radius, index / steps.length, (index + 1 - STEP_GAP_FRACTION) / steps.length) : '',
     )
     .join('')
 }

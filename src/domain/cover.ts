@@ -1,4 +1,5 @@
 // A song's cover is its own rhythm: one ring of steps for each of its first tracks.
+import { type BeatRange, getBarStartBeat } from './beatRange'
 import type { Clip } from './clip'
 import type { Project } from './project'
 import type { SamplesById } from './sample'
@@ -14,11 +15,6 @@ export type CoverRings = readonly (readonly boolean[])[]
 export interface Cover {
   hue: number
   rings: CoverRings
-}
-
-interface BeatRange {
-  startBeat: number
-  endBeat: number
 }
 
 /** An audio clip sounds throughout; a pattern's notes count at their onsets. */
@@ -39,7 +35,7 @@ function listSoundingRanges(clip: Clip, repeatLengthBeats: number): BeatRange[] 
 /** Returns the steps in which `track` sounds, from the bar of its first clip. */
 function createRing(track: Track, { bpm, beatsPerBar }: Project, samples: SamplesById): boolean[] {
   const firstBeat = track.clips.reduce((beat, clip) => Math.min(beat, clip.startBeat), Infinity)
-  const ringStartBeat = Math.floor(firstBeat / beatsPerBar) * beatsPerBar
+  const ringStartBeat = getBarStartBeat(firstBeat, beatsPerBar)
   const convertBeatToStep = (beat: number): number =>
     ((beat - ringStartBeat) * STEPS_PER_RING) / (BARS_PER_RING * beatsPerBar)
   const ranges = track.clips

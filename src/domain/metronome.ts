@@ -1,9 +1,9 @@
 import { SAMPLE_RATE } from '@/config/limits'
 
+import type { BeatRange } from './beatRange'
 import { createSampleEvent, type SampleEvent } from './events/sampleEvent'
 import type { MetronomeSettings, Project } from './project'
 import { convertBeatToFrame } from './time'
-import type { BeatRange } from './transport'
 
 const CLICK_FRAMES = 1536
 const CLICK_FREQUENCY_HZ = 1320

@@ -1,12 +1,7 @@
 import { SAMPLE_RATE } from '@/config/limits'
 
+import type { BeatRange } from './beatRange'
 import { convertBeatToFrame, convertMsToBeats, type FrameRange } from './time'
-
-/** `endBeat` is exclusive. */
-export interface BeatRange {
-  startBeat: number
-  endBeat: number
-}
 
 /** Anchors musical time to the audio clock: `songFrame`, a position at `bpm`, plays at `contextFrame`. */
 export interface SongTransport {
@@ -39,8 +34,4 @@ export function getTransportBeat(transport: SongTransport, contextFrame: number)
     songFrame = loop.startFrame + ((songFrame - loop.startFrame) % (loop.endFrame - loop.startFrame))
   }
   return convertMsToBeats((songFrame * 1000) / SAMPLE_RATE, transport.bpm)
-}
-
-export function areBeatRangesEqual(left: BeatRange | null, right: BeatRange | null): boolean {
-  return left?.startBeat === right?.startBeat && left?.endBeat === right?.endBeat
 }

@@ -20,7 +20,7 @@ export const accountsText = {
   failures: {
     unreachable: (service: string): string => `Couldn't reach ${service}. Check your connection and try again.`,
     timeout: (service: string): string => `${service} took too long to answer. Try again.`,
-    cancelled: (): string => 'Canceled',
+    canceled: (): string => 'Canceled',
     reconnectRequired: (service: string): string => `Your ${service} sign-in has expired. Reconnect to continue.`,
     rateLimited: (service: string): string => `You've hit ${service}'s limit for now. Try again later.`,
     notFound: (service: string): string => `It was moved or deleted in ${service}.`,

@@ -40,7 +40,6 @@ export const effectsText = {
   },
   getHandleLabel: (bandName: string): string => `${bandName} point`,
   getLoopStatus: (passage: BarRange): string => `Looping ${formatBarRange(passage).toLowerCase()} solo`,
-  getPosition: (index: number, count: number): string => `${index + 1} of ${count}`,
   getPresetSummary: (name: string): string => `Preset: ${name}`,
   getRemovedMessage: (name: string): string => `${name} removed`,
   getRemoveLabel: (name: string): string => `Remove ${name}`,

@@ -12,6 +12,11 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count} ${count === 1 ? singular : plural}`
 }
 
+/** `position` is one-based: `formatListPosition(2, 5)` returns "2 of 5". */
+export function formatListPosition(position: number, itemCount: number): string {
+  return `${position} of ${itemCount}`
+}
+
 export function formatBpm(bpm: number): string {
   return `${Number(bpm.toFixed(2))} BPM`
 }

@@ -10,7 +10,6 @@ export const trackText = {
   pitch: 'Pitch',
   pitchInSemitones: 'Pitch in semitones',
   followsKey: "Follow the song's key",
-  formatPosition: (position: number, trackCount: number): string => `${position} of ${trackCount}`,
   formatSemitones: (semitones: number): string => `${formatSigned(semitones)} st`,
   getDeletedText: (name: string): string => `Deleted ${name}`,
   getEffectsBadge: (effectCount: number): string => (effectCount === 0 ? 'FX' : `FX${effectCount}`),

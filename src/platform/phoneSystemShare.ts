@@ -38,12 +38,12 @@ async function openShareSheet(attachments: Attachment[]): Promise<ShareResult> {
   // On Android `urls` sends ACTION_SEND_MULTIPLE, which fewer apps accept than ACTION_SEND.
   const content = urls.length === 1 ? { url: urls[0] } : { urls }
   const { success } = await shareSheet.open({ ...content, type: attachments[0]?.mimeType, failOnCancel: false })
-  return success ? 'completed' : 'cancelled'
+  return success ? 'completed' : 'canceled'
 }
 
 async function saveOnAndroid(attachments: Attachment[]): Promise<ShareResult> {
   const paths = attachments.map(({ path }) => path)
-  return (await mediaModule.saveDocuments(paths)) ? 'completed' : 'cancelled'
+  return (await mediaModule.saveDocuments(paths)) ? 'completed' : 'canceled'
 }
 
 async function saveOnIos(attachments: Attachment[]): Promise<ShareResult> {
@@ -52,7 +52,7 @@ async function saveOnIos(attachments: Attachment[]): Promise<ShareResult> {
     return 'completed'
   } catch (error) {
     // `failOnCancel` does not apply to the Files picker.
-    if (error instanceof Error && error.message === 'CANCELLED') return 'cancelled'
+    if (error instanceof Error && error.message === 'CANCELLED') return 'canceled'
     throw error
   }
 }
@@ -62,7 +62,7 @@ function openMailComposer(subject: string, attachments: Attachment[]): Promise<S
     mailer.mail({ subject, attachments }, (errorCode, event) => {
       if (errorCode === 'not_available') resolve('noMailAccount')
       else if (errorCode) reject(new Error(`The mail composer failed with "${errorCode}"`))
-      else resolve(event === 'cancelled' ? 'cancelled' : 'completed')
+      else resolve(event === 'cancelled' ? 'canceled' : 'completed')
     })
   })
 }

@@ -7,7 +7,7 @@ export interface SharedFile {
   mimeType: 'audio/wav' | 'audio/mp4'
 }
 
-export type ShareResult = 'completed' | 'cancelled'
+export type ShareResult = 'completed' | 'canceled'
 
 export interface SystemShare {
   shareFiles: (files: SharedFile[]) => Promise<ShareResult>

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand'
 
-import type { BeatRange, SongTransport } from '@/domain/transport'
+import type { BeatRange } from '@/domain/beatRange'
+import type { SongTransport } from '@/domain/transport'
 
 /** Replaces the project's loop region, and with `soloTrackId` its mutes and solos. It is never saved. */
 export interface FocusedLoop extends BeatRange {

@@ -59,18 +59,18 @@ test('deletes the attachments of the previous launch', async () => {
   expect(existsSync(getSharedPath(shareSheet))).toBe(false)
 })
 
-test('reports a dismissed share sheet as cancelled', async () => {
+test('reports a dismissed share sheet as canceled', async () => {
   const { systemShare, shareSheet } = await startPhone('ios')
   shareSheet.open.mockResolvedValue({ success: false, dismissedAction: true })
 
-  expect(await systemShare.shareFiles([FILE])).toBe('cancelled')
+  expect(await systemShare.shareFiles([FILE])).toBe('canceled')
 })
 
-test('reports a dismissed Files picker as cancelled on iOS', async () => {
+test('reports a dismissed Files picker as canceled on iOS', async () => {
   const { systemShare, shareSheet } = await startPhone('ios')
   shareSheet.open.mockRejectedValue(new Error('CANCELLED'))
 
-  expect(await systemShare.saveFiles([FILE])).toBe('cancelled')
+  expect(await systemShare.saveFiles([FILE])).toBe('canceled')
 })
 
 test('saves through the document picker on Android', async () => {
@@ -93,7 +93,7 @@ test('attaches a file to an email by path, name and MIME type', async () => {
 test.each([
   { callbackArguments: [null, 'sent'], expected: 'completed' },
   { callbackArguments: [null, 'opened'], expected: 'completed' },
-  { callbackArguments: [null, 'cancelled'], expected: 'cancelled' },
+  { callbackArguments: [null, 'cancelled'], expected: 'canceled' },
   { callbackArguments: ['not_available'], expected: 'noMailAccount' },
 ])('reports the mail callback $callbackArguments as $expected', async ({ callbackArguments, expected }) => {
   const { systemShare, mailer } = await startPhone('ios')

@@ -8,7 +8,7 @@ import type { StockParam } from '@/services/audio/stockNodes'
 export const DECLICK_SECONDS = 0.02
 
 /**
- * Keeps the conversion of a time back to a frame, which truncates, from landing a frame early. It is small because a
+ * Keeps the conversion of a time back to a frame, which truncates, from being one frame early. It is small because a
  * browser interpolates a buffer that starts between two frames, which attenuates the noise's high frequencies.
  */
 const ROUNDING_MARGIN_FRAMES = 0.01

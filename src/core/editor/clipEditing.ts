@@ -39,7 +39,7 @@ export function splitClipAtPlayhead(app: App, address: ClipAddress): void {
   if (getOpenProject(app) === originalProject) showToast(app, clipText.splitMissed)
 }
 
-/** Selects the copy, so that each further call continues the row. */
+/** Selects the copy, so that the next call duplicates the copy. */
 export function duplicateSelectedClip(app: App, address: ClipAddress): void {
   editWithSamples(app, (project, samples) =>
     duplicateClip(project, address, getCurrentGridBeats(app, project), samples),

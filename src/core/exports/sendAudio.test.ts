@@ -58,7 +58,7 @@ test('deletes a converted file after sending it', async () => {
 test('shows no message when the user cancels saving', async () => {
   const { app, audio } = await startWithExport()
   app.stores.toast.setState({ message: null })
-  jest.spyOn(app.services.systemShare, 'saveFiles').mockResolvedValue('cancelled')
+  jest.spyOn(app.services.systemShare, 'saveFiles').mockResolvedValue('canceled')
 
   await sendAudio(app, audio, 'device')
 

@@ -124,7 +124,7 @@ test('marks an upload that a restart interrupted as failed', async () => {
   expect(getExport(await startTestApp(app.services), RECORD.id).shareState).toBe('failed')
 })
 
-test('does not mark a cancelled upload as failed', async () => {
+test('does not mark a canceled upload as failed', async () => {
   const { app, completion } = await startStalledUpload()
 
   cancelUpload(app, RECORD.id)

@@ -45,7 +45,7 @@ export function dismissImportResults(app: App): void {
 }
 
 /** Results that include a failure are kept for the next visit to the import screen. */
-function announceResults(app: App): void {
+function showResultsToast(app: App): void {
   const { tasks } = app.stores.imports.getState()
   const importedCount = countTasks(tasks, 'imported')
   const summary = importText.getSummary(importedCount, tasks.length)
@@ -67,7 +67,7 @@ async function runQueue(app: App): Promise<void> {
     setPhase(app, task.file.id, await runTask(app, cloudFiles, task))
   }
   store.setState({ isRunning: false })
-  if (!store.getState().isScreenOpen) announceResults(app)
+  if (!store.getState().isScreenOpen) showResultsToast(app)
 }
 
 /** Never rejects: each file's result is in the imports store. Ignored while an import is running. */

@@ -1,6 +1,7 @@
 // One audition sounds at a time; starting one stops the previous.
 import type { PlayOptions, Song } from '@/audio/projectPlayer'
 import { createNoteAudition, createSampleAudition } from '@/domain/auditionProject'
+import type { BeatRange } from '@/domain/beatRange'
 import type { PatternClip } from '@/domain/clip'
 import type { Note } from '@/domain/pattern/pattern'
 import type { Project } from '@/domain/project'
@@ -8,7 +9,7 @@ import type { Sample } from '@/domain/sample'
 import { convertMsToBeats, convertMsToFrames } from '@/domain/time'
 import { getProjectLengthBars } from '@/domain/timeline'
 import type { Track } from '@/domain/track'
-import { type BeatRange, getTransportBeat } from '@/domain/transport'
+import { getTransportBeat } from '@/domain/transport'
 import { playbackText } from '@/lang/playback'
 import type { FileLocation } from '@/services/fileSystem'
 

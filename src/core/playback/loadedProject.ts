@@ -1,7 +1,7 @@
 // Which project the song player holds, and in which version.
+import { type BeatRange, convertBarsToBeats } from '@/domain/beatRange'
 import { getRecordingClickGain } from '@/domain/metronome'
 import type { Project } from '@/domain/project'
-import type { BeatRange } from '@/domain/transport'
 
 import type { App } from '../app'
 import { getProject } from '../projects/projects'
@@ -15,7 +15,7 @@ export function getActiveLoop(app: App, { loopRegion, loopEnabled, beatsPerBar }
   const { focus } = app.stores.playback.getState()
   if (focus !== null) return focus.loop
   if (loopRegion === null || !loopEnabled) return null
-  return { startBeat: loopRegion.startBar * beatsPerBar, endBeat: loopRegion.endBar * beatsPerBar }
+  return convertBarsToBeats(loopRegion, beatsPerBar)
 }
 
 function loadVersion(app: App, project: Project): void {

@@ -1,4 +1,5 @@
 // Loops the song under the synthesizer, so that a part can be tried out before it is recorded.
+import { getBarStartBeat } from '@/domain/beatRange'
 import type { Project } from '@/domain/project'
 
 import type { App } from '../app'
@@ -10,7 +11,7 @@ import { restartClick, startSynth } from './playing'
 
 /** Returns the start of the playhead's bar. Beyond the loop region it is the region's start, as for playback. */
 export function getTakeStartBeat(app: App, project: Project): number {
-  const barBeat = Math.floor(getPlayheadBeat(app) / project.beatsPerBar) * project.beatsPerBar
+  const barBeat = getBarStartBeat(getPlayheadBeat(app), project.beatsPerBar)
   const loop = getActiveLoop(app, project)
   return loop !== null && barBeat >= loop.endBeat ? loop.startBeat : barBeat
 }

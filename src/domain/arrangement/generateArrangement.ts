@@ -1,4 +1,6 @@
+import { convertBarsToBeats } from '../beatRange'
 import type { Clip } from '../clip'
+import { sliceClips } from '../edits/divideClips'
 import { createId } from '../id'
 import type { Project, Section } from '../project'
 import type { Random } from '../random'
@@ -14,7 +16,7 @@ import {
 } from './layers'
 import { type LoopSource, repeatLoop, type TargetRange } from './repeatLoop'
 import { planSections } from './songForm'
-import { convertBarsToBeats, findSourceLoop, hasClipsInside, sliceClips } from './sourceLoop'
+import { findSourceLoop, hasClipsInside } from './sourceLoop'
 import { addTransitions } from './transitions'
 
 /** Before a hook, the drums and the bass stop for a bar, and the melodic layers for this long. */

@@ -1,11 +1,11 @@
 import { LOOP_COUNT_RANGE } from '@/config/limits'
 
+import type { BeatRange } from '../beatRange'
 import type { Clip } from '../clip'
+import { sliceClips } from '../edits/divideClips'
 import { BEAT_TOLERANCE } from '../pattern/pattern'
 import type { SamplesById } from '../sample'
 import { getClipEndBeat } from '../timeline'
-import type { BeatRange } from '../transport'
-import { sliceClips } from './sourceLoop'
 
 export interface LoopSource extends BeatRange {
   bpm: number

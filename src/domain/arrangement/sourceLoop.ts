@@ -1,24 +1,14 @@
+import { convertBarsToBeats } from '../beatRange'
 import type { Clip } from '../clip'
-import { divideClips } from '../edits/sectionContentEdits'
+import { divideClips, sliceClips } from '../edits/divideClips'
 import type { BarRange, Project } from '../project'
 import type { SamplesById } from '../sample'
 import { getClipEndBeat, getRepeatLengthBeats, roundUpToBars } from '../timeline'
-import type { BeatRange } from '../transport'
 
 /** A longer sample without a tempo is a recording, whose whole length counts. */
 const MAX_HIT_BEATS = 8
 /** A longer timeline is not a loop, so only its beginning is used. */
 const MAX_CONTENT_BAR_COUNT = 16
-
-export function convertBarsToBeats({ startBar, endBar }: BarRange, beatsPerBar: number): BeatRange {
-  return { startBeat: startBar * beatsPerBar, endBeat: endBar * beatsPerBar }
-}
-
-/** Returns the parts of `clips` within `range`. */
-export function sliceClips(clips: readonly Clip[], range: BeatRange, bpm: number, samples: SamplesById): Clip[] {
-  const [, laterClips] = divideClips(clips, range.startBeat, bpm, samples)
-  return divideClips(laterClips, range.endBeat, bpm, samples)[0]
-}
 
 /** A hit's decay does not lengthen the loop. Hits after the last loop or pattern extend it to a power of two. */
 function findContentBars(project: Project, clips: readonly Clip[], samples: SamplesById): BarRange {

@@ -2,40 +2,14 @@
 import type { Clip } from '../clip'
 import { createId } from '../id'
 import type { BarRange, Project } from '../project'
-import type { Sample, SamplesById } from '../sample'
-import { getClipEndBeat } from '../timeline'
+import type { SamplesById } from '../sample'
+import { divideClips } from './divideClips'
 import { addSection, findSection } from './sectionEdits'
-import { cutClip } from './splitClip'
-import { getMinRepeatLengthBeats } from './trimClip'
-
-/** A one-shot up to this length belongs to the section in which it starts, so that its decay is not cut off. */
-const MAX_UNCUT_ONE_SHOT_BEATS = 8
 
 interface ClipPartition {
   before: Clip[]
   inside: Clip[]
   after: Clip[]
-}
-
-function isShortOneShot(clip: Clip, sample: Sample | undefined, bpm: number): boolean {
-  const isOneShot = clip.kind === 'audio' && clip.loopCount === 1 && sample?.originalBpm === null
-  return isOneShot && getClipEndBeat(clip, sample, bpm) - clip.startBeat <= MAX_UNCUT_ONE_SHOT_BEATS
-}
-
-/** Cuts `clips` at `beat` and returns those that start before it and the others. */
-export function divideClips(clips: readonly Clip[], beat: number, bpm: number, samples: SamplesById): [Clip[], Clip[]] {
-  const earlierClips: Clip[] = []
-  const laterClips: Clip[] = []
-  for (const clip of clips) {
-    const sample = samples[clip.sampleId]
-    // `cutClip` can move the cut by up to the minimum length.
-    const earliestCutBeat = beat - getMinRepeatLengthBeats(clip, sample, bpm)
-    for (const piece of isShortOneShot(clip, sample, bpm) ? [clip] : cutClip(clip, beat, sample, bpm)) {
-      if (piece.startBeat < earliestCutBeat) earlierClips.push(piece)
-      else laterClips.push(piece)
-    }
-  }
-  return [earlierClips, laterClips]
 }
 
 function rearrangeClips(

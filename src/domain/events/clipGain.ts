@@ -1,4 +1,5 @@
 import type { Clip } from '../clip'
+import { convertDbToGain } from '../decibels'
 import { clampToRange, UNIT_RANGE } from '../range'
 import type { Sample } from '../sample'
 import { convertBeatToFrame } from '../time'
@@ -19,7 +20,7 @@ function scaleEvent(event: SampleEvent, getGain: (frame: number) => number): Sam
 
 /** Applies the gain and fades of `clip` to one of its events, which is split wherever a fade starts or ends. */
 export function applyClipGain(event: SampleEvent, clip: Clip, sample: Sample, bpm: number): SampleEvent[] {
-  const gain = 10 ** (clip.gainDb / 20)
+  const gain = convertDbToGain(clip.gainDb)
   const fadeBeats = clip.fadeInBeats + clip.fadeOutBeats
   if (fadeBeats === 0) return [gain === 1 ? event : scaleEvent(event, () => gain)]
 

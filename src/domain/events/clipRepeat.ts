@@ -1,10 +1,10 @@
 import { SAMPLE_RATE } from '@/config/limits'
 
+import type { BeatRange } from '../beatRange'
 import type { Clip } from '../clip'
 import type { Sample } from '../sample'
 import { convertBeatToFrame } from '../time'
 import { getRepeatLengthBeats } from '../timeline'
-import type { BeatRange } from '../transport'
 
 /** A longer event is faded out at a loop wrap, because it would otherwise pile up with each pass. */
 export const MAX_RINGING_FRAMES = 4 * SAMPLE_RATE

@@ -1,5 +1,5 @@
+import { containsBeat } from '../beatRange'
 import type { PatternClip } from '../clip'
-import { containsBeat } from '../pattern/barEdits'
 import { listNoteHits, type NoteHit } from '../pattern/noteHits'
 import { BEAT_TOLERANCE, type Pattern } from '../pattern/pattern'
 import { getTrimRange } from '../pattern/patternClips'

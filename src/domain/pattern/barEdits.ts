@@ -1,12 +1,8 @@
 // After a change of `beatsPerBar` a pattern can end mid-bar; its partial last bar counts as a bar.
 import { PATTERN_BAR_COUNT_RANGE } from '@/config/limits'
 
-import type { BeatRange } from '../transport'
-import { BEAT_TOLERANCE, type Note, type Pattern } from './pattern'
-
-export function containsBeat({ startBeat, endBeat }: BeatRange, beat: number): boolean {
-  return beat > startBeat - BEAT_TOLERANCE && beat < endBeat - BEAT_TOLERANCE
-}
+import { type BeatRange, containsBeat } from '../beatRange'
+import type { Note, Pattern } from './pattern'
 
 export function getBarCount(pattern: Pattern, beatsPerBar: number): number {
   return Math.ceil(pattern.lengthBeats / beatsPerBar)

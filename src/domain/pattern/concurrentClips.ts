@@ -1,12 +1,11 @@
 // What the other tracks play during a pattern.
+import { type BeatRange, containsBeat } from '../beatRange'
 import type { Clip, PatternClip } from '../clip'
 import { listClipRepeats } from '../events/clipRepeat'
 import type { Project } from '../project'
 import type { Sample, SamplesById } from '../sample'
 import { getClipEndBeat } from '../timeline'
 import type { Track } from '../track'
-import type { BeatRange } from '../transport'
-import { containsBeat } from './barEdits'
 import { BEAT_TOLERANCE } from './pattern'
 import { getFirstRepeatRange, getTrimRange } from './patternClips'
 

@@ -21,7 +21,7 @@ export interface NoteHit {
 }
 
 /**
- * Moves the middle of each eighth note towards its last third, and the straight positions around it in proportion.
+ * Moves the middle of each eighth note toward its last third, and the straight positions around it in proportion.
  * Triplet positions do not move.
  */
 function applySwing(beat: number, swing: number): number {

@@ -1,12 +1,12 @@
 import { LOOP_COUNT_RANGE, PATTERN_BAR_COUNT_RANGE } from '@/config/limits'
 
+import { type BeatRange, getBarStartBeat } from '../beatRange'
 import { type Clip, createPatternClip, type PatternClip } from '../clip'
 import type { Project } from '../project'
 import { type ClipAddress, updateClip } from '../projectTree'
 import { clampToRange } from '../range'
 import type { Sample } from '../sample'
 import { SIXTEENTHS_PER_BEAT } from '../time'
-import type { BeatRange } from '../transport'
 import { BEAT_TOLERANCE, type Pattern } from './pattern'
 
 /** A longer sample without a tempo is a recording, such as a vocal, and not a one-shot. */
@@ -24,7 +24,7 @@ export function createEmptyPatternClip(
   name: string,
   barCount = 1,
 ): PatternClip {
-  const startBeat = Math.floor(beat / beatsPerBar) * beatsPerBar
+  const startBeat = getBarStartBeat(beat, beatsPerBar)
   const lengthBeats = clampToRange(barCount, PATTERN_BAR_COUNT_RANGE) * beatsPerBar
   return createPatternClip(sampleId, startBeat, { name, lengthBeats, stepsPerBeat: SIXTEENTHS_PER_BEAT, notes: [] })
 }

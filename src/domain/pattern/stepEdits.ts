@@ -1,6 +1,6 @@
+import { type BeatRange, containsBeat } from '../beatRange'
 import { snapBeatUp } from '../edits/snap'
-import type { BeatRange } from '../transport'
-import { clearRange, containsBeat } from './barEdits'
+import { clearRange } from './barEdits'
 import { addNote, replaceNote, setNotes } from './noteEdits'
 import { BEAT_TOLERANCE, createNote, type Note, type Pattern, type Roll } from './pattern'
 import type { Voicing } from './voicing'

@@ -1,12 +1,12 @@
 // A project stores notes and no chords, so a regenerated part reads its harmony from what is playing.
+import { type BeatRange, containsBeat } from '../beatRange'
 import type { PatternClip } from '../clip'
 import { listClipRepeats } from '../events/clipRepeat'
-import { containsBeat, getBarCount } from '../pattern/barEdits'
+import { getBarCount } from '../pattern/barEdits'
 import { listConcurrentPatterns, listKickBeats } from '../pattern/concurrentClips'
 import { getPatternOriginBeat, getTrimRange } from '../pattern/patternClips'
 import type { Project } from '../project'
 import type { SamplesById } from '../sample'
-import type { BeatRange } from '../transport'
 import { detectChordDegree, type SoundingNote } from './harmony'
 import type { PartContext } from './partContext'
 

@@ -27,8 +27,8 @@ export function getOscillatorFrequencyHz({ octave, detuneCents }: OscillatorSett
 
 /** The mix is an equal-power crossfade. */
 export function getOscillatorGain(sound: SynthSound, name: OscillatorName): number {
-  const share = name === 'osc1' ? 1 - sound.oscMix : sound.oscMix
-  return VOICE_GAIN * sound[name].level * Math.sin((share * Math.PI) / 2)
+  const mixFraction = name === 'osc1' ? 1 - sound.oscMix : sound.oscMix
+  return VOICE_GAIN * sound[name].level * Math.sin((mixFraction * Math.PI) / 2)
 }
 
 export function getLfoSwing({ lfo }: SynthSound, target: SynthSound['lfo']['target']): number {

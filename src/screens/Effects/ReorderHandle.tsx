@@ -6,6 +6,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { getAdjustableProps } from '@/components/adjustableProps'
 import { Icon } from '@/components/Icon'
 import { effectsText } from '@/lang/effects'
+import { formatListPosition } from '@/lang/format'
 
 interface ReorderHandleProps {
   name: string
@@ -37,7 +38,7 @@ export function ReorderHandle({
     label: effectsText.getReorderLabel(name),
     value: index,
     range: { min: 0, max: Math.max(1, count - 1), step: 1 },
-    formatValue: (value) => effectsText.getPosition(value, count),
+    formatValue: (value) => formatListPosition(value + 1, count),
     onCommit: onMove,
   })
   return (

@@ -3,6 +3,7 @@ import { useState } from 'react'
 import { useApp, useStoreState } from '@/core/appContext'
 import { getPlayheadBeat } from '@/core/playback/transport'
 import { useFocusedLoop } from '@/core/playback/useFocusedLoop'
+import { convertBarsToBeats } from '@/domain/beatRange'
 import { findPassageIndex, listPassages } from '@/domain/effects/soloLoop'
 import type { BarRange, Project } from '@/domain/project'
 import type { Track } from '@/domain/track'
@@ -22,10 +23,6 @@ export function useSoloLoop(project: Project, track: Track): SoloLoop {
   const passages = listPassages(project, track, samples)
   const [index, setIndex] = useState(() => findPassageIndex(passages, getPlayheadBeat(app) / beatsPerBar))
   const passage = passages[index] ?? passages.at(-1)
-  useFocusedLoop(
-    passage
-      ? { startBeat: passage.startBar * beatsPerBar, endBeat: passage.endBar * beatsPerBar, soloTrackId: track.id }
-      : null,
-  )
+  useFocusedLoop(passage ? { ...convertBarsToBeats(passage, beatsPerBar), soloTrackId: track.id } : null)
   return { passage, loopNextPassage: passages.length > 1 ? () => setIndex((index + 1) % passages.length) : null }
 }

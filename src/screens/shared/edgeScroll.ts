@@ -5,7 +5,7 @@ const MAX_EDGE_SCROLL_POINTS_PER_SECOND = 480
 
 /**
  * Returns the scroll velocity, in points per second, for a finger at `position` on an axis of `size` points.
- * Only the edge towards which the finger has moved by `translation` scrolls.
+ * Only the edge toward which the finger has moved by `translation` scrolls.
  */
 export function getEdgeScrollVelocity(position: number, translation: number, size: number): number {
   'worklet'

@@ -23,6 +23,6 @@ export interface Account {
 export interface TransferOptions {
   /** Receives the transferred fraction, in [0, 1]. */
   onProgress?: (progress: number) => void
-  /** Aborting rejects the transfer with the reason `cancelled`. */
+  /** Aborting rejects the transfer with the reason `canceled`. */
   signal?: AbortSignal
 }

@@ -3,7 +3,7 @@ export type AccountErrorReason =
   | 'unreachable'
   /** No progress for `NETWORK_TIMEOUT_MS`. */
   | 'timeout'
-  | 'cancelled'
+  | 'canceled'
   /** There is no token, or it expired and could not be refreshed. */
   | 'reconnectRequired'
   | 'rateLimited'

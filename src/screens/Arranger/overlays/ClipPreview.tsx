@@ -7,6 +7,7 @@ import { Card } from '@/components/Card'
 import { IconButton } from '@/components/IconButton'
 import { useFocusedLoop } from '@/core/playback/useFocusedLoop'
 import { useIsRecording } from '@/core/playback/useIsRecording'
+import { convertBarsToBeats } from '@/domain/beatRange'
 import { getClipEndBeat, getRepeatLengthBeats, roundUpToBars } from '@/domain/timeline'
 import { clipText } from '@/lang/clips'
 
@@ -24,9 +25,7 @@ export function ClipPreview({ project, track, clip, sample }: ClipDetails): Reac
   const { bpm, beatsPerBar } = project
   const startBar = Math.floor(clip.startBeat / beatsPerBar)
   const endBar = roundUpToBars(getClipEndBeat(clip, sample, bpm), project)
-  useFocusedLoop(
-    isLooping ? { startBeat: startBar * beatsPerBar, endBeat: endBar * beatsPerBar, soloTrackId: track.id } : null,
-  )
+  useFocusedLoop(isLooping ? { ...convertBarsToBeats({ startBar, endBar }, beatsPerBar), soloTrackId: track.id } : null)
 
   return (
     <Card tone="inset" style={styles.card}>

@@ -16,6 +16,7 @@ import { regenerateProjectTrack } from '@/core/styles/styles'
 import { deleteTrack, duplicateTrack, moveTrack } from '@/domain/edits/trackEdits'
 import { canRegenerateTrack } from '@/domain/styles/regenerateTrack'
 import { commonText } from '@/lang/common'
+import { formatListPosition } from '@/lang/format'
 import { stylesText } from '@/lang/styles'
 import { trackText } from '@/lang/tracks'
 
@@ -65,7 +66,7 @@ export function TrackMenu({ project: { tracks }, track, onClose }: TrackSheetPro
             label={trackText.position}
             value={tracks.indexOf(track) + 1}
             range={{ min: 1, max: tracks.length }}
-            formatValue={(position) => trackText.formatPosition(position, tracks.length)}
+            formatValue={(position) => formatListPosition(position, tracks.length)}
             onChange={(position) => editProject(app, (project) => moveTrack(project, trackId, position - 1))}
           />
         </RowGroup>

@@ -14,7 +14,7 @@ export function NoteEditor({ isLandscape, ...props }: EditorProps & { isLandscap
   const { paddingHorizontal } = useContentStyle()
   const [size, setSize] = useState<Size | null>(null)
   const [barPressCount, setBarPressCount] = useState(0)
-  // Other rows need another scroll position, so the grid starts anew.
+  // A change of rows remounts the grid, which resets its scroll position.
   const gridKey = `${String(props.view.isScaleLocked)}:${props.openPattern.voicing.pitch}`
   const barPicker = <BarPicker {...props} onSelect={() => setBarPressCount(barPressCount + 1)} />
   const inspector = <NoteInspector {...props} />

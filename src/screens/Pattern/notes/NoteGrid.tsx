@@ -71,7 +71,7 @@ export function NoteGrid({ size, barPressCount, ...props }: NoteGridProps): Reac
     <View style={styles.grid}>
       <View style={styles.rowsViewport}>
         <Animated.View style={rowsStyle}>
-          <PitchRows pitches={pitches} homePitch={voicing.pitch} category={track.category} onPlay={actions.playNote} />
+          <PitchRows pitches={pitches} rootPitch={voicing.pitch} category={track.category} onPlay={actions.playNote} />
         </Animated.View>
       </View>
       <View aria-hidden style={styles.linesViewport}>

@@ -15,31 +15,31 @@ import { createThemedStyles, useTheme } from '@/theme/theme'
 import { ROW_HEIGHT } from './noteGeometry'
 
 export const PITCH_LABEL_WIDTH = 52
-const HOME_ROW_OPACITY = 0.08
+const ROOT_ROW_OPACITY = 0.08
 
 interface PitchRowsProps {
   pitches: readonly number[]
   /** This pitch and its octaves are highlighted. */
-  homePitch: number
+  rootPitch: number
   category: SampleCategory
   onPlay: (note: Note) => void
 }
 
-export function PitchRows({ pitches, homePitch, category, onPlay }: PitchRowsProps): ReactElement {
+export function PitchRows({ pitches, rootPitch, category, onPlay }: PitchRowsProps): ReactElement {
   const styles = useStyles()
-  const homeStyle = { backgroundColor: applyOpacity(useTheme().colors[category], HOME_ROW_OPACITY) }
+  const rootStyle = { backgroundColor: applyOpacity(useTheme().colors[category], ROOT_ROW_OPACITY) }
   return (
     <>
       {pitches.map((pitch) => {
-        const isHome = (pitch - homePitch) % SEMITONES_PER_OCTAVE === 0
+        const isRoot = (pitch - rootPitch) % SEMITONES_PER_OCTAVE === 0
         return (
-          <View key={pitch} style={[styles.row, isHome && homeStyle]}>
+          <View key={pitch} style={[styles.row, isRoot && rootStyle]}>
             <Touchable
               aria-label={notesText.getPitchLabel(pitch)}
               onPress={() => onPlay(createNote({ startBeat: 0, lengthBeats: 1, pitch }))}
               style={styles.label}
             >
-              <Text variant="caption" color={isHome ? category : 'textSecondary'} maxFontScale={1.2}>
+              <Text variant="caption" color={isRoot ? category : 'textSecondary'} maxFontScale={1.2}>
                 {formatNote(pitch)}
               </Text>
             </Touchable>

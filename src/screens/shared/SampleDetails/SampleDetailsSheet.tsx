@@ -1,9 +1,10 @@
 import { type ReactElement, useState } from 'react'
 
 import { Button } from '@/components/Button'
-import { NameField, useNameInput } from '@/components/NameField'
+import { NameField } from '@/components/NameField'
 import { SectionLabel } from '@/components/SectionLabel'
 import { Sheet } from '@/components/Sheet'
+import { useNameInput } from '@/components/useNameInput'
 import { useApp } from '@/core/appContext'
 import { updateUserSample } from '@/core/library/userSamples'
 import type { Sample } from '@/domain/sample'

@@ -41,7 +41,7 @@ test('rejects when the caller aborts, although the request never settles', async
 
   controller.abort()
 
-  expect(await failure).toMatchObject({ reason: 'cancelled' })
+  expect(await failure).toMatchObject({ reason: 'canceled' })
 })
 
 test('does not start a request that is already aborted', () => {

@@ -33,7 +33,7 @@ export function runWithIdleTimeout<Result>(
     }
 
     function handleCancel(): void {
-      abortRequest(new AccountError('cancelled', 'The request was aborted'))
+      abortRequest(new AccountError('canceled', 'The request was aborted'))
     }
 
     function handleProgress(progress: number): void {

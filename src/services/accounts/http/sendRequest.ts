@@ -42,7 +42,7 @@ export function sendRequest(request: HttpRequest): Promise<HttpResponse> {
   return fetchResponse(request, readTextResponse)
 }
 
-/** Rejects with the reason `cancelled` when `signal` aborts. `delayMs` must be below `NETWORK_TIMEOUT_MS`. */
+/** Rejects with the reason `canceled` when `signal` aborts. `delayMs` must be below `NETWORK_TIMEOUT_MS`. */
 export function waitForDelay(delayMs: number, signal?: AbortSignal): Promise<void> {
   return runWithIdleTimeout({ signal }, () => new Promise<void>((resolve) => setTimeout(resolve, delayMs)))
 }
