@@ -5,6 +5,22 @@ import { findChromium } from './dev/chromium'
 const port = Number(process.env.PREVIEW_PORT ?? 5183)
 const baseURL = `http://127.0.0.1:${port}`
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each new context would start renderer processes for the address bar, and a spare one.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'SpareRendererForSitePerProcess',
+  // This list replaces Playwright's, so it repeats the entries that apply to the preview.
+  'AimEnabled',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+  'MediaRouter',
+  'PaintHolding',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+]
+
 export default defineConfig({
   testDir: 'tests/flows',
   outputDir: 'build/playwright',
@@ -22,7 +38,10 @@ export default defineConfig({
     actionTimeout: 15_000,
     contextOptions: { reducedMotion: 'reduce' },
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: ['--disable-gpu', '--disable-quic', `--disable-features=${DISABLED_CHROMIUM_FEATURES.join()}`],
+    },
   },
   webServer: { command: `tsx scripts/servePreview.ts ${port}`, url: baseURL, timeout: 180_000 },
 })
