@@ -10,11 +10,11 @@ import {
   openTempoSheet,
   typeTempo,
 } from '../support/preview/arranger'
-import { readAudioCapture, startAudioCapture } from '../support/preview/audio'
+import { readAudioCapture, startAudioCapture, waitForOnsets } from '../support/preview/audio'
 import { expect, readOpenProject, restartApp, test } from '../support/preview/fixtures'
 import { getPoint } from '../support/preview/touch'
 import { buildSampleTrack } from '../support/sampleTrack'
-import { findOnsetFrames, measureAmplitudeAt, measurePeak } from '../support/signal/measure'
+import { measureAmplitudeAt, measurePeak } from '../support/signal/measure'
 
 function buildTwoTrackProject() {
   return buildProject({ tracks: [buildSampleTrack('Drums Bounce'), buildSampleTrack('808 Trunk')] })
@@ -43,13 +43,16 @@ test('an added kick appears at the playhead and sounds on Play', async ({ page, 
   const clipStart = await getPoint(getClip(topScreen, 'Kick Punch'), 0)
   expect(clipStart.x).toBeCloseTo((await getPoint(topScreen.getByTestId('playhead-line'))).x, 0)
 
-  await startAudioCapture(page)
-  await tapButton(topScreen, 'Play')
-  const [signal] = await readAudioCapture(page, 44_100)
-  const [onsetFrame] = findOnsetFrames(signal)
-  const kick = signal.subarray(onsetFrame, onsetFrame + 4410)
-  expect(measurePeak(kick)).toBeGreaterThan(0.3)
-  expect(measureAmplitudeAt(kick, 55)).toBeGreaterThan(10 * measureAmplitudeAt(kick, 1000))
+  // If the page stalls for longer than the scheduling lead, playback enters the kick after its attack.
+  await expect(async () => {
+    await startAudioCapture(page)
+    await tapButton(topScreen, 'Play')
+    const [onsetFrame] = await waitForOnsets(page, 1)
+    const [signal] = await readAudioCapture(page, onsetFrame + 4410)
+    const kick = signal.subarray(onsetFrame, onsetFrame + 4410)
+    expect(measurePeak(kick)).toBeGreaterThan(0.3)
+    expect(measureAmplitudeAt(kick, 55)).toBeGreaterThan(10 * measureAmplitudeAt(kick, 1000))
+  }).toPass()
 })
 
 test('halving the tempo doubles the width of a loop and the duration of the song', async ({ page, topScreen }) => {
@@ -59,7 +62,7 @@ test('halving the tempo doubles the width of a loop and the duration of the song
 
   await typeTempo(topScreen, 70)
 
-  expect(await getWidth(getClip(topScreen, 'Drums Bounce'))).toBeCloseTo(2 * barWidth, 0)
+  await expect.poll(() => getWidth(getClip(topScreen, 'Drums Bounce'))).toBeCloseTo(2 * barWidth, 0)
   await expect(topScreen.getByText('of 0:03')).toBeVisible()
 })
 

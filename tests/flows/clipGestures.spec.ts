@@ -1,5 +1,5 @@
 import { buildProject } from '../support/factories'
-import { getButton, tapButton } from '../support/preview/actions'
+import { tapButton } from '../support/preview/actions'
 import {
   dragLoopHandle,
   getClip,
@@ -10,7 +10,7 @@ import {
   tapLane,
 } from '../support/preview/arranger'
 import { expect, test } from '../support/preview/fixtures'
-import { searchSounds } from '../support/preview/library'
+import { liftSound, searchSounds } from '../support/preview/library'
 import { getPoint } from '../support/preview/touch'
 import { buildSampleTrack } from '../support/sampleTrack'
 
@@ -24,8 +24,7 @@ let beatWidth
 async function startSampleDrag(topScreen, touch, sampleName) {
   await tapButton(topScreen, 'Add track')
   await searchSounds(topScreen, sampleName)
-  await touch.pressAt(await getPoint(getButton(topScreen, `Play ${sampleName}`)))
-  await expect(topScreen.getByRole('dialog')).not.toBeInViewport()
+  await liftSound(topScreen, touch, sampleName)
 }
 
 test.beforeEach(async ({ page, topScreen }) => {
@@ -69,7 +68,7 @@ test('a clip held at the edge scrolls past the bars that were in view', async ({
   await expect.poll(async () => (await readClips(page))[0].startBeat).toBeGreaterThanOrEqual(36)
 })
 
-test('a cancelled drag leaves the clip where it was', async ({ page, topScreen, touch }) => {
+test('a canceled drag leaves the clip where it was', async ({ page, topScreen, touch }) => {
   await loopClip.tap()
   const startPoint = await getPoint(getHandle(topScreen, 'Move clip'))
 
@@ -106,7 +105,7 @@ test('a loop count of 4 makes the clip span four times its length', async ({ pag
   await dragLoopHandle(topScreen, touch, loopClip, 4)
 
   await expect.poll(() => readClips(page)).toMatchObject([{ loopCount: 4 }])
-  expect(await getWidth(loopClip)).toBeCloseTo(16 * beatWidth, 0)
+  await expect.poll(() => getWidth(loopClip)).toBeCloseTo(16 * beatWidth, 0)
 })
 
 test('a handle can be dragged after it was held still', async ({ page, topScreen, touch }) => {

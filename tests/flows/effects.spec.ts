@@ -5,7 +5,7 @@ import { EFFECT_TYPES } from '@/domain/effects/effectSlot'
 import { getButton, tapButton } from '../support/preview/actions'
 import { closeSheet } from '../support/preview/arranger'
 import { captureAudio } from '../support/preview/audio'
-import { expect, readOpenProject, test } from '../support/preview/fixtures'
+import { expect, readOpenProject, readPlaybackState, test } from '../support/preview/fixtures'
 import { getSheet, getSlider, getThumbPoint, openEffectsSheet } from '../support/preview/mixing'
 import { getPoint } from '../support/preview/touch'
 import { buildSampleTrack } from '../support/sampleTrack'
@@ -31,12 +31,13 @@ async function capturePeaks(page) {
 test('the reverb mix is heard on the solo loop in the middle of a slider drag', async ({ page, topScreen, touch }) => {
   const sheet = await openEffectsSheet(page, topScreen, [buildSnareTrack([createEffectSlot('reverb', { mix: 0 })])])
   const captureReverbLevel = async () => measureMaxDifference(...(await captureAudio(page, SAMPLE_RATE / 2)))
+  await expect.poll(async () => (await capturePeaks(page))[0]).toBeGreaterThan(0.1)
   expect(await captureReverbLevel()).toBe(0)
 
   await touch.pressAt(await getPoint(getSlider(sheet, 'Mix'), 0.04))
   await touch.moveTo(await getPoint(getSlider(sheet, 'Mix'), 0.8))
 
-  expect(await captureReverbLevel()).toBeGreaterThan(0.02)
+  await expect.poll(captureReverbLevel).toBeGreaterThan(0.02)
   expect((await readEffects(page))[0].params.mix).toBe(0)
 })
 
@@ -61,10 +62,7 @@ test('closing the sheet restores the transport and the solo state', async ({ pag
 
   await closeSheet(topScreen)
 
-  expect(await page.evaluate(() => window.previewApp.stores.playback.getState())).toMatchObject({
-    isPlaying: false,
-    pausedBeat: 0,
-  })
+  await expect.poll(() => readPlaybackState(page)).toMatchObject({ isPlaying: false, pausedBeat: 0 })
   await tapButton(topScreen, 'Play')
   await expect.poll(async () => (await capturePeaks(page))[1]).toBeGreaterThan(0.05)
 })
@@ -72,12 +70,12 @@ test('closing the sheet restores the transport and the solo state', async ({ pag
 test('a slider drag is one undo step', async ({ page, topScreen, touch }) => {
   const sheet = await openEffectsSheet(page, topScreen, [buildSnareTrack([createEffectSlot('reverb', { mix: 0.25 })])])
   await touch.dragBetween(await getThumbPoint(getSlider(sheet, 'Mix')), await getPoint(getSlider(sheet, 'Mix'), 1.1))
-  expect((await readEffects(page))[0].params.mix).toBe(1)
+  await expect.poll(() => readEffects(page)).toMatchObject([{ params: { mix: 1 } }])
 
   await closeSheet(topScreen)
   await tapButton(topScreen, 'Undo')
 
-  expect((await readEffects(page))[0].params.mix).toBe(0.25)
+  await expect.poll(() => readEffects(page)).toMatchObject([{ params: { mix: 0.25 } }])
 })
 
 test('dragging a card by its handle reorders the chain', async ({ page, topScreen, touch }) => {
@@ -113,9 +111,7 @@ test('the solo loop moves to the next passage', async ({ page, topScreen }) => {
   await tapButton(sheet, 'Loop the next part of this track')
 
   await expect(sheet.getByText('Looping bars 9–10 solo')).toBeVisible()
-  await expect
-    .poll(() => page.evaluate(() => window.previewApp.stores.playback.getState().focus.loop))
-    .toMatchObject({ startBeat: 32, endBeat: 40 })
+  await expect.poll(() => readPlaybackState(page)).toMatchObject({ focus: { loop: { startBeat: 32, endBeat: 40 } } })
 })
 
 test('dragging a point of the EQ curve sets the frequency and gain of its band', async ({ page, topScreen, touch }) => {
@@ -138,7 +134,9 @@ test('an added effect takes a preset and can be bypassed', async ({ page, topScr
   await sheet.getByRole('radio', { name: 'Dark hall' }).tap()
   await sheet.getByRole('switch', { name: 'Reverb' }).tap()
 
-  expect(await readEffects(page)).toMatchObject([{ type: 'reverb', bypass: true, params: { decayMs: 3200 } }])
+  await expect
+    .poll(() => readEffects(page))
+    .toMatchObject([{ type: 'reverb', bypass: true, params: { decayMs: 3200 } }])
 })
 
 test('the eighth effect disables adding another', async ({ page, topScreen }) => {

@@ -1,12 +1,14 @@
 import { SAMPLE_RATE } from '@/config/limits'
 
 import { tapButton } from '../support/preview/actions'
-import { captureAudio, readAudioCapture, startAudioCapture } from '../support/preview/audio'
+import { captureAudio, readAudioCapture, startAudioCapture, waitForOnsets } from '../support/preview/audio'
 import { expect, readOpenProject, test } from '../support/preview/fixtures'
 import { getSheet, getSlider, openMixer } from '../support/preview/mixing'
 import { getPoint } from '../support/preview/touch'
 import { buildSampleTrack } from '../support/sampleTrack'
-import { findOnsetFrames, measurePeak } from '../support/signal/measure'
+import { measurePeak } from '../support/signal/measure'
+
+const RIGHT_CHANNEL_INDEX = 1
 
 function buildBassTrack(overrides, clipOverrides) {
   return buildSampleTrack('808 Trunk', [{ trimEndMs: 800, loopCount: 64, ...clipOverrides }], overrides)
@@ -52,7 +54,7 @@ test('the master meter shows limiting once the mix is too loud', async ({ page, 
 })
 
 test('ducking dips the 808 on a hit of the kick', async ({ page, topScreen }) => {
-  const kickTrack = buildSampleTrack('Kick Punch', [{ startBeat: 1 }], { pan: 1, volume: 0.5 })
+  const kickTrack = buildSampleTrack('Kick Punch', [{ startBeat: 3 }], { pan: 1, volume: 0.5 })
   const mixer = await openMixer(page, topScreen, [buildBassTrack({ pan: -1, volume: 0.5 }), kickTrack])
 
   await tapButton(mixer, 'Ducking for 808 Trunk, off')
@@ -61,9 +63,7 @@ test('ducking dips the 808 on a hit of the kick', async ({ page, topScreen }) =>
   await startAudioCapture(page)
   await tapButton(mixer, 'Play the mix')
 
-  const findKickFrame = async () => findOnsetFrames((await readAudioCapture(page))[1])[0]
-  await expect.poll(findKickFrame).toBeDefined()
-  const kickFrame = await findKickFrame()
+  const [kickFrame] = await waitForOnsets(page, 1, RIGHT_CHANNEL_INDEX)
   const [bass] = await readAudioCapture(page, kickFrame + 600)
   const levelBefore = measurePeak(bass.subarray(kickFrame - 900, kickFrame - 300))
   expect(measurePeak(bass.subarray(kickFrame, kickFrame + 600)) / levelBefore).toBeLessThan(0.4)

@@ -1,12 +1,11 @@
 import { buildNote, buildProject } from '../support/factories'
 import { getButton, tapButton } from '../support/preview/actions'
-import { dragLoopHandle, getClip, openSeededProject, readClips } from '../support/preview/arranger'
-import { readAudioCapture, startAudioCapture } from '../support/preview/audio'
+import { dragLoopHandle, getClip, openSampleBrowser, openSeededProject, readClips } from '../support/preview/arranger'
+import { expectAudibleCapture, startAudioCapture } from '../support/preview/audio'
 import { expect, readOpenProject, test } from '../support/preview/fixtures'
 import { getStepPad, openPatternEditor } from '../support/preview/patterns'
-import { getPoint } from '../support/preview/touch'
+import { getPoint, startGestureCounter } from '../support/preview/touch'
 import { buildSampleTrack } from '../support/sampleTrack'
-import { measurePeak } from '../support/signal/measure'
 import { buildPatternTrack } from '../support/trapBeat'
 
 const F1 = 29
@@ -20,41 +19,26 @@ function openBassNote(page, topScreen) {
   return openPatternEditor(page, topScreen, buildProject({ tracks }))
 }
 
-function startCountingGestures(page) {
-  return page.evaluate(() => {
-    window.gestureCount = 0
-    window.addEventListener('touchstart', () => window.gestureCount++, true)
-  })
-}
-
-function isFullyVisible(locator) {
-  return locator.evaluateAll(
-    ([element]) =>
-      element &&
-      new Promise((resolve) =>
-        new IntersectionObserver(([entry]) => resolve(entry.intersectionRatio > 0.99)).observe(element),
-      ),
-  )
-}
-
 test('builds four bars of kick, clap, rolling hats and a gliding 808 in at most 40 gestures', async ({
   page,
   topScreen,
   touch,
 }) => {
   /** Scrolls by touch, because the scrolling that precedes a tap of Playwright's would not be counted. */
-  async function findSound({ name, category }) {
+  async function findSound({ name, category, scrollCount = 0 }) {
+    await topScreen
+      .getByRole('button', { name: /^Play ./ })
+      .first()
+      .waitFor()
     const listTop = await getPoint(topScreen.getByRole('textbox'), 0.4, 1)
     if (category) await topScreen.getByRole('radio', { name: category }).tap()
-    while (!(await isFullyVisible(getButton(topScreen, `Add ${name}`)))) {
-      await touch.dragBetween({ ...listTop, y: listTop.y + 450 }, listTop)
+    for (let index = 0; index < scrollCount; index++) {
+      await touch.scrollDown({ ...listTop, y: listTop.y + 450 }, 450)
     }
+    await expect(getButton(topScreen, `Add ${name}`)).toBeInViewport({ ratio: 0.99 })
   }
   async function addPatternTrack(sound, writePattern) {
-    await topScreen
-      .getByRole('button', { name: /^Add (another )?track$/ })
-      .last()
-      .tap()
+    await openSampleBrowser(topScreen)
     await findSound(sound)
     await tapButton(topScreen, `Add ${sound.name}`)
     await getClip(topScreen, sound.name).tap()
@@ -64,14 +48,14 @@ test('builds four bars of kick, clap, rolling hats and a gliding 808 in at most 
     await dragLoopHandle(topScreen, touch, getClip(topScreen, 'Pattern A').last(), 4)
   }
   await openSeededProject(page, topScreen, buildProject())
-  await startCountingGestures(page)
+  const readGestureCount = await startGestureCounter(page)
 
   await addPatternTrack({ name: 'Kick Punch' }, () => getStepPad(topScreen, 11).tap())
-  await addPatternTrack({ name: 'Clap Dry' }, async () => {
+  await addPatternTrack({ name: 'Clap Dry', scrollCount: 1 }, async () => {
     await getStepPad(topScreen, 1).tap()
     await getStepPad(topScreen, 9).tap()
   })
-  await addPatternTrack({ name: 'Hat Crisp' }, async () => {
+  await addPatternTrack({ name: 'Hat Crisp', scrollCount: 2 }, async () => {
     await tapButton(topScreen, 'Fill')
     await tapButton(topScreen, 'Every 2 steps')
     await getStepPad(topScreen, 16).tap()
@@ -83,6 +67,7 @@ test('builds four bars of kick, clap, rolling hats and a gliding 808 in at most 
     await topScreen.getByRole('switch', { name: 'Glide' }).tap()
   })
 
+  await expect.poll(() => readClips(page, 3)).toMatchObject([{ loopCount: 4 }])
   const clips = (await readOpenProject(page)).tracks.map((track) => track.clips[0])
   const [kick, clap, hats, bass] = clips.map((clip) => clip.pattern.notes)
   expect(clips.map((clip) => clip.loopCount * clip.pattern.lengthBeats)).toEqual([16, 16, 16, 16])
@@ -90,7 +75,7 @@ test('builds four bars of kick, clap, rolling hats and a gliding 808 in at most 
   expect(clap).toMatchObject([{ startBeat: 2 }])
   expect(hats.map((note) => note.roll?.hitCount ?? 1)).toEqual([1, 1, 1, 1, 1, 1, 1, 1, 3])
   expect(bass).toMatchObject([{ pitch: F1 }, { pitch: F1 + 12, startBeat: 2.5, glide: true }])
-  expect(await page.evaluate(() => window.gestureCount)).toBeLessThanOrEqual(40)
+  expect(await readGestureCount()).toBeLessThanOrEqual(40)
 })
 
 test('sounds a pad as it is tapped', async ({ page, topScreen }) => {
@@ -100,7 +85,7 @@ test('sounds a pad as it is tapped', async ({ page, topScreen }) => {
 
   await getStepPad(topScreen, 5).tap()
 
-  await expect.poll(async () => measurePeak((await readAudioCapture(page))[0])).toBeGreaterThan(0.1)
+  await expectAudibleCapture(page)
 })
 
 test('cannot undo the creation of the pattern that it edits', async ({ page, topScreen }) => {
@@ -120,7 +105,9 @@ test('edits another pattern after one tap in the overview', async ({ page, topSc
   await topScreen.getByRole('radio', { name: 'Clap Dry' }).tap()
   await tapButton(topScreen, 'Roll the dice')
 
-  expect((await readNotes(page, 1)).map((note) => note.startBeat)).toEqual(expect.arrayContaining([2, 6]))
+  await expect
+    .poll(async () => (await readNotes(page, 1)).map((note) => note.startBeat))
+    .toEqual(expect.arrayContaining([2, 6]))
 })
 
 test('stays at the same bar of the song when the overview switches to a looped pattern', async ({
@@ -183,7 +170,7 @@ test('deletes the selected note', async ({ page, topScreen }) => {
   await getButton(topScreen, 'F1 at beat 2').tap()
   await tapButton(topScreen, 'Delete note')
 
-  expect(await readNotes(page)).toEqual([])
+  await expect.poll(() => readNotes(page)).toEqual([])
 })
 
 test('zooms the note grid with a pinch', async ({ page, topScreen, touch }) => {
@@ -205,5 +192,5 @@ test('moves the notes with the key of the song', async ({ page, topScreen }) => 
   await tapButton(topScreen, 'Key and swing')
   await topScreen.getByRole('radio', { name: 'G', exact: true }).tap()
 
-  expect(await readNotes(page)).toMatchObject([{ pitch: F1 + 2 }])
+  await expect.poll(() => readNotes(page)).toMatchObject([{ pitch: F1 + 2 }])
 })

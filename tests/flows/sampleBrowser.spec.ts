@@ -27,7 +27,7 @@ test('adds to the track that the user picks', async ({ page, topScreen }) => {
 
   await tapButton(topScreen, 'Add Kick Punch')
 
-  expect(await readClipSampleIds(page)).toEqual([['essentials/kick-knock', 'essentials/kick-punch']])
+  await expect.poll(() => readClipSampleIds(page)).toEqual([['essentials/kick-knock', 'essentials/kick-punch']])
 })
 
 test('leads to the full library, which stays open for several sounds', async ({ page, topScreen }) => {
@@ -38,7 +38,9 @@ test('leads to the full library, which stays open for several sounds', async ({ 
   await tapButton(topScreen, 'Add Kick Punch')
   await tapButton(topScreen, 'Add Kick Classic')
 
-  expect((await readClipSampleIds(page)).slice(1)).toEqual([['essentials/kick-punch'], ['essentials/kick-classic']])
+  await expect
+    .poll(async () => (await readClipSampleIds(page)).slice(1))
+    .toEqual([['essentials/kick-punch'], ['essentials/kick-classic']])
 })
 
 test('keeps the picked track in the full library', async ({ topScreen }) => {
@@ -59,32 +61,24 @@ test("swaps a track's sound while the song keeps playing", async ({ page, topScr
 
   await tapButton(topScreen, 'Use Kick Punch')
 
-  expect(await readClipSampleIds(page)).toEqual([['essentials/kick-punch']])
+  await expect.poll(() => readClipSampleIds(page)).toEqual([['essentials/kick-punch']])
   await expect(getButton(topScreen, 'Pause song')).toBeVisible()
 })
 
-test('comes back when a drag is cancelled', async ({ page, topScreen, touch }) => {
+test('reopens when a drag is canceled', async ({ page, topScreen, touch }) => {
   await tapButton(topScreen, 'Add track')
   await liftSound(topScreen, touch, 'Kick Punch')
 
   await touch.cancelTouches()
 
   await expect(getButton(topScreen, 'Play Kick Punch')).toBeInViewport()
-  expect(await readClipSampleIds(page)).toEqual([['essentials/kick-knock']])
+  await expect.poll(() => readClipSampleIds(page)).toEqual([['essentials/kick-knock']])
 })
 
-test('scrolls when a finger swipes over a sound', async ({ page, topScreen }) => {
+test('scrolls when a finger swipes over a sound', async ({ topScreen, touch }) => {
   await tapButton(topScreen, 'Add track')
-  const startPoint = await getPoint(getButton(topScreen, 'Play Kick Punch'))
-  const session = await page.context().newCDPSession(page)
 
-  // The browser paces this gesture itself, so a slow test process cannot turn it into a hold.
-  await session.send('Input.synthesizeScrollGesture', {
-    ...startPoint,
-    yDistance: -300,
-    speed: 3000,
-    gestureSourceType: 'touch',
-  })
+  await touch.scrollDown(await getPoint(getButton(topScreen, 'Play Kick Round')), 450)
 
-  await expect(getButton(topScreen, 'Add Snare Classic')).toBeInViewport()
+  await expect(getButton(topScreen, 'Add Clap Dry')).toBeInViewport()
 })

@@ -57,6 +57,7 @@ test.describe('with two songs', () => {
     await expect(topScreen.getByRole('alertdialog')).toBeVisible()
     await page.keyboard.press('Escape')
 
+    await expect(topScreen.getByRole('alertdialog')).toBeHidden()
     await expect(getMenuButtons(topScreen)).toHaveCount(2)
   })
 

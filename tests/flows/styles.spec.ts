@@ -1,22 +1,14 @@
 import { convertFramesToMs } from '@/domain/time'
 
 import { decodeWav } from '../../samples/builder/decodeWav'
-import { getButton, tapButton } from '../support/preview/actions'
+import { tapButton } from '../support/preview/actions'
 import { openSeededProject } from '../support/preview/arranger'
 import { captureAudio } from '../support/preview/audio'
 import { exportSong, receiveSharedFiles } from '../support/preview/exports'
-import { expect, readOpenProject, test } from '../support/preview/fixtures'
+import { expect, readOpenProject, readPlaybackState, test } from '../support/preview/fixtures'
+import { startGestureCounter } from '../support/preview/touch'
 import { measureRms } from '../support/signal/measure'
 import { buildStyledProject, getPartNotes, getPartTrack } from '../support/styledProject'
-
-/** Returns a function that reads the number of taps since this call. */
-async function startTapCounter(page) {
-  await page.evaluate(() => {
-    window.tapCount = 0
-    window.addEventListener('touchstart', () => window.tapCount++, { capture: true })
-  })
-  return () => page.evaluate(() => window.tapCount)
-}
 
 function tapStyle(topScreen, name) {
   return topScreen.getByRole('radio', { name }).tap()
@@ -27,8 +19,8 @@ async function auditionStyle(topScreen, name) {
   await tapStyle(topScreen, name)
 }
 
-function readAuditionId(page) {
-  return page.evaluate(() => window.previewApp.stores.playback.getState().auditionId)
+async function readAuditionId(page) {
+  return (await readPlaybackState(page)).auditionId
 }
 
 function waitForLoudOutput(page) {
@@ -38,7 +30,7 @@ function waitForLoudOutput(page) {
 }
 
 test('plays a full beat within 4 taps of a fresh install', async ({ page, topScreen }) => {
-  const readTapCount = await startTapCounter(page)
+  const readTapCount = await startGestureCounter(page)
 
   await auditionStyle(topScreen, 'Drill')
   await tapButton(topScreen, 'Create')
@@ -50,7 +42,7 @@ test('plays a full beat within 4 taps of a fresh install', async ({ page, topScr
 })
 
 test('shares a full song within 10 taps of a fresh install', async ({ page, topScreen }) => {
-  const readTapCount = await startTapCounter(page)
+  const readTapCount = await startGestureCounter(page)
 
   await auditionStyle(topScreen, 'Phonk')
   await tapButton(topScreen, 'Create')
@@ -73,6 +65,7 @@ test('auditions a style when it is tapped', async ({ page, topScreen }) => {
 
 test('auditions another beat after Shuffle', async ({ page, topScreen }) => {
   await auditionStyle(topScreen, 'Melodic')
+  await expect.poll(() => readAuditionId(page)).not.toBeNull()
   const firstAuditionId = await readAuditionId(page)
 
   await tapButton(topScreen, 'Shuffle')
@@ -82,7 +75,7 @@ test('auditions another beat after Shuffle', async ({ page, topScreen }) => {
 
 test('stops the audition when the sheet closes', async ({ page, topScreen }) => {
   await auditionStyle(topScreen, 'Dark Trap')
-  await expect(getButton(topScreen, 'Shuffle')).toBeVisible()
+  await expect.poll(() => readAuditionId(page)).not.toBeNull()
 
   await tapButton(topScreen, 'Close')
 

@@ -45,8 +45,10 @@ test('a pinch zooms about the fingers', async ({ topScreen, touch }) => {
 
 test('a swipe keeps scrolling after the finger lifts', async ({ page, topScreen }) => {
   const clip = getBarClip(topScreen, 8)
+  const { x, y } = await getPoint(clip)
 
-  await swipeLeft(page, await getPoint(clip))
+  // On the empty lane below the clip, a delayed first move cannot start a clip drag.
+  await swipeLeft(page, { x, y: y + 100 })
 
   await expect(clip).not.toBeInViewport()
 })

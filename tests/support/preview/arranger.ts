@@ -1,29 +1,24 @@
-import { projectSchema } from '@/domain/project'
-
 import { getButton, tapButton } from './actions'
-import { expect, readOpenProject } from './fixtures'
+import { expect, readOpenProject, seedProjects } from './fixtures'
 import { addSound } from './library'
 import { getPoint } from './touch'
 
-/** Stores `project`, without the restart that `seedProjects` costs, and opens it from the songs screen. */
 export async function openSeededProject(page, topScreen, project) {
-  await page.evaluate((addedProject) => {
-    window.previewApp.stores.projects.setState(({ projects, unsavedProjectIds }) => ({
-      projects: { ...projects, [addedProject.id]: addedProject },
-      unsavedProjectIds: [...unsavedProjectIds, addedProject.id],
-    }))
-    return window.previewApp.autosave.flushProjects()
-  }, projectSchema.parse(project))
+  await seedProjects(page, [project])
   await getButton(topScreen, `Open ${project.name}`).first().tap()
   await expect(getHandle(topScreen, 'Playhead')).toBeVisible()
 }
 
-/** Takes two taps and a search, also while a clip is selected. */
-export async function addSampleTrack(topScreen, sampleName) {
-  await topScreen
+/** Also works while a clip is selected. */
+export function openSampleBrowser(topScreen) {
+  return topScreen
     .getByRole('button', { name: /^Add (another )?track$/ })
     .last()
     .tap()
+}
+
+export async function addSampleTrack(topScreen, sampleName) {
+  await openSampleBrowser(topScreen)
   await addSound(topScreen, sampleName)
 }
 

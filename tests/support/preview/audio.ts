@@ -1,6 +1,8 @@
 // Captures what the preview sends to the speaker. The capture advances only while the output is running.
 import { expect } from '@playwright/test'
 
+import { findOnsetFrames, measurePeak } from '../signal/measure'
+
 /** Discards the previous capture. Call it before the gesture whose sound the test measures. */
 export function startAudioCapture(page) {
   return page.evaluate(() => {
@@ -24,4 +26,19 @@ export async function readAudioCapture(page, minFrameCount = 1) {
 export async function captureAudio(page, frameCount) {
   await startAudioCapture(page)
   return (await readAudioCapture(page, frameCount)).map((channel) => channel.subarray(0, frameCount))
+}
+
+/** Waits until the left channel of the capture peaks above −20 dBFS. */
+export function expectAudibleCapture(page) {
+  return expect.poll(async () => measurePeak((await readAudioCapture(page))[0])).toBeGreaterThan(0.1)
+}
+
+/** Waits until a channel of the capture has `onsetCount` onsets, and returns their frames. */
+export async function waitForOnsets(page, onsetCount, channelIndex = 0) {
+  const readOnsetFrames = async () =>
+    findOnsetFrames((await readAudioCapture(page))[channelIndex], { minGapFrames: 2000 })
+  await expect
+    .poll(async () => (await readOnsetFrames()).length, { intervals: [200] })
+    .toBeGreaterThanOrEqual(onsetCount)
+  return (await readOnsetFrames()).slice(0, onsetCount)
 }

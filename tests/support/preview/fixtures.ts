@@ -1,6 +1,6 @@
 import { expect, test as baseTest } from '@playwright/test'
 
-import { encodeProject } from '@/services/storedProject'
+import { projectSchema } from '@/domain/project'
 
 import { createTouch } from './touch'
 
@@ -56,11 +56,16 @@ export async function seedStorage(page, textsByKey) {
   await restartApp(page)
 }
 
+/** Adds `projects` to the running app and saves them. */
 export function seedProjects(page, projects) {
-  return seedStorage(
-    page,
-    Object.fromEntries(projects.map((project) => [`project/${project.id}`, JSON.stringify(encodeProject(project))])),
-  )
+  const projectsById = Object.fromEntries(projects.map((project) => [project.id, projectSchema.parse(project)]))
+  return page.evaluate((addedProjects) => {
+    window.previewApp.stores.projects.setState((state) => ({
+      projects: { ...state.projects, ...addedProjects },
+      unsavedProjectIds: [...state.unsavedProjectIds, ...Object.keys(addedProjects)],
+    }))
+    return window.previewApp.autosave.flushProjects()
+  }, projectsById)
 }
 
 export function readOpenProject(page) {
@@ -68,4 +73,8 @@ export function readOpenProject(page) {
     const { editor, projects } = window.previewApp.stores
     return projects.getState().projects[editor.getState().projectId]
   })
+}
+
+export function readPlaybackState(page) {
+  return page.evaluate(() => window.previewApp.stores.playback.getState())
 }

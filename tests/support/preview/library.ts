@@ -15,9 +15,8 @@ export async function addSound(topScreen, name) {
 
 /** Holds a sound of the browser sheet until the sheet retracts. The finger stays down. */
 export async function liftSound(topScreen, touch, name) {
-  const row = getButton(topScreen, `Play ${name}`)
-  await touch.pressAt(await getPoint(row))
-  await expect(row).not.toBeInViewport()
+  await touch.pressAt(await getPoint(getButton(topScreen, `Play ${name}`)))
+  await expect(topScreen.getByRole('dialog')).not.toBeInViewport()
 }
 
 /** Stores each entry as an imported copy of the bundled sample named `copyOf`, and restarts the app. */
