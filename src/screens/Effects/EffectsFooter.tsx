@@ -27,6 +27,7 @@ export function EffectsFooter({ track, onNextPassage, onAdd }: EffectsFooterProp
   const isFull = track.effects.length >= MAX_EFFECT_SLOT_COUNT
   const isWide = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_COUNT * useTheme().fontScale
   const hasCount = isWide || isFull || onNextPassage === null
+  const addLabel = effectsText.getAddLabel(track.effects.length, MAX_EFFECT_SLOT_COUNT)
   return (
     <View style={styles.row}>
       <PlayPauseButton
@@ -45,7 +46,8 @@ export function EffectsFooter({ track, onNextPassage, onAdd }: EffectsFooterProp
         />
       )}
       <Button
-        label={hasCount ? effectsText.getAddLabel(track.effects.length, MAX_EFFECT_SLOT_COUNT) : effectsText.addEffect}
+        label={hasCount ? addLabel : effectsText.addEffect}
+        aria-label={addLabel}
         icon={isFull ? undefined : Plus}
         tone="tonal"
         disabled={isFull}

@@ -16,7 +16,8 @@ import { DuckingSheet } from './DuckingSheet'
 import { MasterCard } from './MasterCard'
 import { getStripHeight, STRIP_GAP } from './stripLayout'
 
-const MIN_WIDE_TRACK_COUNT = 4
+/** Fewer strips would leave much of a wide sheet empty on a tablet. */
+const MIN_WIDE_TRACK_COUNT = 6
 
 interface StripListProps {
   tracks: readonly Track[]
