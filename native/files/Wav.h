@@ -39,10 +39,10 @@ struct WavHeader {
 };
 static_assert(sizeof(WavHeader) == 44);
 
-// Rounds to the nearest value and saturates. NaN becomes 0.
+// Rounds to the nearest value and saturates. NaN becomes 0. GCC vectorizes it only if the clamp comes last.
 inline int16_t convertToInt16(float sample) {
-  const float scaled = std::isnan(sample) ? 0 : std::clamp(sample * 32768, -32768.0f, 32767.0f);
-  return static_cast<int16_t>(scaled + std::copysign(0.5f, scaled));
+  const float rounded = sample * 32768 + std::copysign(0.5f, sample);
+  return static_cast<int16_t>(std::isnan(rounded) ? 0 : std::clamp(rounded, -32768.0f, 32767.0f));
 }
 
 inline std::vector<int16_t> interleaveAsInt16(const PcmBuffer &buffer) {
