@@ -17,7 +17,7 @@ export const SERVER_DIRECTORY = path.join(OUTPUT_DIRECTORY, 'packs')
 
 const INPUT_PATHS = [
   ...['builder', 'dsp', 'loops', 'packs', 'voices'].map((name) => `samples/${name}`),
-  ...['packManifest', 'sample', 'time'].map((name) => `src/domain/${name}.ts`),
+  ...['decibels', 'packManifest', 'sample', 'time'].map((name) => `src/domain/${name}.ts`),
   ...[TR_808_DIRECTORY, SONIC_PI_DIRECTORY].map((directory) => `${directory}/package.json`),
 ]
 

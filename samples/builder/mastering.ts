@@ -1,3 +1,4 @@
+import { convertDbToGain } from '@/domain/decibels'
 import type { SampleRole } from '@/domain/sample'
 import { convertMsToFrames } from '@/domain/time'
 
@@ -6,7 +7,7 @@ import { applyFades } from '../dsp/envelope'
 import { applyFilter } from '../dsp/filter'
 import { measureLoudnessDb } from '../dsp/loudness'
 import { applyReverb } from '../dsp/reverb'
-import { addSignal, convertDbToGain, getFrameCount, scaleSignal, type Signal, type Sound } from '../dsp/signal'
+import { addSignal, getFrameCount, scaleSignal, type Signal, type Sound } from '../dsp/signal'
 import { trimTail, trimToOnset } from '../dsp/trim'
 import { ROLE_SETTINGS } from './roles'
 

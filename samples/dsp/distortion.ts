@@ -1,6 +1,7 @@
 import { SAMPLE_RATE } from '@/config/limits'
+import { convertDbToGain } from '@/domain/decibels'
 
-import { convertDbToGain, type Signal } from './signal'
+import type { Signal } from './signal'
 
 /** `soft` and `hard` add odd harmonics, `tube` adds even ones too, and `fold` reflects peaks. */
 export type DistortionCurve = 'soft' | 'tube' | 'hard' | 'fold'

@@ -1,6 +1,7 @@
 import { SAMPLE_RATE } from '@/config/limits'
+import { convertDbToGain } from '@/domain/decibels'
 
-import { convertDbToGain, mixSignals, type Signal } from './signal'
+import { mixSignals, type Signal } from './signal'
 
 type FilterType = 'lowPass' | 'bandPass' | 'highPass'
 

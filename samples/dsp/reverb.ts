@@ -1,9 +1,10 @@
 // All-pass diffusers into a feedback delay network with a Householder matrix.
+import { convertDbToGain } from '@/domain/decibels'
 import { convertMsToFrames } from '@/domain/time'
 
 import { DECAY_TAIL_RATIO, DECAY_TIME_CONSTANTS } from './envelope'
 import { applyFilter } from './filter'
-import { addSignal, convertDbToGain, getFrameCount, mixSounds, mixToMono, type Signal, type Sound } from './signal'
+import { addSignal, getFrameCount, mixSounds, mixToMono, type Signal, type Sound } from './signal'
 
 export interface Reverb {
   decayMs: number

@@ -19,10 +19,6 @@ export interface MixInput {
 const CURVE_STEP_FRAMES = 16
 const MS_PER_FRAME = 1000 / SAMPLE_RATE
 
-export function convertDbToGain(levelDb: number): number {
-  return 10 ** (levelDb / 20)
-}
-
 export function convertSemitonesToRatio(semitones: number): number {
   return Math.exp((Math.LN2 * semitones) / 12)
 }

@@ -1,7 +1,8 @@
+import { convertDbToGain } from '@/domain/decibels'
 import { convertMsToFrames } from '@/domain/time'
 
 import { applyFades } from './envelope'
-import { convertDbToGain, measurePeak, type Sound } from './signal'
+import { measurePeak, type Sound } from './signal'
 
 const ONSET_THRESHOLD_DB = -18
 const PRE_ROLL_FRAMES = convertMsToFrames(1)

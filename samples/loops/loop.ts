@@ -1,7 +1,8 @@
+import { convertDbToGain } from '@/domain/decibels'
 import { convertBeatsToMs, convertBeatToFrame, convertMsToFrames } from '@/domain/time'
 
 import { measureLoudnessDb } from '../dsp/loudness'
-import { convertDbToGain, mixSounds, normalizeSound, type Sound } from '../dsp/signal'
+import { mixSounds, normalizeSound, type Sound } from '../dsp/signal'
 import { type Processing, processSound, processVoice } from '../voices/processing'
 import type { Note, Voice } from '../voices/voice'
 import { BEATS_PER_BAR, countBars, parseMelody, parseRhythm, type ScoreNote } from './notation'

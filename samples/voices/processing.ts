@@ -1,4 +1,5 @@
 // These effects are separate from the app's, so that a change to the app cannot change a released sample.
+import { convertDbToGain } from '@/domain/decibels'
 import { convertBeatsToMs } from '@/domain/time'
 
 import { applyChorus, applyPingPongEcho, applyTapeStop, applyWow } from '../dsp/delay'
@@ -8,7 +9,6 @@ import { applyEqBand, applyFilter, type EqBand } from '../dsp/filter'
 import { resampleSignal } from '../dsp/resample'
 import { applyReverb, type Reverb } from '../dsp/reverb'
 import {
-  convertDbToGain,
   convertSemitonesToRatio,
   mixSounds,
   mixToMono,

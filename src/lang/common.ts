@@ -23,6 +23,7 @@ export const commonText = {
   recoveryMessage: 'This screen ran into a problem. Your songs are still here.',
   recoveryRetry: 'Try again',
   getDecreaseLabel: (label: string): string => `Decrease ${label}`,
+  getDeleteTitle: (name: string): string => `Delete “${name}”?`,
   getIncreaseLabel: (label: string): string => `Increase ${label}`,
   getMoreLabel: (name: string): string => `More for ${name}`,
 }

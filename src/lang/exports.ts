@@ -1,6 +1,7 @@
 import { MAX_RENDER_DURATION_MS } from '@/config/limits'
 import type { ExportPlan } from '@/domain/exports/exportPlan'
 import { type ExportRecord, getExportSizeBytes } from '@/domain/exports/exportRecord'
+import { MS_PER_MINUTE } from '@/domain/time'
 
 import { formatBytes, formatCount, formatDuration, formatPercent, joinDetails } from './format'
 
@@ -21,12 +22,12 @@ export const exportsText = {
   phases: {
     rendering: (progress: number): string => `Rendering… ${formatPercent(progress)}`,
     encoding: (progress: number): string => `Making the M4A… ${formatPercent(progress)}`,
-    cancelling: (): string => 'Canceling…',
+    canceling: (): string => 'Canceling…',
   },
   blockers: {
     empty: 'Nothing to export yet. Add a sound to this song first.',
     silent: 'This song is silent. Unmute a track, turn one up or download its missing sounds.',
-    tooLong: `Exports can be up to ${MAX_RENDER_DURATION_MS / 60_000} minutes long. Shorten the song or raise its tempo.`,
+    tooLong: `Exports can be up to ${MAX_RENDER_DURATION_MS / MS_PER_MINUTE} minutes long. Shorten the song or raise its tempo.`,
   },
   exportAnyway: 'Export anyway',
   lowSpaceTitle: 'Storage is almost full',
@@ -68,5 +69,4 @@ export const exportsText = {
   getStopLabel: (title: string): string => `Stop ${title}`,
   getSaveLabel: (title: string): string => `Save ${title}`,
   getDeleteLabel: (title: string): string => `Delete ${title}`,
-  getDeleteTitle: (title: string): string => `Delete “${title}”?`,
 }

@@ -1,7 +1,7 @@
 import { BPM_RANGE } from '@/config/limits'
 import type { LibraryTab } from '@/domain/library/sampleFilter'
 import type { Sample, SampleRole } from '@/domain/sample'
-import { convertMsToBeats } from '@/domain/time'
+import { convertMsToBeats, MS_PER_MINUTE } from '@/domain/time'
 
 import { formatBpm, formatCount, formatDuration, joinDetails } from './format'
 import { formatKey, formatNote } from './music'
@@ -9,7 +9,6 @@ import { formatKey, formatNote } from './music'
 const MAX_LISTED_SONG_COUNT = 5
 /** A sample has no time signature of its own. */
 const ASSUMED_BEATS_PER_BAR = 4
-const MS_PER_MINUTE = 60_000
 const NO_BREAK_SPACE = '\u00A0'
 
 export const tabNames: Record<LibraryTab, string> = { bundled: 'Bundled', mine: 'My samples', imported: 'Imported' }
@@ -82,7 +81,6 @@ export const libraryText = {
   editDetails: 'Edit tempo, category and note',
   renameTitle: 'Rename sample',
   deleteFailed: "Couldn't delete the sample. Try again.",
-  getDeleteTitle: (name: string): string => `Delete “${name}”?`,
   getDeleteMessage: (songNames: readonly string[]): string =>
     songNames.length === 0
       ? "No song uses this sample. Deleting it can't be undone."

@@ -24,7 +24,6 @@ export const songsText = {
   deleteFailed: "Couldn't delete the song. Try again.",
   unreadableName: 'Unreadable song',
   getCopyName: (name: string): string => truncateName(name, MAX_NAME_LENGTH - COPY_SUFFIX.length) + COPY_SUFFIX,
-  getDeleteTitle: (name: string): string => `Delete “${name}”?`,
   getEditedText: (relativeTime: string): string => `Edited ${relativeTime}`,
   getOpenLabel: (name: string): string => `Open ${name}`,
   getPauseLabel: (name: string): string => `Pause ${name}`,

@@ -111,7 +111,6 @@ export const patchText = {
   deleteMessage: 'Samples that you recorded with it stay in My samples.',
   getPickerLabel: (name: string, isEdited: boolean): string => `Sound: ${name}${isEdited ? ', edited' : ''}`,
   getSavedText: (name: string): string => `Saved “${name}” to My sounds`,
-  getDeleteTitle: (name: string): string => `Delete “${name}”?`,
   describeSound: ({ osc1, osc2, oscMix, isMono, arp }: SynthSound): string =>
     joinDetails(
       [oscMix < 1 && waveNames[osc1.wave], oscMix > 0 && waveNames[osc2.wave]].filter(Boolean).join(' + '),

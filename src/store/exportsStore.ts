@@ -17,7 +17,7 @@ export interface ExportJob extends RunningTask {
   /** The project as it was when the job started. */
   project: Project
   options: ExportOptions
-  phase: 'rendering' | 'encoding' | 'cancelling'
+  phase: 'rendering' | 'encoding' | 'canceling'
 }
 
 export type ExportOutcome = { status: 'completed'; record: ExportRecord } | { status: 'failed'; message: string }

@@ -93,7 +93,7 @@ test('ignores a second start while a job runs', async () => {
   expect(listExportRecords(app)).toHaveLength(1)
 })
 
-test('leaves nothing behind when stems are cancelled halfway', async () => {
+test('leaves nothing behind when stems are canceled halfway', async () => {
   const app = await startTestApp()
   app.stores.exports.subscribe(({ job }) => job?.phase === 'rendering' && job.progress > 0.5 && cancelExportJob(app))
 
@@ -102,7 +102,7 @@ test('leaves nothing behind when stems are cancelled halfway', async () => {
   expect(await listStoredItems(app)).toEqual([])
 })
 
-test('leaves nothing behind when cancelled during encoding', async () => {
+test('leaves nothing behind when canceled during encoding', async () => {
   const app = await startTestApp()
   app.stores.exports.subscribe(({ job }) => job?.phase === 'encoding' && cancelExportJob(app))
 
@@ -130,7 +130,7 @@ describe('while the encoder runs', () => {
     expect(app.stores.exports.getState().job).toMatchObject({ phase: 'encoding', progress: 0.75 })
   })
 
-  test('ends a cancelled job without waiting for the encoder', async () => {
+  test('ends a canceled job without waiting for the encoder', async () => {
     const { app, completion } = await startEncoding()
 
     cancelExportJob(app)
@@ -139,7 +139,7 @@ describe('while the encoder runs', () => {
     expect(app.stores.exports.getState().job).toBeNull()
   })
 
-  test('deletes a file that the encoder writes after the job was cancelled', async () => {
+  test('deletes a file that the encoder writes after the job was canceled', async () => {
     const { app, completion, m4aFile, finishEncoding } = await startEncoding()
     cancelExportJob(app)
     await completion
@@ -162,7 +162,7 @@ test('leaves nothing behind when the encoder fails', async () => {
   expect(await listStoredItems(app)).toEqual([])
 })
 
-test('shows no message for a cancelled job', async () => {
+test('shows no message for a canceled job', async () => {
   const app = await startTestApp()
 
   const completion = exportProject(app)

@@ -103,7 +103,7 @@ export async function runExportJob(app: App, project: Project, options: ExportOp
 }
 
 export function cancelExportJob(app: App): void {
-  updateJob(app, { phase: 'cancelling' })
+  updateJob(app, { phase: 'canceling' })
   app.stores.exports.getState().job?.controller.abort()
 }
 

@@ -5,7 +5,7 @@ import type { Clip } from '../clip'
 import type { Project } from '../project'
 import type { Sample, SamplesById } from '../sample'
 import { getProjectDurationMs } from '../timeline'
-import { isTrackAudible, type Track } from '../track'
+import { hasSoloedTrack, isTrackAudible, type Track } from '../track'
 import { type AudioFormat, estimateFileSizeBytes } from './audioFormat'
 
 const FREE_SPACE_FACTOR = 2
@@ -37,7 +37,7 @@ export interface ExportPlan {
 }
 
 function listAudibleTracks({ tracks }: Project): Track[] {
-  const isAnyTrackSoloed = tracks.some((track) => track.solo)
+  const isAnyTrackSoloed = hasSoloedTrack(tracks)
   return tracks.filter((track) => isTrackAudible(track, isAnyTrackSoloed) && track.volume > 0)
 }
 

@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
 import { MAX_EFFECT_SLOT_COUNT } from '@/config/limits'
-import { useStoreState } from '@/core/appContext'
+import { useIsRecording } from '@/core/playback/useIsRecording'
 import type { Track } from '@/domain/track'
 import { effectsText } from '@/lang/effects'
 import { useTheme } from '@/theme/theme'
@@ -23,7 +23,7 @@ interface EffectsFooterProps {
 }
 
 export function EffectsFooter({ track, onNextPassage, onAdd }: EffectsFooterProps): ReactElement {
-  const isRecording = useStoreState('playback', (state) => state.recordingStatus !== 'idle')
+  const isRecording = useIsRecording()
   const isFull = track.effects.length >= MAX_EFFECT_SLOT_COUNT
   const isWide = useWindowDimensions().width >= MIN_WINDOW_WIDTH_FOR_COUNT * useTheme().fontScale
   const hasCount = isWide || isFull || onNextPassage === null

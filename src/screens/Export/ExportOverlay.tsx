@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 
+import { DeleteDialog } from '@/components/DeleteDialog'
 import { Dialog } from '@/components/Dialog'
 import { useApp } from '@/core/appContext'
 import { deleteExport } from '@/core/exports/deleteExport'
 import type { ExportWarning } from '@/core/exports/exportJob'
 import { getExportAudio, sendAudio, type SendTarget } from '@/core/exports/sendAudio'
 import type { ExportRecord } from '@/domain/exports/exportRecord'
-import { commonText } from '@/lang/common'
 import { exportsText } from '@/lang/exports'
 import { sharingText } from '@/lang/sharing'
 import { getExportFileLocation } from '@/services/exportRepository'
@@ -62,11 +62,9 @@ export function ExportOverlay({ overlay, onClose }: ExportOverlayProps): ReactEl
       return <LargeEmailSheet record={overlay.record} onSend={overlay.onSend} onClose={onClose} />
     case 'delete':
       return (
-        <Dialog
-          title={exportsText.getDeleteTitle(overlay.title)}
+        <DeleteDialog
+          name={overlay.title}
           message={exportsText.deleteMessage}
-          confirmLabel={commonText.delete}
-          isDestructive
           onConfirm={() => void deleteExport(app, overlay.exportId)}
           onClose={onClose}
         />

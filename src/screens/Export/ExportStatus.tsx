@@ -28,7 +28,7 @@ function RunningStatus({ job }: { job: ExportJob }): ReactElement {
         label={commonText.cancel}
         tone="neutral"
         size="small"
-        disabled={job.phase === 'cancelling'}
+        disabled={job.phase === 'canceling'}
         onPress={() => cancelExportJob(app)}
       />
     </View>

@@ -11,7 +11,7 @@ import type { Sample } from '@/domain/sample'
 import { libraryText } from '@/lang/library'
 
 import { PickerSheet } from '../shared/SampleBrowser/PickerSheet'
-import { useSongSummary } from '../Songs/useSongSummary'
+import { useSongSummary } from '../shared/useSongSummary'
 
 const COVER_SIZE = 42
 

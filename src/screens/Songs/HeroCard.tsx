@@ -12,8 +12,8 @@ import { formatPastTime } from '@/lang/format'
 import { songsText } from '@/lang/songs'
 import { RADII } from '@/theme/metrics'
 
+import { useSongSummary } from '../shared/useSongSummary'
 import { SongPlayButton } from './SongPlayButton'
-import { useSongSummary } from './useSongSummary'
 
 const HERO_GRADIENT: GradientColors = ['#263722', '#35502A']
 const RECORD_SIZE = 204

@@ -8,7 +8,7 @@ import type { Project } from '@/domain/project'
 import { commonText } from '@/lang/common'
 import { formatPastTime, joinDetails } from '@/lang/format'
 
-import { useSongSummary } from './useSongSummary'
+import { useSongSummary } from '../shared/useSongSummary'
 
 export const ROW_COVER_SIZE = 56
 

@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
 
 import { ActionSheet, type SheetAction } from '@/components/ActionSheet'
-import { Dialog } from '@/components/Dialog'
+import { DeleteDialog } from '@/components/DeleteDialog'
 import { NameSheet } from '@/components/NameSheet'
 import { useApp } from '@/core/appContext'
 import { deleteProject, deleteUnreadableProject, duplicateProject, renameProject } from '@/core/projects/projects'
@@ -53,11 +53,9 @@ export function SongsOverlay({ overlay, onChange }: SongsOverlayProps): ReactEle
 
   function renderDeleteDialog(name: string, deleteSong: () => Promise<void>): ReactElement {
     return (
-      <Dialog
-        title={songsText.getDeleteTitle(name)}
+      <DeleteDialog
+        name={name}
         message={songsText.deleteMessage}
-        confirmLabel={commonText.delete}
-        isDestructive
         onConfirm={() => void deleteSong()}
         onClose={closeOverlay}
       />

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
 import { useStoreState } from '@/core/appContext'
 import type { Project } from '@/domain/project'
-import { isTrackAudible } from '@/domain/track'
+import { hasSoloedTrack, isTrackAudible } from '@/domain/track'
 import { createThemedStyles } from '@/theme/theme'
 
 import { GridLines } from '../ruler/GridLines'
@@ -45,7 +45,7 @@ export function TrackRows(props: TrackRowsProps): ReactElement {
     .slice(renderWindow.startRowIndex, renderWindow.endRowIndex)
     .map((track, index) => ({ track, rowIndex: renderWindow.startRowIndex + index }))
   const selectedRow = rows.find(({ track }) => selection?.clipId === null && selection.trackId === track.id)
-  const isAnyTrackSoloed = project.tracks.some((track) => track.solo)
+  const isAnyTrackSoloed = hasSoloedTrack(project.tracks)
   const rowsHeight = project.tracks.length * layout.rowHeight
 
   return (

@@ -2,6 +2,7 @@ import { useState } from 'react'
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler'
 import { scheduleOnRN } from 'react-native-worklets'
 
+import type { Point } from '@/components/geometry'
 import { useApp, useStoreState } from '@/core/appContext'
 import { setSelection } from '@/core/editor/editor'
 import type { Project } from '@/domain/project'
@@ -11,7 +12,6 @@ import { findClipAtBeat } from '../clips/clipGeometry'
 import { convertXToBeat } from '../viewport/timeAxis'
 import type { ScrollGestures } from '../viewport/useScrollGestures'
 import { useViewport } from '../viewport/viewport'
-import type { Point } from '../viewport/viewportGeometry'
 import { type ClipHold, useClipHold } from './useClipHold'
 
 interface LaneGestures {

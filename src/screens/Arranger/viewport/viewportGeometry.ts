@@ -64,5 +64,3 @@ export function fitTimeRange(startSeconds: number, endSeconds: number, layout: T
   const centerX = ((startSeconds + endSeconds) / 2) * pointsPerSecond
   return { pointsPerSecond, scrollX: Math.max(0, centerX - width / 2) }
 }
-
-export type { Point } from '@/components/geometry'

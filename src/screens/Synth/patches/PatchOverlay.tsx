@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash'
 import { type ReactElement, useState } from 'react'
 
 import { ActionSheet } from '@/components/ActionSheet'
-import { Dialog } from '@/components/Dialog'
+import { DeleteDialog } from '@/components/DeleteDialog'
 import { NameSheet } from '@/components/NameSheet'
 import { useApp, useStoreState } from '@/core/appContext'
 import { deletePatch, deleteUnreadablePatch, renamePatch, savePatch, selectIsPatchEdited } from '@/core/synth/patches'
@@ -101,11 +101,9 @@ export function PatchOverlay({ onClose }: { onClose: () => void }): ReactElement
       )
     case 'delete':
       return (
-        <Dialog
-          title={patchText.getDeleteTitle(step.name)}
+        <DeleteDialog
+          name={step.name}
           message={patchText.deleteMessage}
-          confirmLabel={commonText.delete}
-          isDestructive
           onConfirm={() => void step.confirmDeletion()}
           onClose={showList}
         />

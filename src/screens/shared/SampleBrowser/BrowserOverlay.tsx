@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react'
 
-import { Dialog } from '@/components/Dialog'
+import { DeleteDialog } from '@/components/DeleteDialog'
 import { NameSheet } from '@/components/NameSheet'
 import { useApp } from '@/core/appContext'
 import { listProjectNamesUsingSamples } from '@/core/library/samples'
 import { deleteUnreadableSample, deleteUserSample, updateUserSample } from '@/core/library/userSamples'
 import type { SamplePack } from '@/domain/library/samplePack'
 import type { Sample } from '@/domain/sample'
-import { commonText } from '@/lang/common'
 import { libraryText } from '@/lang/library'
 import type { UnreadableDocument } from '@/services/documents'
 import { getSampleLocation } from '@/services/library/sampleFiles'
@@ -32,7 +31,6 @@ interface BrowserOverlayProps {
 export function BrowserOverlay({ overlay, onChange }: BrowserOverlayProps): ReactElement {
   const app = useApp()
   const onClose = (): void => onChange(null)
-  const deleteDialogProps = { confirmLabel: commonText.delete, isDestructive: true, onClose }
 
   switch (overlay.kind) {
     case 'menu':
@@ -55,20 +53,20 @@ export function BrowserOverlay({ overlay, onChange }: BrowserOverlayProps): Reac
       return <SampleDetailsSheet sample={overlay.sample} onClose={onClose} />
     case 'delete':
       return (
-        <Dialog
-          {...deleteDialogProps}
-          title={libraryText.getDeleteTitle(overlay.sample.name)}
+        <DeleteDialog
+          name={overlay.sample.name}
           message={libraryText.getDeleteMessage(listProjectNamesUsingSamples(app, [overlay.sample.id]))}
           onConfirm={() => void deleteUserSample(app, overlay.sample.id)}
+          onClose={onClose}
         />
       )
     case 'deleteUnreadable':
       return (
-        <Dialog
-          {...deleteDialogProps}
-          title={libraryText.getDeleteTitle(overlay.document.name ?? libraryText.unreadableName)}
+        <DeleteDialog
+          name={overlay.document.name ?? libraryText.unreadableName}
           message={libraryText.unreadableDeleteMessage}
           onConfirm={() => void deleteUnreadableSample(app, overlay.document.key)}
+          onClose={onClose}
         />
       )
     case 'pack':
