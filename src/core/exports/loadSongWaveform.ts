@@ -3,7 +3,7 @@ import { createSongWaveform } from '@/domain/exports/songWaveform'
 import type { Project } from '@/domain/project'
 
 import type { App } from '../app'
-import { loadPeaks } from '../library/usePeaks'
+import { loadPeaks } from '../library/peaks'
 
 export async function loadSongWaveform(app: App, project: Project): Promise<Uint8Array> {
   const mix = compileMix({ project, samples: app.stores.library.getState().samples, soloTrackId: null })

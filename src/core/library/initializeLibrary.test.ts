@@ -1,7 +1,7 @@
 import { createTestServices, startTestApp } from '../../../tests/support/testApp'
 import { restoreLibrary } from './initializeLibrary'
+import { loadPeaks } from './peaks'
 import { getSample, toggleFavorite } from './samples'
-import { loadPeaks } from './usePeaks'
 
 const KICK_ID = 'essentials/kick-punch'
 

@@ -3,7 +3,7 @@ import type { Lazy } from '../lazy'
 import type { Project } from '../project'
 import type { SamplesById } from '../sample'
 import { getTrackEndBeat, roundUpToBars } from '../timeline'
-import { isTrackAudible, type Track } from '../track'
+import { hasSoloedTrack, isTrackAudible, type Track } from '../track'
 import { compileTrack } from './compileTrack'
 import { compileDuckingEnvelope } from './duckingEnvelope'
 import type { GainPoint } from './sampleEvent'
@@ -101,7 +101,7 @@ export function compileGainEnvelope({ track, duckingEvents }: MixTrack): GainPoi
 export function compileMix(input: MixInput, previousMix: Mix | null = null): Mix {
   const { project, samples, soloTrackId } = input
   const reusableMix = previousMix !== null && haveSameSongSettings(project, previousMix.project) ? previousMix : null
-  const isAnyTrackSoloed = project.tracks.some((track) => track.solo)
+  const isAnyTrackSoloed = hasSoloedTrack(project.tracks)
   const tracks = linkDuckingEvents(compileTracks(input, isAnyTrackSoloed, reusableMix))
   return { project, samples, soloTrackId, tracks, isAnyTrackSoloed }
 }

@@ -2,7 +2,7 @@ import { getPeaksLocation, getSampleLocation, getUserSampleFile } from '@/servic
 
 import { getBundledSample } from '../../../tests/support/bundledSamples'
 import { startTestApp } from '../../../tests/support/testApp'
-import { loadPeaks } from './usePeaks'
+import { loadPeaks } from './peaks'
 
 test('measures the peaks of a sample whose peaks file is missing', async () => {
   const app = await startTestApp()
