@@ -1,6 +1,5 @@
 import { convertFramesToMs } from '@/domain/time'
 
-import { decodeWav } from '../../samples/builder/decodeWav'
 import { tapButton } from '../support/preview/actions'
 import { openSeededProject } from '../support/preview/arranger'
 import { captureAudio } from '../support/preview/audio'
@@ -8,6 +7,7 @@ import { exportSong, receiveSharedFiles } from '../support/preview/exports'
 import { expect, readOpenProject, readPlaybackState, test } from '../support/preview/fixtures'
 import { startGestureCounter } from '../support/preview/touch'
 import { measureRms } from '../support/signal/measure'
+import { parseWav } from '../support/signal/wav'
 import { buildStyledProject, getPartNotes, getPartTrack } from '../support/styledProject'
 
 function tapStyle(topScreen, name) {
@@ -51,7 +51,7 @@ test('shares a full song within 10 taps of a fresh install', async ({ page, topS
   await exportSong(topScreen)
   const [file] = await receiveSharedFiles(topScreen, 'Share now')
 
-  const [left] = decodeWav(file.bytes)
+  const [left] = parseWav(file.bytes).channels
   expect(convertFramesToMs(left.length)).toBeGreaterThan(120_000)
   expect(measureRms(left)).toBeGreaterThan(0.1)
   expect(await readTapCount()).toBeLessThanOrEqual(10)

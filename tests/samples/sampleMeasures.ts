@@ -5,8 +5,6 @@ import { convertFramesToMs } from '@/domain/time'
 
 import { convertToDb, measurePeak, measureRms } from '../support/signal/measure'
 
-// Jest's sandbox makes each lookup of a global slow, which matters in per-sample loops.
-const { abs, min, PI, sin } = Math
 const SEMITONE_RATIO = 2 ** (1 / 12)
 const transformsBySize = new Map()
 
@@ -46,7 +44,7 @@ export function measureFundamentalHz(signal) {
 /** Returns the offset of the spectral peak within a semitone of `midiNote`. */
 export function measureDetuneCents(signal, midiNote) {
   const expectedHz = 440 * SEMITONE_RATIO ** (midiNote - 69)
-  const windowed = signal.map((value, frame) => value * sin((PI * frame) / signal.length) ** 2)
+  const windowed = signal.map((value, frame) => value * Math.sin((Math.PI * frame) / signal.length) ** 2)
   const [band] = measureBands(windowed, [[expectedHz / SEMITONE_RATIO, expectedHz * SEMITONE_RATIO]])
   return 1200 * Math.log2(band.centroidHz / expectedHz)
 }
@@ -69,9 +67,9 @@ export function measureMean(signal) {
 /** The onset is at 10% of the peak, the attack ends at 90% and the decay at 1%. */
 export function measureEnvelope(signal) {
   const peak = measurePeak(signal)
-  const onsetFrame = signal.findIndex((value) => abs(value) >= 0.1 * peak)
-  const attackEndFrame = signal.findIndex((value) => abs(value) >= 0.9 * peak)
-  const decayEndFrame = signal.findLastIndex((value) => abs(value) >= 0.01 * peak)
+  const onsetFrame = signal.findIndex((value) => Math.abs(value) >= 0.1 * peak)
+  const attackEndFrame = signal.findIndex((value) => Math.abs(value) >= 0.9 * peak)
+  const decayEndFrame = signal.findLastIndex((value) => Math.abs(value) >= 0.01 * peak)
   return {
     onsetMs: convertFramesToMs(onsetFrame),
     attackMs: convertFramesToMs(attackEndFrame - onsetFrame),
@@ -85,7 +83,7 @@ export function measureCentroidHz(signal) {
 }
 
 function computeDotProduct(left, right) {
-  const frameCount = min(left.length, right.length)
+  const frameCount = Math.min(left.length, right.length)
   let sum = 0
   for (let frame = 0; frame < frameCount; frame++) sum += left[frame] * right[frame]
   return sum
@@ -98,7 +96,7 @@ export function findCorrelatedPairs(signals, threshold) {
   for (let first = 0; first < signals.length; first++) {
     for (let second = first + 1; second < signals.length; second++) {
       const correlation = computeDotProduct(signals[first], signals[second]) / (norms[first] * norms[second])
-      if (abs(correlation) > threshold) pairs.push([first, second])
+      if (Math.abs(correlation) > threshold) pairs.push([first, second])
     }
   }
   return pairs

@@ -1,10 +1,9 @@
 import { SAMPLE_RATE } from '@/config/limits'
 
-// Jest's sandbox makes each lookup of a global slow, which matters in per-sample loops.
-const { imul, PI, sin } = Math
-
 export function generateSine({ frequencyHz, amplitude = 0.5, frameCount = SAMPLE_RATE, sampleRate = SAMPLE_RATE }) {
-  return new Float32Array(frameCount).map((_, frame) => amplitude * sin((2 * PI * frequencyHz * frame) / sampleRate))
+  return new Float32Array(frameCount).map(
+    (_, frame) => amplitude * Math.sin((2 * Math.PI * frequencyHz * frame) / sampleRate),
+  )
 }
 
 export function generateImpulse({ amplitude = 0.5, frameCount = 1024 } = {}) {
@@ -16,7 +15,7 @@ export function generateImpulse({ amplitude = 0.5, frameCount = 1024 } = {}) {
 export function generateNoise({ amplitude = 0.5, frameCount = SAMPLE_RATE, seed = 1 } = {}) {
   let state = seed
   return new Float32Array(frameCount).map(() => {
-    state = (imul(state, 1_664_525) + 1_013_904_223) | 0
+    state = (Math.imul(state, 1_664_525) + 1_013_904_223) | 0
     return (amplitude * state) / 2 ** 31
   })
 }

@@ -2,15 +2,12 @@ import FFT from 'fft.js'
 
 import { SAMPLE_RATE } from '@/config/limits'
 
-// Jest's sandbox makes each lookup of a global slow, which matters in per-sample loops.
-const { abs, cos, hypot, max, PI, sin } = Math
-
 export function convertToDb(amplitude) {
   return 20 * Math.log10(amplitude)
 }
 
 export function measurePeak(signal) {
-  return signal.reduce((peak, value) => max(peak, abs(value)), 0)
+  return signal.reduce((peak, value) => Math.max(peak, Math.abs(value)), 0)
 }
 
 export function measureRms(signal) {
@@ -19,7 +16,7 @@ export function measureRms(signal) {
 
 /** Returns the largest difference between two signals at the same frame. */
 export function measureMaxDifference(left, right) {
-  return left.reduce((difference, value, frame) => max(difference, abs(value - right[frame])), 0)
+  return left.reduce((difference, value, frame) => Math.max(difference, Math.abs(value - right[frame])), 0)
 }
 
 /** Returns the largest difference between consecutive samples. A click shows as a large step. */
@@ -32,7 +29,7 @@ export function findOnsetFrames(signal, { threshold = 0.01, minGapFrames = 200 }
   const onsetFrames = []
   let lastLoudFrame = -Infinity
   signal.forEach((value, frame) => {
-    if (abs(value) <= threshold) return
+    if (Math.abs(value) <= threshold) return
     if (frame - lastLoudFrame > minGapFrames) onsetFrames.push(frame)
     lastLoudFrame = frame
   })
@@ -50,19 +47,19 @@ export function measureFrequencyHz(signal) {
 }
 
 function applyHannWindow(signal) {
-  return signal.map((value, frame) => value * (0.5 - 0.5 * cos((2 * PI * frame) / signal.length)))
+  return signal.map((value, frame) => value * (0.5 - 0.5 * Math.cos((2 * Math.PI * frame) / signal.length)))
 }
 
 /** Returns the amplitude of the sinusoidal component at `frequencyHz`. */
 export function measureAmplitudeAt(signal, frequencyHz) {
-  const radiansPerFrame = (2 * PI * frequencyHz) / SAMPLE_RATE
+  const radiansPerFrame = (2 * Math.PI * frequencyHz) / SAMPLE_RATE
   let real = 0
   let imaginary = 0
   applyHannWindow(signal).forEach((value, frame) => {
-    real += value * cos(radiansPerFrame * frame)
-    imaginary += value * sin(radiansPerFrame * frame)
+    real += value * Math.cos(radiansPerFrame * frame)
+    imaginary += value * Math.sin(radiansPerFrame * frame)
   })
-  return (4 * hypot(real, imaginary)) / signal.length
+  return (4 * Math.hypot(real, imaginary)) / signal.length
 }
 
 /** Returns the amplitude in each bin up to the Nyquist frequency. `signal.length` must be a power of two. */
@@ -71,6 +68,6 @@ export function measureSpectrum(signal) {
   const bins = fft.createComplexArray()
   fft.realTransform(bins, applyHannWindow(signal))
   return new Float64Array(signal.length / 2).map(
-    (_, bin) => (4 * hypot(bins[2 * bin], bins[2 * bin + 1])) / signal.length,
+    (_, bin) => (4 * Math.hypot(bins[2 * bin], bins[2 * bin + 1])) / signal.length,
   )
 }

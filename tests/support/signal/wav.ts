@@ -4,14 +4,17 @@ import { SAMPLE_RATE } from '@/config/limits'
 
 const INT16_SCALE = 32_768
 
-/** Parses an integer PCM WAV file into channels of values in [-1, 1]. */
+/** Parses a 16-bit WAV file into channels of values in [-1, 1]. */
 export function parseWav(bytes) {
   const wav = new WaveFile(bytes)
   const { sampleRate, bitsPerSample, numChannels } = wav.fmt
-  const samples = wav.getSamples(false, Float32Array)
-  const scale = 2 ** (bitsPerSample - 1)
-  const channels = (numChannels === 1 ? [samples] : samples).map((channel) => channel.map((value) => value / scale))
-  return { sampleRate, bitsPerSample, frameCount: channels[0].length, channels }
+  // wavefile's own `getSamples` is too slow for minutes of audio.
+  const samples = new Int16Array(new Uint8Array(wav.data.samples).buffer)
+  const frameCount = samples.length / numChannels
+  const channels = Array.from({ length: numChannels }, (_, channelIndex) =>
+    new Float32Array(frameCount).map((_, frame) => samples[frame * numChannels + channelIndex] / INT16_SCALE),
+  )
+  return { sampleRate, bitsPerSample, frameCount, channels }
 }
 
 /** Returns the bytes of a 16-bit WAV file. */
