@@ -1,4 +1,5 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { useState } from 'react'
 
 import { DoubleTapGuard, useOverlayTapGuard } from './DoubleTapGuard'
 
@@ -7,8 +8,13 @@ function Overlay() {
   return null
 }
 
-function GuardedScreen({ hasOverlay = false }) {
-  return <DoubleTapGuard>{hasOverlay && <Overlay />}</DoubleTapGuard>
+function GuardedScreen({ hasOverlay = false, screenKey = 'first' }) {
+  const [blockedPoint, setBlockedPoint] = useState(null)
+  return (
+    <DoubleTapGuard key={screenKey} isVisible blockedPoint={blockedPoint} onBlockedPointChange={setBlockedPoint}>
+      {hasOverlay && <Overlay />}
+    </DoubleTapGuard>
+  )
 }
 
 function tapAt(pageX, pageY) {
@@ -25,7 +31,7 @@ test('blocks the position of a tap that opened an overlay', () => {
   tapAt(124, 224)
   screen.rerender(<GuardedScreen hasOverlay />)
 
-  expect(screen.getByTestId('tap-blocker')).toHaveStyle({ left: 100, top: 200, width: 48, height: 48 })
+  expect(screen.getByTestId('tap-blocker')).toHaveStyle({ left: 124, top: 224, width: 48, height: 48 })
 })
 
 test('blocks the position of a tap that closed an overlay', () => {
@@ -34,7 +40,16 @@ test('blocks the position of a tap that closed an overlay', () => {
   tapAt(124, 224)
   screen.rerender(<GuardedScreen />)
 
-  expect(screen.getByTestId('tap-blocker')).toHaveStyle({ left: 100, top: 200 })
+  expect(screen.getByTestId('tap-blocker')).toHaveStyle({ left: 124, top: 224 })
+})
+
+test('blocks the position of a tap on the screen that it led to', () => {
+  render(<GuardedScreen />)
+
+  tapAt(124, 224)
+  screen.rerender(<GuardedScreen screenKey="second" />)
+
+  expect(screen.getByTestId('tap-blocker')).toHaveStyle({ left: 124, top: 224 })
 })
 
 test('stops blocking after 300 ms', () => {

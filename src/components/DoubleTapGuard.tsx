@@ -7,7 +7,6 @@ import {
   useEffect,
   useLayoutEffect,
   useRef,
-  useState,
 } from 'react'
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native'
 
@@ -15,9 +14,9 @@ import { TOUCH_TARGET_SIZE } from '@/theme/metrics'
 
 const DOUBLE_TAP_TIMEOUT_MS = 300
 
-interface BlockerPosition {
-  left: number
-  top: number
+interface PagePoint {
+  x: number
+  y: number
 }
 
 const BlockSecondTapContext = createContext<() => void>(() => undefined)
@@ -39,40 +38,63 @@ export function useOverlayTapGuard(): void {
   }, [blockSecondTap])
 }
 
+interface DoubleTapGuardProps {
+  isVisible: boolean
+  blockedPoint: PagePoint | null
+  /** Must keep its identity between renders. */
+  onBlockedPointChange: (point: PagePoint | null) => void
+  children: ReactNode
+}
+
 /** Must fill the screen, because it positions its blocker in page coordinates. */
-export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElement {
-  const tapPosition = useRef<BlockerPosition | null>(null)
-  const [blockerPosition, setBlockerPosition] = useState<BlockerPosition | null>(null)
+export function DoubleTapGuard(props: DoubleTapGuardProps): ReactElement {
+  const { isVisible, blockedPoint, onBlockedPointChange, children } = props
+  const tapPoint = useRef<PagePoint | null>(null)
   const blockSecondTap = useCallback(() => {
-    if (tapPosition.current !== null) setBlockerPosition(tapPosition.current)
-    tapPosition.current = null
-  }, [])
+    if (tapPoint.current !== null) onBlockedPointChange(tapPoint.current)
+    tapPoint.current = null
+  }, [onBlockedPointChange])
+
+  // The cleanup runs when a tap covers or closes this screen.
+  useLayoutEffect(() => {
+    if (isVisible) return blockSecondTap
+  }, [isVisible, blockSecondTap])
 
   useEffect(() => {
-    if (blockerPosition === null) return
-    const timer = setTimeout(() => setBlockerPosition(null), DOUBLE_TAP_TIMEOUT_MS)
+    if (blockedPoint === null) return
+    const timer = setTimeout(() => onBlockedPointChange(null), DOUBLE_TAP_TIMEOUT_MS)
     return () => clearTimeout(timer)
-  }, [blockerPosition])
+  }, [blockedPoint, onBlockedPointChange])
 
   function clearTap(): void {
-    tapPosition.current = null
+    tapPoint.current = null
   }
 
   function recordTap({ nativeEvent }: GestureResponderEvent): void {
     const touch = nativeEvent.changedTouches[0]
-    if (touch === undefined) return
-    tapPosition.current = { left: touch.pageX - TOUCH_TARGET_SIZE / 2, top: touch.pageY - TOUCH_TARGET_SIZE / 2 }
+    if (touch !== undefined) tapPoint.current = { x: touch.pageX, y: touch.pageY }
   }
 
   return (
     <View onTouchStart={clearTap} onTouchEnd={recordTap} style={styles.root}>
       <BlockSecondTapContext value={blockSecondTap}>{children}</BlockSecondTapContext>
-      {blockerPosition && <View testID="tap-blocker" collapsable={false} style={[styles.blocker, blockerPosition]} />}
+      {isVisible && blockedPoint && (
+        <View
+          testID="tap-blocker"
+          collapsable={false}
+          style={[styles.blocker, { left: blockedPoint.x, top: blockedPoint.y }]}
+        />
+      )}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   root: { flex: 1 },
-  blocker: { position: 'absolute', width: TOUCH_TARGET_SIZE, height: TOUCH_TARGET_SIZE },
+  blocker: {
+    position: 'absolute',
+    width: TOUCH_TARGET_SIZE,
+    height: TOUCH_TARGET_SIZE,
+    margin: -TOUCH_TARGET_SIZE / 2,
+  },
 })

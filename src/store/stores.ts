@@ -4,6 +4,7 @@ import type { Settings } from '@/domain/settings'
 
 import { type ArrangerState, createArrangerStore } from './arrangerStore'
 import { type ConnectionsState, createConnectionsStore } from './connectionsStore'
+import { createDoubleTapStore, type DoubleTapState } from './doubleTapStore'
 import { createEditorStore, type EditorState } from './editorStore'
 import { createExportsStore, type ExportsState } from './exportsStore'
 import { createImportsStore, type ImportsState } from './importsStore'
@@ -19,6 +20,7 @@ import { createToastStore, type ToastState } from './toastStore'
 export interface Stores {
   arranger: StoreApi<ArrangerState>
   connections: StoreApi<ConnectionsState>
+  doubleTap: StoreApi<DoubleTapState>
   editor: StoreApi<EditorState>
   exports: StoreApi<ExportsState>
   imports: StoreApi<ImportsState>
@@ -36,6 +38,7 @@ export function createStores(): Stores {
   return {
     arranger: createArrangerStore(),
     connections: createConnectionsStore(),
+    doubleTap: createDoubleTapStore(),
     editor: createEditorStore(),
     exports: createExportsStore(),
     imports: createImportsStore(),

@@ -1,10 +1,11 @@
-import { type ReactElement, type ReactNode, useEffect, useMemo } from 'react'
+import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo } from 'react'
 import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 
 import { DoubleTapGuard } from '@/components/DoubleTapGuard'
 import { type ScreenHost, ScreenHostContext } from '@/components/screenHost'
 import { useApp, useStoreState } from '@/core/appContext'
+import type { DoubleTapState } from '@/store/doubleTapStore'
 import { createTheme, type Theme, ThemeContext } from '@/theme/theme'
 
 function useAppTheme(): Theme {
@@ -20,7 +21,13 @@ function useAppTheme(): Theme {
 
 /** The contexts that every screen needs. Each screen is a separate React root. */
 export function ScreenProviders({ isVisible, children }: { isVisible: boolean; children: ReactNode }): ReactElement {
-  const { navigator, haptics, display } = useApp().services
+  const { services, stores } = useApp()
+  const { navigator, haptics, display } = services
+  const blockedPoint = useStoreState('doubleTap', (state) => state.blockedPoint)
+  const setBlockedPoint = useCallback(
+    (point: DoubleTapState['blockedPoint']) => stores.doubleTap.setState({ blockedPoint: point }),
+    [stores],
+  )
   const theme = useAppTheme()
   const host = useMemo<ScreenHost>(
     () => ({
@@ -42,7 +49,9 @@ export function ScreenProviders({ isVisible, children }: { isVisible: boolean; c
       <display.SafeAreaProvider>
         <ThemeContext value={theme}>
           <ScreenHostContext value={host}>
-            <DoubleTapGuard>{children}</DoubleTapGuard>
+            <DoubleTapGuard isVisible={isVisible} blockedPoint={blockedPoint} onBlockedPointChange={setBlockedPoint}>
+              {children}
+            </DoubleTapGuard>
           </ScreenHostContext>
         </ThemeContext>
       </display.SafeAreaProvider>
