@@ -15,7 +15,7 @@ type StoredClip = z.infer<typeof storedClipSchema>
 
 const storedProjectSchema = projectSchema.extend({
   tracks: z.array(trackSchema.extend({ clips: z.array(storedClipSchema) })),
-  patterns: z.array(patternSchema),
+  patterns: z.array(patternSchema).default([]),
 })
 type StoredProject = z.infer<typeof storedProjectSchema>
 

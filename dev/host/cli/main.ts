@@ -6,7 +6,7 @@ import { buildAddonIfStale } from '../buildAddon'
 const USAGE = `Usage: npm run audio -- COMMAND
   stretch INPUT_WAV OUTPUT_WAV RATIO   Multiplies the duration by RATIO and keeps the pitch
   import INPUT OUTPUT_WAV              Converts a WAV, AIFF, MP3 or M4A file as an import does
-  render PROJECT_JSON OUTPUT_WAV       Exports a project that uses bundled samples`
+  render PROJECT_JSON OUTPUT_WAV       Exports a stored project record that uses bundled samples`
 
 // Loaded on demand, because `render` imports most of the app.
 const COMMANDS = [

@@ -5,14 +5,15 @@ import { z } from 'zod'
 import { createApp } from '@/core/app'
 import { initializeLibrary } from '@/core/library/initializeLibrary'
 import { renderMix } from '@/core/playback/render'
-import { type Project, projectSchema } from '@/domain/project'
+import type { Project } from '@/domain/project'
 import type { SamplesById } from '@/domain/sample'
+import { projectRecordSchema } from '@/services/storedProject'
 
 import { createHostServices } from '../hostServices'
 import { type CommandArguments, INPUT_FILE, OUTPUT_FILE, runOnHostFiles } from './command'
 
 function parseProject(text: string): Project {
-  const result = projectSchema.safeParse(JSON.parse(text))
+  const result = projectRecordSchema.safeParse(JSON.parse(text))
   if (!result.success) throw new Error(`PROJECT_JSON is not a valid project:\n${z.prettifyError(result.error)}`)
   return result.data
 }
