@@ -55,8 +55,8 @@ export const exportsText = {
     `This export needs about ${formatBytes(recommendedFreeBytes)} of room, and your phone has ${formatBytes(freeBytes)} free. It may not finish.`,
   getMissingSoundsMessage: (clipCount: number): string =>
     `${formatCount(clipCount, 'clip')} will be silent. Download the missing packs in the Library to hear everything.`,
-  getMissingFilesMessage: (sampleNames: readonly string[]): string =>
-    `These sounds are no longer on this phone, so they will be silent: ${sampleNames.join(', ')}.`,
+  getUnreadableFilesMessage: (sampleNames: readonly string[]): string =>
+    `These sounds are damaged or no longer on this phone, so they will be silent: ${sampleNames.join(', ')}.`,
   getReadyMessage: (title: string): string => `${title} is ready`,
   getRecordTitle: ({ name, kind, format }: ExportRecord): string => (kind === 'stems' ? name : `${name}.${format}`),
   getRecordDetails: (record: ExportRecord): string =>

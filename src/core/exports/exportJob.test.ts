@@ -16,9 +16,13 @@ async function readWav(app, file) {
   return parseWav(await app.services.fileSystem.readBytes(getExportFileLocation(file)))
 }
 
-async function listWarningTitles(app, project) {
+function listWarnings(app, project) {
   const plan = createExportPlan(project, app.stores.library.getState().samples, { kind: 'mix', format: 'wav' })
-  return (await listExportWarnings(app, plan)).map((warning) => warning.title)
+  return listExportWarnings(app, plan)
+}
+
+async function listWarningTitles(app, project) {
+  return (await listWarnings(app, project)).map((warning) => warning.title)
 }
 
 async function listStoredItems(app) {
@@ -211,6 +215,17 @@ test('warns about a sample whose file is missing', async () => {
   const tracks = [buildTrack({ clips: [buildAudioClip({ sampleId: 'chop' })] })]
 
   expect(await listWarningTitles(app, buildProject({ tracks }))).toEqual(['Some sounds are missing'])
+})
+
+test('names a sample whose file cannot be decoded in a warning', async () => {
+  const app = await startTestApp()
+  await app.services.fileSystem.writeBytes({ root: 'documents', path: 'corrupt.wav' }, new Uint8Array(1000))
+  putSamples(app, [buildSample({ id: 'chop', name: 'Vocal Chop', fileRoot: 'documents', filePath: 'corrupt.wav' })])
+  const tracks = [buildTrack({ clips: [buildAudioClip({ sampleId: 'chop' })] })]
+
+  expect(await listWarnings(app, buildProject({ tracks }))).toEqual([
+    { title: 'Some sounds are missing', message: expect.stringContaining('Vocal Chop') },
+  ])
 })
 
 test('warns about a clip whose sample is missing', async () => {

@@ -1,10 +1,11 @@
 // The running export. It belongs to the app rather than to the screen, so it continues after the user leaves.
+import { createUnstretchedSource } from '@/domain/events/bufferSource'
 import { createExportPlan, type ExportOptions, type ExportPlan } from '@/domain/exports/exportPlan'
 import type { Project } from '@/domain/project'
+import type { Sample } from '@/domain/sample'
 import { commonText } from '@/lang/common'
 import { exportsText } from '@/lang/exports'
 import { sharingText } from '@/lang/sharing'
-import { getSampleLocation } from '@/services/library/sampleFiles'
 import type { Unsubscribe } from '@/services/subscription'
 import type { ExportJob, ExportOutcome } from '@/store/exportsStore'
 
@@ -37,22 +38,28 @@ function findMissingSoundsWarning({ missingClipCount }: ExportPlan): ExportWarni
   return { title: exportsText.missingSoundsTitle, message: exportsText.getMissingSoundsMessage(missingClipCount) }
 }
 
-async function findMissingFilesWarning(app: App, { requiredSamples }: ExportPlan): Promise<ExportWarning | null> {
-  const { fileSystem, logError } = app.services
+/** The decoded buffer stays in the cache, where the render finds it. */
+async function canDecodeSample(app: App, sample: Sample): Promise<boolean> {
+  const lease = app.audio.buffers.acquireBuffer(createUnstretchedSource(sample))
+  await lease.loading
+  const isDecoded = lease.getStatus() === 'ready'
+  lease.release()
+  return isDecoded
+}
+
+async function findUnreadableFilesWarning(app: App, { requiredSamples }: ExportPlan): Promise<ExportWarning | null> {
   const storedSamples = requiredSamples.filter((sample) => sample.fileRoot !== 'bundledSamples')
-  const fileSizes = await Promise.all(
-    storedSamples.map((sample) => fileSystem.getFileSize(getSampleLocation(sample)).catch(logError)),
-  )
-  const names = storedSamples.filter((_, index) => fileSizes[index] === null).map((sample) => sample.name)
+  const decodeResults = await Promise.all(storedSamples.map((sample) => canDecodeSample(app, sample)))
+  const names = storedSamples.filter((_, index) => !decodeResults[index]).map((sample) => sample.name)
   if (names.length === 0) return null
-  return { title: exportsText.missingSoundsTitle, message: exportsText.getMissingFilesMessage(names) }
+  return { title: exportsText.missingSoundsTitle, message: exportsText.getUnreadableFilesMessage(names) }
 }
 
 /** Returns what the user must confirm before `plan` is rendered. */
 export async function listExportWarnings(app: App, plan: ExportPlan): Promise<ExportWarning[]> {
   const warnings = [
     findMissingSoundsWarning(plan),
-    await findMissingFilesWarning(app, plan),
+    await findUnreadableFilesWarning(app, plan),
     await findLowSpaceWarning(app, plan),
   ]
   return warnings.filter((warning) => warning !== null)
