@@ -18,10 +18,10 @@ import { playbackText } from '@/lang/playback'
 import { RADII, TOUCH_TARGET_SIZE } from '@/theme/metrics'
 import { createThemedStyles } from '@/theme/theme'
 
-import { RecordButton } from '../../shared/RecordButton'
 import { useSetOverlay } from '../overlays/overlayState'
 import { useViewport } from '../viewport/viewport'
 import { revealBeats } from '../viewport/viewportCommands'
+import { RecordButton } from './RecordButton'
 
 interface TransportProps {
   projectId: string
