@@ -19,7 +19,7 @@ export const effectsText = {
   addEffectHint: 'The sound runs through your effects from top to bottom',
   band: 'EQ band',
   bypassed: 'Bypassed',
-  emptyHint: 'No effects yet. Pick one to shape this track’s sound.',
+  emptyHint: "No effects yet. Pick one to shape this track's sound.",
   gainReduction: 'Reduction',
   nextPassage: 'Loop the next part of this track',
   noClips: 'This track has no clips to play',

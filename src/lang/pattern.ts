@@ -18,7 +18,7 @@ export const patternText = {
   solo: 'Hear this track alone',
   erase: 'Erase',
   clearPattern: 'Clear the pattern',
-  missingSound: 'This sound is missing, so the pattern is silent. Download its pack or swap the track’s sound.',
+  missingSound: "This sound is missing, so the pattern is silent. Download its pack or swap the track's sound.",
   silentTrack: 'This track is off in the mix. The headphones button plays it.',
   overlapping: 'This pattern overlaps another clip, so both play.',
   trimmed: 'The grayed-out part is trimmed off in the song.',

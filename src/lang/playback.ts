@@ -29,13 +29,13 @@ export const metronomeText = {
   title: 'Metronome',
   tempo: 'metronome tempo',
   beatsPerBar: 'Beats per bar',
-  followTempo: 'Follow the song’s tempo',
+  followTempo: "Follow the song's tempo",
   onRecord: 'Click while recording',
   onSynth: 'Click in the synth',
   volume: 'Volume',
   listen: 'Hear the click',
   stopListening: 'Stop the click',
   getRecordingNote: (bpm: number, beatsPerBar: number): string =>
-    `Recordings click at the song’s ${bpm} BPM, ${beatsPerBar} beats a bar.`,
+    `Recordings click at the song's ${bpm} BPM, ${beatsPerBar} beats a bar.`,
   getBeatDisplayLabel: (beatsPerBar: number): string => `${beatsPerBar} beats per bar`,
 }

@@ -82,7 +82,7 @@ export const synthText = {
   keyboardRange: 'Keyboard range',
   song: 'Song',
   playAlong: 'Play along with the song',
-  inKey: 'In the song’s key',
+  inKey: "In the song's key",
   metronome: 'Metronome',
   metronomeSettings: 'Metronome settings',
   getControlLabel: (section: string, control: string): string => `${section} ${control.toLowerCase()}`,
