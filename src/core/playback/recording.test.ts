@@ -87,12 +87,15 @@ test('captures a mute that is made during the take', async () => {
   expect(measurePeak(signal.subarray(12_000))).toBe(0)
 })
 
-test('keeps the take when a call interrupts it', async () => {
+test.each([
+  ['a call interrupts it', 'interruptions'],
+  ['the app enters the background', 'backgrounding'],
+])('keeps the take when %s', async (_, emitterName) => {
   const { app, completion } = await startTake()
   renderCountIn(app)
   renderSpeaker(app, 44_100)
 
-  app.services.controls.interruptions.emit()
+  app.services.controls[emitterName].emit()
   await completion
 
   expect(listExports(app)).toMatchObject([{ kind: 'take', durationMs: expect.closeTo(1000, -1) }])

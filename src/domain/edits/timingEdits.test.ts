@@ -7,6 +7,20 @@ test('a tempo change leaves the clips untouched', () => {
   expect(setBpm(project, 70).tracks).toBe(project.tracks)
 })
 
+test.each([
+  [59, 60],
+  [201, 200],
+])('a tempo of %p is limited to %p', (bpm, expected) => {
+  expect(setBpm(buildProject(), bpm).bpm).toBe(expected)
+})
+
+test.each([
+  [1, 2],
+  [8, 7],
+])('%p beats per bar are limited to %p', (beatsPerBar, expected) => {
+  expect(setBeatsPerBar(buildProject(), beatsPerBar).beatsPerBar).toBe(expected)
+})
+
 test("the metronome follows the project's beats per bar", () => {
   expect(setBeatsPerBar(buildProject(), 3).metronome.beatsPerBar).toBe(3)
 })
