@@ -21,7 +21,7 @@ import { TimeLayer } from '../viewport/TimeLayer'
 import { useViewport } from '../viewport/viewport'
 import type { RenderWindow } from '../viewport/viewportGeometry'
 import type { GridRange } from './rulerTicks'
-import { listSectionBlocks, type SectionBlock } from './sectionBlocks'
+import { findTappedSection, listSectionBlocks, type SectionBlock } from './sectionBlocks'
 import { SectionEndHandle } from './SectionEndHandle'
 
 const MIN_FULL_NAME_WIDTH = 45
@@ -58,7 +58,12 @@ export function SectionRow({ project, renderWindow, gridRange, scrollPan }: Sect
     setOverlay({ kind: 'section', sectionId: section.id })
   }
 
-  const tap = Gesture.Tap().onStart((event) => scheduleOnRN(openSectionAtBeat, convertXToBeat(event.x, timeAxis.get())))
+  function handleTap(beat: number): void {
+    const section = findTappedSection(project.sections, beat / project.beatsPerBar, pointsPerBar)
+    openSectionAtBeat(section ? section.startBar * project.beatsPerBar : beat)
+  }
+
+  const tap = Gesture.Tap().onStart((event) => scheduleOnRN(handleTap, convertXToBeat(event.x, timeAxis.get())))
 
   function renderBlock({ section, startBar, left, width }: SectionBlock): ReactElement {
     const name = section ? sectionNames[section.kind] : ''

@@ -1,4 +1,6 @@
+import { findSectionAtBar } from '@/domain/edits/sectionEdits'
 import type { Section } from '@/domain/project'
+import { TOUCH_TARGET_SIZE } from '@/theme/metrics'
 
 import type { GridRange } from './rulerTicks'
 
@@ -26,4 +28,18 @@ export function listSectionBlocks(sections: readonly Section[], range: GridRange
       createBlock(null, section.endBar, sections[index + 1]?.startBar ?? Infinity),
     ]),
   ].filter((block) => block.width > 0)
+}
+
+/** Returns the section that a tap at `bar` opens. A narrow section's target extends to `TOUCH_TARGET_SIZE`. */
+export function findTappedSection(
+  sections: readonly Section[],
+  bar: number,
+  pointsPerBar: number,
+): Section | undefined {
+  const targetBarCount = TOUCH_TARGET_SIZE / pointsPerBar
+  const getDistance = ({ startBar, endBar }: Section): number => Math.abs(bar - (startBar + endBar) / 2)
+  const nearbySections = sections
+    .filter((section) => getDistance(section) <= targetBarCount / 2)
+    .sort((left, right) => getDistance(left) - getDistance(right))
+  return findSectionAtBar(nearbySections, bar) ?? nearbySections[0] ?? findSectionAtBar(sections, bar)
 }
