@@ -5,6 +5,7 @@ export const trackText = {
   soloInitial: 'S',
   addSound: 'Add a sound at the playhead',
   swapSound: 'Swap sound',
+  deselect: 'Deselect track',
   renameTitle: 'Rename track',
   position: 'Position',
   pitch: 'Pitch',

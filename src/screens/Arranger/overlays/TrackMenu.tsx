@@ -3,6 +3,7 @@ import Copy from 'lucide-react-native/icons/copy'
 import Dices from 'lucide-react-native/icons/dices'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
+import SquareDashed from 'lucide-react-native/icons/square-dashed'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactElement } from 'react'
 
@@ -10,7 +11,7 @@ import { ActionSheet, type SheetAction } from '@/components/ActionSheet'
 import { RowGroup } from '@/components/RowGroup'
 import { StepperRow } from '@/components/StepperRow'
 import { useApp, useStoreState } from '@/core/appContext'
-import { editProject } from '@/core/editor/editor'
+import { editProject, setSelection } from '@/core/editor/editor'
 import { showUndoToast } from '@/core/editor/undoToast'
 import { regenerateProjectTrack } from '@/core/styles/styles'
 import { deleteTrack, duplicateTrack, moveTrack } from '@/domain/edits/trackEdits'
@@ -49,6 +50,7 @@ export function TrackMenu({ project: { tracks }, track, onClose }: TrackSheetPro
       icon: Copy,
       onPress: () => editProject(app, (project) => duplicateTrack(project, trackId)),
     },
+    { label: trackText.deselect, icon: SquareDashed, onPress: () => setSelection(app, null) },
     { label: commonText.delete, icon: Trash, isDestructive: true, onPress: deleteWithUndo },
   ]
 

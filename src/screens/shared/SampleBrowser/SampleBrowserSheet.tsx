@@ -1,5 +1,6 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2'
 import Piano from 'lucide-react-native/icons/piano'
+import Plus from 'lucide-react-native/icons/plus'
 import { type ReactElement, useState } from 'react'
 import { Keyboard, StyleSheet } from 'react-native'
 
@@ -20,7 +21,7 @@ import { DraggedSampleChip } from './DraggedSampleChip'
 import type { SampleDrag } from './sampleDrag'
 import { createAddAction } from './SampleRow'
 import { TrackPickerSheet } from './TrackPickerSheet'
-import { useAddTarget } from './useAddTarget'
+import { type AddTarget, useAddTarget } from './useAddTarget'
 
 interface SampleBrowserSheetProps {
   /** Null adds to a new track. */
@@ -38,18 +39,22 @@ function useInitialPackId(tracks: readonly Track[]): string | null {
 }
 
 interface SheetButtonsProps {
-  hasTracks: boolean
+  target: AddTarget
   onPickTrack: () => void
   onOpenSynth: () => void
   onOpenLibrary: () => void
 }
 
-function SheetButtons({ hasTracks, onPickTrack, onOpenSynth, onOpenLibrary }: SheetButtonsProps): ReactElement {
+function SheetButtons({ target, onPickTrack, onOpenSynth, onOpenLibrary }: SheetButtonsProps): ReactElement {
   const buttonProps = { size: 'small', tone: 'neutral', style: styles.grow } as const
+  const targetAction =
+    target.trackId === null
+      ? { label: libraryText.changeTrack, onPress: onPickTrack }
+      : { label: libraryText.newTrack, icon: Plus, onPress: () => target.setTrackId(null) }
   return (
     <>
-      {hasTracks ? (
-        <Button {...buttonProps} label={libraryText.changeTrack} onPress={onPickTrack} />
+      {target.tracks.length > 0 ? (
+        <Button {...buttonProps} {...targetAction} />
       ) : (
         <Text variant="secondary" color="textSecondary" style={styles.grow}>
           {libraryText.dragHint}
@@ -116,7 +121,7 @@ export function SampleBrowserSheet({ initialTrackId, drag, onClose }: SampleBrow
         drag={{ x: drag.x, y: drag.y, isActive: draggedSample !== null, onDragStart: startDrag, onDragEnd: endDrag }}
         buttons={
           <SheetButtons
-            hasTracks={target.tracks.length > 0}
+            target={target}
             onPickTrack={() => setIsPickingTrack(true)}
             onOpenSynth={openSynth}
             onOpenLibrary={openLibrary}
