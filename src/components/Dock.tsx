@@ -7,11 +7,12 @@ import { MAX_OVERLAY_WIDTH, RADII } from '@/theme/metrics'
 import { createThemedStyles } from '@/theme/theme'
 
 import { useOverlayTapGuard } from './DoubleTapGuard'
+import { useToastOffset } from './toastOffset'
 
 const DOCK_HEIGHT = 68
 const DOCK_MARGIN = 12
 
-function useDockBottom(): number {
+export function useDockBottom(): number {
   return Math.max(DOCK_MARGIN, useSafeAreaInsets().bottom)
 }
 
@@ -24,6 +25,7 @@ export function useDockClearance(): number {
 export function Dock({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles()
   useOverlayTapGuard()
+  useToastOffset(useDockClearance())
   const bottom = useDockBottom()
   return (
     <View style={[styles.frame, { bottom }]}>

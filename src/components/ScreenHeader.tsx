@@ -17,17 +17,23 @@ interface ScreenHeaderProps {
   /** Null only on the help screen itself. */
   helpTopicId: HelpTopicId | null
   actions?: ReactNode
+  hasBackButton?: boolean
   /** Replaces leaving the screen. */
   onBack?: () => void
 }
 
-export function ScreenHeader({ title, subtitle, helpTopicId, actions, onBack }: ScreenHeaderProps): ReactElement {
+export function ScreenHeader({
+  title,
+  subtitle,
+  helpTopicId,
+  actions,
+  hasBackButton = true,
+  onBack,
+}: ScreenHeaderProps): ReactElement {
   const paddingHorizontal = useContentStyle().paddingHorizontal - BUTTON_MARGIN
   return (
     <View style={[styles.header, { paddingHorizontal }]}>
-      <View style={styles.back}>
-        <BackButton onPress={onBack} />
-      </View>
+      <View style={styles.back}>{hasBackButton && <BackButton onPress={onBack} />}</View>
       <TitleBlock title={title} subtitle={subtitle} />
       {actions}
       {helpTopicId !== null && <HelpButton topicId={helpTopicId} />}

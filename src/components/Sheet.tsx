@@ -26,6 +26,7 @@ interface SheetProps {
   title: string
   subtitle?: ReactNode
   helpTopicId: HelpTopicId
+  headerActions?: ReactNode
   /** Must unmount the sheet. */
   onClose: () => void
   children: ReactNode
@@ -48,6 +49,7 @@ export function Sheet({
   title,
   subtitle,
   helpTopicId,
+  headerActions,
   onClose,
   children,
   footer,
@@ -103,6 +105,7 @@ export function Sheet({
               <View style={styles.grabber} />
               <View style={styles.header}>
                 <TitleBlock title={title} subtitle={subtitle} />
+                {headerActions}
                 <HelpButton topicId={helpTopicId} />
                 <IconButton label={commonText.close} icon={X} onPress={dismissSheet} />
               </View>

@@ -7,9 +7,10 @@ import { MAX_OVERLAY_WIDTH, SCREEN_MARGIN, SPRING_CONFIG, TOUCH_TARGET_SIZE } fr
 import { createThemedStyles } from '@/theme/theme'
 
 import { Button } from './Button'
-import { useDockClearance } from './Dock'
+import { useDockBottom, useDockClearance } from './Dock'
 import { Icon } from './Icon'
 import { Text } from './Text'
+import { useIsShort } from './useIsShort'
 
 const ENTRY_DISTANCE = 16
 
@@ -17,12 +18,21 @@ interface ToastProps {
   text: string
   tone: 'neutral' | 'error'
   action?: { label: string; onPress: () => void }
+  /** The distance from the screen's bottom edge, in points. Null selects the default. */
+  bottomOffset: number | null
 }
 
-/** A message above the dock. Only its action takes touches. */
-export function Toast({ text, tone, action }: ToastProps): ReactElement {
+/** Clears a sheet's footer, except in a short window, where that offset is near the center. */
+function useDefaultOffset(): number {
+  const dockBottom = useDockBottom()
+  const dockClearance = useDockClearance()
+  return useIsShort() ? dockBottom : dockClearance
+}
+
+/** A message near the screen's bottom edge. Only its action takes touches. */
+export function Toast({ text, tone, action, bottomOffset }: ToastProps): ReactElement {
   const styles = useStyles()
-  const bottom = useDockClearance()
+  const defaultOffset = useDefaultOffset()
   const progress = useSharedValue(0)
   const entryStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
@@ -32,7 +42,7 @@ export function Toast({ text, tone, action }: ToastProps): ReactElement {
   useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text])
 
   return (
-    <View style={[styles.frame, { bottom }]}>
+    <View style={[styles.frame, { bottom: bottomOffset ?? defaultOffset }]}>
       <Animated.View role="status" pointerEvents="box-none" style={[styles.capsule, entryStyle]}>
         <View style={styles.message}>
           {tone === 'error' && <Icon source={CircleAlert} color="error" size={18} />}

@@ -15,7 +15,7 @@ interface RecoveryScreenProps {
 export function RecoveryScreen({ canGoBack, onRetry }: RecoveryScreenProps): ReactElement {
   return (
     <Screen>
-      {canGoBack && <ScreenHeader title={commonText.appName} helpTopicId="songs" />}
+      <ScreenHeader title={commonText.appName} helpTopicId="songs" hasBackButton={canGoBack} />
       <ScrollView contentContainerStyle={styles.content}>
         <ListState
           status="error"

@@ -1,6 +1,7 @@
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import { ErrorBoundary } from 'react-error-boundary'
 
+import { SetToastOffsetContext } from '@/components/toastOffset'
 import type { App } from '@/core/app'
 import { AppContext } from '@/core/appContext'
 
@@ -17,6 +18,8 @@ interface ScreenRootProps {
 }
 
 export function ScreenRoot({ app, isVisible, canGoBack, children }: ScreenRootProps): ReactElement {
+  const [toastOffset, setToastOffset] = useState<number | null>(null)
+
   function handleRenderError(error: unknown): void {
     app.services.logError(error)
     void app.autosave.flushProjects()
@@ -32,10 +35,10 @@ export function ScreenRoot({ app, isVisible, canGoBack, children }: ScreenRootPr
               <RecoveryScreen canGoBack={canGoBack} onRetry={resetErrorBoundary} />
             )}
           >
-            {children}
+            <SetToastOffsetContext value={setToastOffset}>{children}</SetToastOffsetContext>
           </ErrorBoundary>
         </SaveFailureFrame>
-        {isVisible && <ToastHost />}
+        {isVisible && <ToastHost bottomOffset={toastOffset} />}
       </ScreenProviders>
     </AppContext>
   )

@@ -10,7 +10,7 @@ const SHORT_DURATION_MS = 2800
 const LONG_DURATION_MS = 6000
 
 /** Shows the current toast in the opposite theme, so that it stands out from the cards and sheets below it. */
-export function ToastHost(): ReactElement | null {
+export function ToastHost({ bottomOffset }: { bottomOffset: number | null }): ReactElement | null {
   const app = useApp()
   const { isDark } = useTheme()
   const message = useStoreState('toast', (state) => state.message)
@@ -35,6 +35,7 @@ export function ToastHost(): ReactElement | null {
         key={message.text}
         text={message.text}
         tone={message.tone}
+        bottomOffset={bottomOffset}
         action={message.action && { label: message.action.label, onPress: runAction }}
       />
     </ThemeOverride>

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { useToastOffset } from '@/components/toastOffset'
 import { useSafeBounds } from '@/components/useSafeBounds'
 import { useStoreState } from '@/core/appContext'
 import { createThemedStyles } from '@/theme/theme'
@@ -15,6 +16,7 @@ import { RecordControls } from './take/RecordControls'
 import { TakeProgress } from './take/TakeProgress'
 import { useSynthLayout } from './useSynthLayout'
 
+const TOAST_GAP = 8
 const SIDE_MARGIN = 12
 
 interface PlayAreaProps {
@@ -30,6 +32,8 @@ export function PlayArea({ onOpenTakeOptions, onOpenMetronome }: PlayAreaProps):
   const width = useSafeBounds().width - 2 * SIDE_MARGIN
   const isRecording = useStoreState('synth', (state) => state.take.status === 'recording')
   const [firstWhiteIndex, setFirstWhiteIndex] = useState(MIDDLE_C_WHITE_INDEX)
+  const [height, setHeight] = useState(0)
+  useToastOffset(height + TOAST_GAP)
   const range = getKeyRange(firstWhiteIndex, width)
   const overview = (
     <View style={styles.overviewRow}>
@@ -39,7 +43,10 @@ export function PlayArea({ onOpenTakeOptions, onOpenMetronome }: PlayAreaProps):
   )
 
   return (
-    <View style={[styles.area, { paddingBottom: Math.max(bottom, 8) }]}>
+    <View
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+      style={[styles.area, { paddingBottom: Math.max(bottom, 8) }]}
+    >
       <View style={styles.bar}>
         {isRecording ? <TakeProgress /> : <RecordControls onOpenOptions={onOpenTakeOptions} />}
         {isShort && <View style={styles.inlineOverview}>{overview}</View>}

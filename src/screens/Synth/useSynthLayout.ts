@@ -1,8 +1,8 @@
 import { useWindowDimensions } from 'react-native'
 
+import { useIsShort } from '@/components/useIsShort'
 import { clampToRange } from '@/domain/range'
 
-const MAX_SHORT_HEIGHT = 480
 const MAX_NARROW_WIDTH = 370
 const MIN_WIDE_WIDTH = 640
 const KEYBOARD_HEIGHT_FRACTION = 0.175
@@ -22,8 +22,9 @@ interface SynthLayout {
 
 export function useSynthLayout(): SynthLayout {
   const { width, height } = useWindowDimensions()
+  const isShort = useIsShort()
   return {
-    isShort: height <= MAX_SHORT_HEIGHT,
+    isShort,
     isNarrow: width <= MAX_NARROW_WIDTH,
     hasCardColumns: width >= MIN_WIDE_WIDTH && width > height,
     knobDiameter: clampToRange(Math.round(height * KNOB_HEIGHT_FRACTION), KNOB_DIAMETER_RANGE),

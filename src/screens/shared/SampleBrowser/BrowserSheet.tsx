@@ -2,6 +2,7 @@ import { type ReactElement, type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Sheet } from '@/components/Sheet'
+import { useIsShort } from '@/components/useIsShort'
 import type { SampleFilter } from '@/domain/library/sampleFilter'
 import { SCREEN_MARGIN } from '@/theme/metrics'
 import { createThemedStyles } from '@/theme/theme'
@@ -31,6 +32,7 @@ export function BrowserSheet({
   ...browserProps
 }: BrowserSheetProps): ReactElement {
   const styles = useStyles()
+  const isShort = useIsShort()
   const [filter, setFilter] = useState(initialFilter)
   const [browserOverlay, setBrowserOverlay] = useState<BrowserOverlayState | null>(null)
   return (
@@ -39,7 +41,9 @@ export function BrowserSheet({
         title={title}
         subtitle={subtitle}
         helpTopicId="library"
+        headerActions={isShort && <View style={styles.headerButtons}>{buttons}</View>}
         layout="fill"
+        isWide={isShort}
         isCovered={browserOverlay !== null || Boolean(overlay)}
         isRetracted={browserProps.drag?.isActive}
         onClose={onClose}
@@ -52,7 +56,7 @@ export function BrowserSheet({
           cardTone="inset"
           paddingBottom={SCREEN_MARGIN}
         />
-        <View style={styles.buttons}>{buttons}</View>
+        {!isShort && <View style={styles.footerButtons}>{buttons}</View>}
       </Sheet>
       {browserOverlay && <BrowserOverlay overlay={browserOverlay} onChange={setBrowserOverlay} />}
       {overlay}
@@ -61,7 +65,8 @@ export function BrowserSheet({
 }
 
 const useStyles = createThemedStyles(({ colors }) => ({
-  buttons: {
+  headerButtons: { flexDirection: 'row', alignItems: 'center', gap: 8, maxWidth: '55%', marginHorizontal: 8 },
+  footerButtons: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,

@@ -5,6 +5,7 @@ import { Chip } from '@/components/Chip'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { Text } from '@/components/Text'
 import { TextField } from '@/components/TextField'
+import { useIsShort } from '@/components/useIsShort'
 import { BPM_RANGE, DEFAULT_BPM } from '@/config/limits'
 import { parseBpm } from '@/domain/library/parseBpm'
 import type { Sample } from '@/domain/sample'
@@ -56,7 +57,7 @@ export function useTimingInput({ name, durationMs, originalBpm }: Sample): Timin
 function TempoField({ tempo, onChange }: { tempo: TempoDraft; onChange: (tempo: TempoDraft) => void }): ReactElement {
   return (
     <View style={styles.tempoRow}>
-      <View style={styles.tempoField}>
+      <View style={styles.fill}>
         <TextField
           label={sampleDetailsText.tempo}
           value={tempo.text}
@@ -89,15 +90,23 @@ function TempoField({ tempo, onChange }: { tempo: TempoDraft; onChange: (tempo: 
 
 export function TimingField({ input, durationMs }: { input: TimingInput; durationMs: number }): ReactElement {
   const { isLoop, isValid, originalBpm } = input
+  const isShort = useIsShort()
   return (
     <>
-      <SegmentedControl
-        label={sampleDetailsText.timing}
-        options={TIMING_OPTIONS}
-        value={isLoop}
-        onChange={input.setIsLoop}
-      />
-      {isLoop && <TempoField tempo={input.tempo} onChange={input.setTempo} />}
+      <View style={[styles.controls, isShort && styles.sideBySide]}>
+        <SegmentedControl
+          label={sampleDetailsText.timing}
+          options={TIMING_OPTIONS}
+          value={isLoop}
+          onChange={input.setIsLoop}
+          style={isShort && styles.fill}
+        />
+        {isLoop && (
+          <View style={isShort && styles.tempoColumn}>
+            <TempoField tempo={input.tempo} onChange={input.setTempo} />
+          </View>
+        )}
+      </View>
       {isValid && (
         <Text variant="secondary" color="textSecondary">
           {originalBpm === null
@@ -110,6 +119,9 @@ export function TimingField({ input, durationMs }: { input: TimingInput; duratio
 }
 
 const styles = StyleSheet.create({
+  controls: { gap: 12 },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
   tempoRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 8 },
-  tempoField: { flex: 1 },
+  tempoColumn: { flex: 1.5 },
+  fill: { flex: 1 },
 })
