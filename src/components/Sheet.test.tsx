@@ -39,6 +39,12 @@ test('keeps no padding after the keyboard closes on Android', async () => {
   expect(screen.root).toHaveStyle({ paddingBottom: 0 })
 })
 
+test('exposes its title to screen readers as a heading', async () => {
+  await renderSheet()
+
+  expect(screen.getByRole('heading', { name: 'Mixer' })).toBeOnTheScreen()
+})
+
 test('is hidden from screen readers while covered', async () => {
   await renderSheet({ isCovered: true })
 

@@ -33,8 +33,13 @@ test('ignores similar words when the word itself occurs', () => {
   expect(searchSimilarWords('share').map((match) => match.topic.id)).toEqual(['sharing'])
 })
 
-test('ignores letter case, punctuation and stop words', () => {
-  expect(listTopicIds('  How do I SHORTEN it? ')).toEqual(['trimming'])
+test.each([
+  ['letter case', 'SHORTEN'],
+  ['punctuation', 'shorten?'],
+  ['surrounding whitespace', '  shorten '],
+  ['stop words', 'How do I shorten it'],
+])('ignores %s', (_description, query) => {
+  expect(listTopicIds(query)).toEqual(['trimming'])
 })
 
 test('excerpts the matching sentence without its markup', () => {

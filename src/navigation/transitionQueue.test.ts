@@ -13,19 +13,31 @@ test('ignores a push while another is pending', async () => {
   expect(runPush).toHaveBeenCalledTimes(1)
 })
 
-test('delays a push until a pending pop has finished', async () => {
-  const enqueueTransition = createTransitionQueue(jest.fn())
-  const runPush = jest.fn(async () => {})
-  let finishPop
-  enqueueTransition('pop', () => new Promise((resolve) => (finishPop = resolve)))
-  enqueueTransition('push', runPush)
-  await flushPromises()
-  expect(runPush).not.toHaveBeenCalled()
+describe('a push that follows a pop', () => {
+  async function enqueuePushAfterPop() {
+    const enqueueTransition = createTransitionQueue(jest.fn())
+    const runPush = jest.fn(async () => {})
+    let finishPop
+    enqueueTransition('pop', () => new Promise((resolve) => (finishPop = resolve)))
+    enqueueTransition('push', runPush)
+    await flushPromises()
+    return { runPush, finishPop }
+  }
 
-  finishPop()
-  await flushPromises()
+  test('does not run while the pop is pending', async () => {
+    const { runPush } = await enqueuePushAfterPop()
 
-  expect(runPush).toHaveBeenCalled()
+    expect(runPush).not.toHaveBeenCalled()
+  })
+
+  test('runs when the pop has finished', async () => {
+    const { runPush, finishPop } = await enqueuePushAfterPop()
+
+    finishPop()
+    await flushPromises()
+
+    expect(runPush).toHaveBeenCalled()
+  })
 })
 
 test('accepts a push after a failed one', async () => {

@@ -54,14 +54,22 @@ test.each([-5, 0, 2])('repeats a stretched loop pitched by %i semitones without 
   expect(measureMaxStep(left.subarray(1000))).toBeLessThan(0.01)
 })
 
-test('exports a loop at a new tempo with its pitch unchanged', async () => {
-  const app = await startAudioApp()
-  const sample = await addSignalSample(app, generateCosineLoop(), { originalBpm: 140 })
+describe('a loop that is exported at half its tempo', () => {
+  let wav
 
-  const { left, frameCount } = await renderProject(app, { bpm: 70, tracks: [buildClipTrack(sample)] })
+  beforeAll(async () => {
+    const app = await startAudioApp()
+    const sample = await addSignalSample(app, generateCosineLoop(), { originalBpm: 140 })
+    wav = await renderProject(app, { bpm: 70, tracks: [buildClipTrack(sample)] })
+  })
 
-  expect(frameCount).toBe(2 * LOOP_FRAMES)
-  expect(measureFrequencyHz(left.subarray(1000, -1000))).toBeCloseTo(56, 1)
+  test('has twice its length', () => {
+    expect(wav.frameCount).toBe(2 * LOOP_FRAMES)
+  })
+
+  test('keeps its pitch', () => {
+    expect(measureFrequencyHz(wav.left.subarray(1000, -1000))).toBeCloseTo(56, 1)
+  })
 })
 
 /** Returns the frequency of a one-bar sine loop in A minor, in a song that is three semitones higher. */

@@ -59,6 +59,16 @@ test('extends the export until the last 100 ms of a reverb tail are below -60 dB
   expect(convertToDb(measurePeak([...left.subarray(-4410), ...right.subarray(-4410)]))).toBeLessThan(-60)
 })
 
+test('caps the tail of a long echo at 10 s', async () => {
+  const app = await startAudioApp()
+  const noise = await addSignalSample(app, generateNoise({ frameCount: 44_100 }))
+  const effects = [createEffectSlot('echo', { feedback: 0.9, mix: 0.5 })]
+
+  const { frameCount } = await renderProject(app, { tracks: [buildClipTrack(noise, [{}], { effects })] })
+
+  expect(frameCount).toBe(BAR_FRAMES_AT_140_BPM + 10 * 44_100)
+})
+
 test('cuts a reverb tail at the bar line with exact length', async () => {
   const { frameCount } = await renderFinalSnareWithReverb({ exactLength: true })
 

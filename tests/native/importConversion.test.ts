@@ -176,7 +176,7 @@ describe("an AAC encoder's padding", () => {
   })
 })
 
-test('keeps left and right apart', async () => {
+test('keeps the left and right channels separate', async () => {
   const wav = await convertBytes(encodeWav([SINE, new Float32Array(SINE.length)]))
 
   expect(wav.channels.map(measurePeak)).toEqual([0.5, 0])
@@ -198,7 +198,7 @@ test('scales a float file that is 12 dB over full scale instead of clipping it',
   expect(measureRms(wav.channels[0])).toBeCloseTo(Math.SQRT1_2, 2)
 })
 
-describe('a damaged file', () => {
+describe('a malformed file', () => {
   test('is decoded up to where it is truncated', async () => {
     const wav = await convertBytes(encodeWav([SINE]).subarray(0, WAV_HEADER_SIZE + 2 * 1000 + 1))
 

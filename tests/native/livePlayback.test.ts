@@ -49,20 +49,28 @@ function measureEchoFrames(signal) {
   return echoFrame - hitFrame
 }
 
-test('plays the event at the start of a loop on each of 100 passes, and the one at its end never', async () => {
-  const app = await startAudioApp()
-  const impulse = await addSignalSample(app, generateImpulse({ amplitude: 0.5 }))
-  const notes = [buildNote({ startBeat: 0, velocity: 0.5 }), buildNote({ startBeat: 4 })]
-  await playNewProject(app, {
-    bpm: 110,
-    ...FIRST_BAR_LOOP,
-    tracks: [buildNoteTrack(impulse, { lengthBeats: 8, notes })],
+describe('100 passes of a loop', () => {
+  let output
+
+  beforeAll(async () => {
+    const app = await startAudioApp()
+    const impulse = await addSignalSample(app, generateImpulse({ amplitude: 0.5 }))
+    const notes = [buildNote({ startBeat: 0, velocity: 0.5 }), buildNote({ startBeat: 4 })]
+    await playNewProject(app, {
+      bpm: 110,
+      ...FIRST_BAR_LOOP,
+      tracks: [buildNoteTrack(impulse, { lengthBeats: 8, notes })],
+    })
+    output = renderFromTransportStart(app, 100 * 96_218)
   })
 
-  const output = renderFromTransportStart(app, 100 * 96_218)
+  test('each play the event at the loop start', () => {
+    expect(findOnsetFrames(output)).toEqual(Array.from({ length: 100 }, (_, pass) => pass * 96_218))
+  })
 
-  expect(findOnsetFrames(output)).toEqual(Array.from({ length: 100 }, (_, pass) => pass * 96_218))
-  expect(measurePeak(output)).toBeCloseTo(0.25, 3)
+  test('never play the louder event at the loop end', () => {
+    expect(measurePeak(output)).toBeCloseTo(0.25, 3)
+  })
 })
 
 test('lets a hit ring across the loop wrap', async () => {
@@ -83,27 +91,37 @@ test.each([
   const sample = await addSignalSample(app, generateSine({ frequencyHz: 55, amplitude: 0.5 }))
   await playNewProject(app, { tracks: [buildClipTrack(sample)] })
   // Song frame 4,224 is a block boundary 14 frames after a peak.
-  const before = renderSpeaker(app, app.stores.playback.getState().transport.contextFrame + 4224)
+  const outputBeforeChange = renderSpeaker(app, app.stores.playback.getState().transport.contextFrame + 4224)
 
   changeTransport(app)
 
-  expect(measureMaxStep(Float32Array.of(...before, ...renderSpeaker(app, 8192))) / MONITOR_GAIN).toBeLessThan(0.01)
+  expect(
+    measureMaxStep(Float32Array.of(...outputBeforeChange, ...renderSpeaker(app, 8192))) / MONITOR_GAIN,
+  ).toBeLessThan(0.01)
 })
 
-test('has the same trims and render after 140, 60, 200 and 140 BPM', async () => {
-  const app = await startAudioApp()
-  const project = await playNewProject(app, buildFullSong())
-  const before = await renderProject(app, project)
+describe('after tempo changes from 140 to 60, 200 and 140 BPM', () => {
+  let initialProject, initialRender, finalProject, finalRender
 
-  for (const bpm of [60, 200, 140]) {
-    editProject(app, (current) => setBpm(current, bpm))
-    renderSpeaker(app, 4096)
-  }
+  beforeAll(async () => {
+    const app = await startAudioApp()
+    initialProject = await playNewProject(app, buildFullSong())
+    initialRender = await renderProject(app, initialProject)
+    for (const bpm of [60, 200, 140]) {
+      editProject(app, (project) => setBpm(project, bpm))
+      renderSpeaker(app, 4096)
+    }
+    finalProject = getOpenProject(app)
+    finalRender = await renderProject(app, finalProject)
+  })
 
-  expect(getOpenProject(app).tracks).toEqual(project.tracks)
-  expect(measureMaxDifference((await renderProject(app, getOpenProject(app))).left, before.left)).toBeLessThanOrEqual(
-    2 ** -15,
-  )
+  test('the trims are unchanged', () => {
+    expect(finalProject.tracks).toEqual(initialProject.tracks)
+  })
+
+  test('the render is unchanged', () => {
+    expect(measureMaxDifference(finalRender.left, initialRender.left)).toBeLessThanOrEqual(2 ** -15)
+  })
 })
 
 test('plays a quarter-note echo 37,800 frames late after a change from 140 to 70 BPM', async () => {

@@ -49,7 +49,7 @@ test.each(ROLL_HIT_COUNTS)('plays each hit of a roll of %i on its exact frame at
   expect(findOnsetFrames(left)).toEqual(hitBeats.map((beat) => Math.round(beat * BEAT_FRAMES)))
 })
 
-test('lands a glide within 2 cents of its note', async () => {
+test('ends a glide within 2 cents of its note', async () => {
   const output = await renderGlides()
 
   const frequencyHz = measureFrequencyHz(output.subarray(1.5 * BEAT_FRAMES, 2 * BEAT_FRAMES))
@@ -77,10 +77,10 @@ test('plays only the new note after it cuts a held 808', async () => {
   const cutFrame = Math.round(1.25 * BEAT_FRAMES)
 
   const withHeldNote = await renderBassLine({ lengthBeats: 4, pitch: A1 }, newNote)
-  const alone = await renderBassLine(newNote)
+  const withoutHeldNote = await renderBassLine(newNote)
 
-  expect(measurePeak(alone)).toBeCloseTo(0.5, 2)
-  expect(measureMaxDifference(withHeldNote.subarray(cutFrame), alone.subarray(cutFrame))).toBe(0)
+  expect(measurePeak(withoutHeldNote)).toBeCloseTo(0.5, 2)
+  expect(measureMaxDifference(withHeldNote.subarray(cutFrame), withoutHeldNote.subarray(cutFrame))).toBe(0)
 })
 
 test('cuts 808 notes without a click', async () => {

@@ -45,24 +45,36 @@ async function playRandomEdits(app, initialProject) {
   return peaks
 }
 
-test(
-  'stays in range through 10,000 random edits during playback, and then plays the restored song as it exports',
-  async () => {
-    const app = await startAudioApp()
-    const project = await playNewProject(app, buildTrapBeat())
+describe('10,000 random edits during playback', () => {
+  let app, peaks, exportedOutput, liveOutput
 
-    const peaks = await playRandomEdits(app, project)
+  beforeAll(async () => {
+    app = await startAudioApp()
+    const project = await playNewProject(app, buildTrapBeat())
+    peaks = await playRandomEdits(app, project)
+
     editProject(app, () => project)
     stopPlayback(app)
     renderSpeaker(app, 3 * 44_100)
     await waitForPlaybackState(app, (state) => state.preparingClipIds.size === 0)
-    const exported = await renderProject(app, project)
+    exportedOutput = (await renderProject(app, project)).left
     await playProject(app, project.id)
+    liveOutput = renderFromTransportStart(app, exportedOutput.length)
+  }, TIMEOUT_MS)
 
+  test('log no error', () => {
     expect(app.services.logError).not.toHaveBeenCalled()
+  })
+
+  test('keep the output finite and below full scale', () => {
     expect(peaks.filter((peak) => !(peak < 1))).toEqual([])
+  })
+
+  test('do not silence the output', () => {
     expect(peaks.filter((peak) => peak > 0).length).toBeGreaterThan(EDIT_COUNT / 20)
-    expect(measureMaxDifference(renderFromTransportStart(app, exported.frameCount), exported.left)).toBeLessThan(0.001)
-  },
-  TIMEOUT_MS,
-)
+  })
+
+  test('leave the live output of the restored song equal to its export', () => {
+    expect(measureMaxDifference(liveOutput, exportedOutput)).toBeLessThan(0.001)
+  })
+})

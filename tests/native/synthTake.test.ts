@@ -22,13 +22,19 @@ const BEAT_FRAMES = (SAMPLE_RATE * 60) / BPM
 const SHORT_SOUND = { ampEnv: { a: 0.001, d: 0.02, s: 0, r: 0.02 } }
 const TEMPORARY_DIRECTORY = { root: 'documents', path: 'temporary' }
 
-/** Starts a one-bar take and returns during its count-in. */
-async function startTake({ sound, options, project = buildProject({ bpm: BPM }), playheadBeat = 0 } = {}) {
+/** Starts a take and returns during its count-in. */
+async function startTake({
+  sound,
+  options,
+  barCount = 1,
+  project = buildProject({ bpm: BPM }),
+  playheadBeat = 0,
+} = {}) {
   const { app, playKeys, renderSeconds } = await startSynthApp(sound, project)
   const { fileSystem } = app.services
   const startRecorder = jest.spyOn(app.audio.synth, 'recordTake')
   seekToBeat(app, playheadBeat)
-  setTakeOptions(app, { barCount: 1, ...options })
+  setTakeOptions(app, { barCount, ...options })
   const completion = recordTake(app)
   while ((await fileSystem.listDirectory(TEMPORARY_DIRECTORY)).length === 0) await setImmediate()
 
@@ -37,7 +43,7 @@ async function startTake({ sound, options, project = buildProject({ bpm: BPM }),
   const holdKeysUntilBeat = (pitches, beat) => playKeys(pitches, getSecondsUntil(beat))
 
   async function finishTake() {
-    renderSeconds(getSecondsUntil(5))
+    renderSeconds(getSecondsUntil(4 * barCount + 1))
     await completion
     return parseWav(await fileSystem.readBytes(app.stores.synth.getState().take.recording.file)).channels[0]
   }
@@ -45,20 +51,26 @@ async function startTake({ sound, options, project = buildProject({ bpm: BPM }),
 }
 
 const listOnsetBeats = (take) => findOnsetFrames(take, { threshold: 0.002 }).map((frame) => frame / BEAT_FRAMES)
-const expectBeats = (...beats) => beats.map((beat) => expect.closeTo(beat, 3))
+const createBeatMatchers = (...beats) => beats.map((beat) => expect.closeTo(beat, 3))
 
-test('a take has its exact length in frames', async () => {
-  const { finishTake } = await startTake()
+test.each([
+  { barCount: 1, expectedFrameCount: 74_014 },
+  { barCount: 16, expectedFrameCount: 1_184_224 },
+])(
+  'a $barCount-bar take at 143 BPM has exactly $expectedFrameCount frames',
+  async ({ barCount, expectedFrameCount }) => {
+    const { finishTake } = await startTake({ barCount })
 
-  expect(await finishTake()).toHaveLength(74_014)
-})
+    expect((await finishTake()).length).toBe(expectedFrameCount)
+  },
+)
 
 test('a key that is held through the count-in starts on the downbeat', async () => {
   const { holdKeysUntilBeat, finishTake } = await startTake({ sound: SHORT_SOUND })
 
   holdKeysUntilBeat([84], 1)
 
-  expect(listOnsetBeats(await finishTake())).toEqual(expectBeats(0))
+  expect(listOnsetBeats(await finishTake())).toEqual(createBeatMatchers(0))
 })
 
 test('a key that is released during the count-in is not recorded', async () => {
@@ -91,7 +103,7 @@ test('early and late notes snap to the nearest sixteenth', async () => {
   holdKeysUntilBeat([84], 1.15)
   holdKeysUntilBeat([83], 2)
 
-  expect(listOnsetBeats(await finishTake())).toEqual(expectBeats(0, 1.25))
+  expect(listOnsetBeats(await finishTake())).toEqual(createBeatMatchers(0, 1.25))
 })
 
 test('a note keeps its onset when JavaScript stalls for 150 ms after reading the clock', async () => {
@@ -104,7 +116,7 @@ test('a note keeps its onset when JavaScript stalls for 150 ms after reading the
   jest.spyOn(graph, 'getCurrentFrame').mockReturnValueOnce(pressFrame)
   setTouchedKeys(app, [84])
 
-  expect(listOnsetBeats(await finishTake())).toEqual(expectBeats(1))
+  expect(listOnsetBeats(await finishTake())).toEqual(createBeatMatchers(1))
 })
 
 test('without snapping, a note stays where it was played', async () => {
@@ -125,7 +137,7 @@ test("an arpeggio is recorded at the project's tempo, not the metronome's", asyn
 
   holdKeysUntilBeat([84], 4)
 
-  expect(listOnsetBeats(await finishTake())).toEqual(expectBeats(0, 1, 2, 3))
+  expect(listOnsetBeats(await finishTake())).toEqual(createBeatMatchers(0, 1, 2, 3))
 })
 
 test('a note that is held past the end does not click when the take loops', async () => {
@@ -167,7 +179,7 @@ test('a canceled take leaves no file', async () => {
   expect(await app.services.fileSystem.listDirectory(TEMPORARY_DIRECTORY)).toEqual([])
 })
 
-test('a phone call keeps the take so far', async () => {
+test('a phone call keeps the partial take', async () => {
   const { app, completion, holdKeysUntilBeat } = await startTake()
   holdKeysUntilBeat([60], 2)
 
@@ -220,7 +232,7 @@ describe('saving a take', () => {
     expect(getOpenProject(app).tracks).toMatchObject([{ kind: 'synth', category: 'bass' }])
   })
 
-  test('can place it on a new synth track', async () => {
+  test('adds its clip to a new synth track', async () => {
     const app = await recordForReview()
 
     await saveTake(app, SAVE_OPTIONS)

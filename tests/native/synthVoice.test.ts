@@ -25,9 +25,9 @@ function splitIntoWindows(signal, windowFrames) {
   )
 }
 
-async function renderHeldNote(sound, pitch = A4, seconds = 1) {
+async function renderHeldNote(sound, pitch = A4, durationSeconds = 1) {
   const { playKeys } = await startSynthApp(sound)
-  return playKeys([pitch], seconds).subarray(SETTLING_FRAMES)
+  return playKeys([pitch], durationSeconds).subarray(SETTLING_FRAMES)
 }
 
 describe('an oscillator', () => {
@@ -53,17 +53,17 @@ describe('an oscillator', () => {
     ['saw', 1 / 2, 1 / 3],
     ['square', 0, 1 / 3],
     ['triangle', 0, 1 / 9],
-  ])('has the second and third harmonic of a %s wave', async (wave, second, third) => {
+  ])('has the second and third harmonic of a %s wave', async (wave, secondHarmonicGain, thirdHarmonicGain) => {
     const note = await renderHeldNote({ osc1: { ...SINE, wave } })
 
     const harmonics = [880, 1320].map(
       (frequencyHz) => measureAmplitudeAt(note, frequencyHz) / measureAmplitudeAt(note, 440),
     )
 
-    expect(harmonics).toEqual([expect.closeTo(second, 2), expect.closeTo(third, 2)])
+    expect(harmonics).toEqual([expect.closeTo(secondHarmonicGain, 2), expect.closeTo(thirdHarmonicGain, 2)])
   })
 
-  test('makes noise without a pitch', async () => {
+  test('generates noise without a pitch', async () => {
     const note = await renderHeldNote({ osc1: { ...SINE, wave: 'noise' } })
 
     expect(measureAmplitudeAt(note, 440)).toBeLessThan(measureRms(note) / 10)
@@ -75,8 +75,8 @@ describe('the volume envelope', () => {
   const FRAMES_PER_PERIOD = 43
   const measureLevels = (signal) =>
     splitIntoWindows(signal, FRAMES_PER_PERIOD).map((part) => measurePeak(part) / VOICE_PEAK)
-  const getRelativeError = (periodCount, seconds) =>
-    Math.abs((periodCount * FRAMES_PER_PERIOD) / SAMPLE_RATE / seconds - 1)
+  const getRelativeError = (periodCount, expectedSeconds) =>
+    Math.abs((periodCount * FRAMES_PER_PERIOD) / SAMPLE_RATE / expectedSeconds - 1)
 
   test('peaks within 5% of the attack time', async () => {
     const { playKeys } = await startSynthApp({ ampEnv: ENVELOPE })
@@ -210,22 +210,33 @@ describe('the LFO', () => {
   })
 })
 
-describe('a held note', () => {
-  test.each([
-    ['level', { osc1: { ...SINE, level: 0.5 } }, 0.5],
-    ['octave', { osc1: { ...SINE, octave: -1 } }, 0],
-    ['wave', { osc1: { ...SINE, wave: 'triangle' } }, 8 / Math.PI ** 2],
-    ['sustain', { ampEnv: { a: 0.005, d: 0.5, s: 0.25, r: 0.1 } }, 0.25],
-    ['cutoff', { filter: { type: 'lowpass', cutoffHz: 55, resonance: 0 } }, Math.SQRT1_2],
-    ['filter type', { filter: { type: 'highpass', cutoffHz: 18_000, resonance: 0 } }, 0],
-  ])('follows a change of %s without a click', async (_, changes, expectedGain) => {
+describe.each([
+  ['level', { osc1: { ...SINE, level: 0.5 } }, 0.5],
+  ['octave', { osc1: { ...SINE, octave: -1 } }, 0],
+  ['wave', { osc1: { ...SINE, wave: 'triangle' } }, 8 / Math.PI ** 2],
+  ['sustain', { ampEnv: { a: 0.005, d: 0.5, s: 0.25, r: 0.1 } }, 0.25],
+  ['cutoff', { filter: { type: 'lowpass', cutoffHz: 55, resonance: 0 } }, Math.SQRT1_2],
+  ['filter type', { filter: { type: 'highpass', cutoffHz: 18_000, resonance: 0 } }, 0],
+])('a change of %s during a held note', (_, changes, expectedGain) => {
+  let outputBeforeChange, outputAfterChange
+
+  beforeAll(async () => {
     const { changeSound, playKeys, renderSeconds } = await startSynthApp()
-    const before = playKeys([33], 1)
-
+    outputBeforeChange = playKeys([33], 1)
     changeSound(changes)
-    const after = renderSeconds(1)
+    outputAfterChange = renderSeconds(1)
+  })
 
-    expect(measureAmplitudeAt(after.subarray(SETTLING_FRAMES), 55) / VOICE_PEAK).toBeCloseTo(expectedGain, 2)
-    expect(measureMaxStep(Float32Array.of(before.at(-1), ...after.subarray(0, SETTLING_FRAMES)))).toBeLessThan(0.01)
+  test('applies to that note', () => {
+    expect(measureAmplitudeAt(outputAfterChange.subarray(SETTLING_FRAMES), 55) / VOICE_PEAK).toBeCloseTo(
+      expectedGain,
+      2,
+    )
+  })
+
+  test('does not click', () => {
+    const transition = Float32Array.of(outputBeforeChange.at(-1), ...outputAfterChange.subarray(0, SETTLING_FRAMES))
+
+    expect(measureMaxStep(transition)).toBeLessThan(0.01)
   })
 })

@@ -90,7 +90,7 @@ describe('a glide of one octave', () => {
     expect(measureFrequencyHz((await renderGlide()).subarray(9800, 10_200)) / 440).toBeCloseTo(Math.SQRT2, 2)
   })
 
-  test('lands on the target pitch', async () => {
+  test('ends at the target pitch', async () => {
     expect(measureFrequencyHz((await renderGlide()).subarray(20_000))).toBeCloseTo(880, 1)
   })
 })

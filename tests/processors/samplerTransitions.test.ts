@@ -91,7 +91,7 @@ test('a hit inside a clip keeps its full attack at the start and at each wrap', 
 })
 
 describe('a loop', () => {
-  test('plays the event at its start in each of 100 passes, and never the event at its end', async () => {
+  test('plays a half-open range of events in each of 100 passes', async () => {
     const beatFramesAt110Bpm = 24_055
     const { renderLeft } = await startLiveTrack({
       signal: generateImpulse(),

@@ -23,7 +23,7 @@ export function createEngine() {
   return { fileSystem, backend: createWasmAudioBackend(fileSystem) }
 }
 
-export function createSampleEvent(overrides = {}) {
+function createSampleEvent(overrides = {}) {
   return {
     startFrame: 0,
     lengthFrames: 1024,

@@ -40,14 +40,22 @@ test('shows no error when the user denies access', async () => {
   expect(app.stores.toast.getState().message).toBeNull()
 })
 
-test('names the cause when the sign-in cannot be completed', async () => {
-  const app = await startTestApp()
-  app.services.controls.faults.setState({ isOffline: true })
+describe('a sign-in that cannot be completed', () => {
+  let app
 
-  await connectTestAccount(app, 'cloudFiles')
+  beforeAll(async () => {
+    app = await startTestApp()
+    app.services.controls.faults.setState({ isOffline: true })
+    await connectTestAccount(app, 'cloudFiles')
+  })
 
-  expect(app.stores.toast.getState().message.text).toContain("Couldn't reach Dropbox")
-  expect(getStatus(app)).toBe('disconnected')
+  test('names the cause', () => {
+    expect(app.stores.toast.getState().message.text).toContain("Couldn't reach Dropbox")
+  })
+
+  test('leaves the account disconnected', () => {
+    expect(getStatus(app)).toBe('disconnected')
+  })
 })
 
 test('marks the connection as expired when its token cannot be refreshed', async () => {

@@ -34,7 +34,7 @@ test('a sample is added to the target track at the grid line nearest to the play
   expect(getOpenProject(app).tracks).toMatchObject([{ clips: [{ startBeat: 0 }, { startBeat: 6 }] }])
 })
 
-test('duplicating twice continues the row', () => {
+test('duplicating twice creates consecutive clips', () => {
   duplicateSelectedClip(app, address)
   duplicateSelectedClip(app, getSelection())
 
@@ -49,7 +49,7 @@ test('the selection follows a clip to another track', () => {
   expect(getSelection()).toEqual({ trackId: getOpenProject(app).tracks[1].id, clipId: address.clipId })
 })
 
-test('a split with the playhead outside the clip says what to do', () => {
+test('a split with the playhead outside the clip shows an instruction', () => {
   seekToBeat(app, 3)
 
   splitClipAtPlayhead(app, address)

@@ -18,7 +18,15 @@ async function removeEcho() {
   return { app, pressUndo: app.stores.toast.getState().message.action.onPress }
 }
 
-test('the toast restores the effect at its index and keeps a later edit', async () => {
+test('the toast restores the effect at its index', async () => {
+  const { app, pressUndo } = await removeEcho()
+
+  pressUndo()
+
+  expect(getOpenProject(app).tracks[0].effects).toEqual([ECHO, REVERB])
+})
+
+test('the toast does not revert a later edit', async () => {
   const { app, pressUndo } = await removeEcho()
   editProject(app, (project) => setEffectBypass(project, { trackId: 'track', effectId: REVERB.id }, true))
 

@@ -97,7 +97,7 @@ test('ignores a second start while a job runs', async () => {
   expect(listExportRecords(app)).toHaveLength(1)
 })
 
-test('leaves nothing behind when stems are canceled halfway', async () => {
+test('leaves no file or record when stems are canceled halfway', async () => {
   const app = await startTestApp()
   app.stores.exports.subscribe(({ job }) => job?.phase === 'rendering' && job.progress > 0.5 && cancelExportJob(app))
 
@@ -106,7 +106,7 @@ test('leaves nothing behind when stems are canceled halfway', async () => {
   expect(await listStoredItems(app)).toEqual([])
 })
 
-test('leaves nothing behind when canceled during encoding', async () => {
+test('leaves no file or record when canceled during encoding', async () => {
   const app = await startTestApp()
   app.stores.exports.subscribe(({ job }) => job?.phase === 'encoding' && cancelExportJob(app))
 
@@ -156,7 +156,7 @@ describe('while the encoder runs', () => {
   })
 })
 
-test('leaves nothing behind when the encoder fails', async () => {
+test('leaves no file or record when the encoder fails', async () => {
   const app = await startTestApp(
     createTestServices({ m4aEncoder: { encodeWav: () => Promise.reject(new Error('E_ENCODE')) } }),
   )

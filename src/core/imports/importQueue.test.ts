@@ -26,7 +26,7 @@ function listImportedSamples({ stores } = app) {
   return Object.values(stores.library.getState().samples).filter((sample) => sample.source === 'imported')
 }
 
-test('adds a sample that is still there after a restart', async () => {
+test('adds a sample that persists across a restart', async () => {
   await importFiles(app, [SNARE])
 
   expect(listImportedSamples(await startTestApp(app.services))).toMatchObject([{ name: 'Snare', originalBpm: null }])
@@ -58,7 +58,7 @@ test.each([
   expect(getPhases()[0].message).toContain(expectedText)
 })
 
-test('continues after a bad file', async () => {
+test('continues after a refused file', async () => {
   await importFiles(app, [DAMAGED, SNARE])
 
   expect(getPhases()).toMatchObject([{ status: 'refused' }, { status: 'imported' }])

@@ -17,15 +17,26 @@ test('lists the bundled samples without reading or decoding their files', async 
   expect(readBytes).not.toHaveBeenCalled()
 })
 
-test('recovers on retry from a catalog that could not be read', async () => {
-  const services = createTestServices()
-  jest.spyOn(services.fileSystem, 'readText').mockRejectedValueOnce(new Error('EIO'))
-  const app = await startTestApp(services)
-  expect(app.stores.library.getState().status).toBe('failed')
+describe('a catalog read that fails', () => {
+  function startWithFailedRead() {
+    const services = createTestServices()
+    jest.spyOn(services.fileSystem, 'readText').mockRejectedValueOnce(new Error('EIO'))
+    return startTestApp(services)
+  }
 
-  await restoreLibrary(app)
+  test('sets the status to failed', async () => {
+    const app = await startWithFailedRead()
 
-  expect(app.stores.library.getState().status).toBe('ready')
+    expect(app.stores.library.getState().status).toBe('failed')
+  })
+
+  test('succeeds on retry', async () => {
+    const app = await startWithFailedRead()
+
+    await restoreLibrary(app)
+
+    expect(app.stores.library.getState().status).toBe('ready')
+  })
 })
 
 test('restores the favorites', async () => {

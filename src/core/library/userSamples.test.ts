@@ -90,19 +90,27 @@ describe('editing a sample', () => {
     expect(getProject(app, 'A').tracks[0].category).toBe('bass')
   })
 
-  test('reports a full disk and keeps the stored details', async () => {
+  test('reports a full disk', async () => {
     const { app, sample } = await startAppWithSample()
     app.services.controls.faults.setState({ isStorageFull: true })
 
     await updateUserSample(app, sample.id, { name: 'Other' })
 
     expect(app.stores.toast.getState().message.text).toBe("Couldn't save — storage full?")
+  })
+
+  test('keeps the stored details on a full disk', async () => {
+    const { app, sample } = await startAppWithSample()
+    app.services.controls.faults.setState({ isStorageFull: true })
+
+    await updateUserSample(app, sample.id, { name: 'Other' })
+
     expect(getSample(app, sample.id).name).toBe('Lead')
   })
 })
 
 describe('deleting a sample', () => {
-  test('is preceded by the names of the songs that use it', async () => {
+  test('lists the songs that use it for the confirmation', async () => {
     const { app, sample } = await startAppWithSample()
     addSong(app, 'With', [buildAudioClip({ sampleId: sample.id })])
     addSong(app, 'Without', [buildAudioClip({ sampleId: KICK_ID })])

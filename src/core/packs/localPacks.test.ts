@@ -33,7 +33,7 @@ describe('installation', () => {
     ])
   })
 
-  test('adds samples that are still there after a restart', async () => {
+  test('adds samples that persist across a restart', async () => {
     const app = await startAppWithPack()
 
     const restartedApp = await startTestApp(app.services)
@@ -78,7 +78,7 @@ describe('installation', () => {
   })
 })
 
-describe('an archive is refused as corrupt and leaves nothing behind', () => {
+describe('an archive is refused as corrupt without a stored file or sample', () => {
   const manifest = buildPackManifest(1)
   const files = buildPackFiles(manifest, 1000)
   const { 'sound-0.wav': _audioFile, ...filesWithoutAudio } = files

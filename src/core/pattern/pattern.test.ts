@@ -110,7 +110,7 @@ test('follows a kick that enters during a later repeat', async () => {
   expect(getClips(app)[0].pattern.notes).toMatchObject([{ startBeat: 1 }])
 })
 
-test('writes no glides with the dice on a track that is not a bass', async () => {
+test('randomizes a pattern without glides on a track that is not a bass', async () => {
   const { app, openPattern } = await startWithClip(buildPatternClip({ sampleId: 'bass', lengthBeats: 32 }))
 
   randomizePattern(app, openPattern, createRandom(1))

@@ -32,14 +32,22 @@ test('starts a sample in the next block', async () => {
   expect(findOnsetFrames(renderSpeaker(app, 4096))).toEqual([LIMITER_LATENCY_FRAMES])
 })
 
+test('sets the audition id while the sample plays', async () => {
+  const app = await startAudioApp()
+
+  await auditionSample(app, await addTone(app, 400))
+
+  expect(app.stores.playback.getState().auditionId).toBe('400')
+})
+
 test('clears the audition id when the sample ends', async () => {
   const app = await startAudioApp()
   await auditionSample(app, await addTone(app, 400))
-  expect(app.stores.playback.getState().auditionId).toBe('400')
 
   renderSpeaker(app, 21_000)
+  await waitForPlaybackState(app, (state) => state.auditionId !== '400')
 
-  await waitForPlaybackState(app, (state) => state.auditionId === null)
+  expect(app.stores.playback.getState().auditionId).toBeNull()
 })
 
 test('plays only the last of two samples that are tapped at once', async () => {
@@ -63,7 +71,7 @@ test('plays a loop at the tempo of the open project', async () => {
   expect(endFrame - LIMITER_LATENCY_FRAMES).toBeCloseTo(44_100, -2)
 })
 
-test('puts a loop on the bar lines of the playing song', async () => {
+test('aligns a loop with the bar lines of the playing song', async () => {
   const app = await startAudioApp()
   await playNewProject(app, { bpm: 120, tracks: [await addToneTrack(app, 400, { muted: true })] })
   const secondBarFrame = app.stores.playback.getState().transport.contextFrame + 88_200 + LIMITER_LATENCY_FRAMES
@@ -79,18 +87,28 @@ test('puts a loop on the bar lines of the playing song', async () => {
   expect(findOnsetFrames(renderSpeaker(app, 80_000), { threshold: 0.001 })).toEqual([expectedFrame + 1])
 })
 
-test('loops an unsaved project until it is stopped', async () => {
-  const app = await startAudioApp()
-  await auditionProject(app, buildProject({ bpm: 120, tracks: [await addToneTrack(app, 400)] }))
+describe('an unsaved project', () => {
+  async function auditionBeyondEnd() {
+    const app = await startAudioApp()
+    await auditionProject(app, buildProject({ bpm: 120, tracks: [await addToneTrack(app, 400)] }))
+    renderSpeaker(app, 9 * 44_100)
+    return app
+  }
 
-  renderSpeaker(app, 9 * 44_100)
-  expect(listAudibleTones(app, [400])).toEqual([400])
+  test('loops', async () => {
+    expect(listAudibleTones(await auditionBeyondEnd(), [400])).toEqual([400])
+  })
 
-  stopAudition(app)
-  expect(listAudibleTones(app, [400])).toEqual([])
+  test('is silent after its audition is stopped', async () => {
+    const app = await auditionBeyondEnd()
+
+    stopAudition(app)
+
+    expect(listAudibleTones(app, [400])).toEqual([])
+  })
 })
 
-test('plays a file of several chunks without a seam', async () => {
+test('plays a file of several chunks without a discontinuity', async () => {
   const app = await startAudioApp()
   const { audioBackend } = app.services
   const signal = generateSine({ frequencyHz: 333.3, frameCount: 21 * 44_100 })

@@ -43,7 +43,7 @@ test('restores a paused transport afterwards', async () => {
   expect(app.stores.playback.getState()).toMatchObject({ isPlaying: false, pausedBeat: 9 })
 })
 
-test("plays on with the project's own mutes if it played before", async () => {
+test("continues with the project's own mutes if it played before", async () => {
   const app = await focusMutedTrack({ isPlaying: true })
 
   stopFocusedLoop(app)

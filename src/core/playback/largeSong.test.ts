@@ -23,7 +23,7 @@ function getPlayingBpm(app) {
   return app.stores.playback.getState().transport.bpm
 }
 
-test('plays on at the previous tempo while the events are compiled', async () => {
+test('continues at the previous tempo while the events are compiled', async () => {
   expect(getPlayingBpm(await slowDownLargeSong())).toBe(120)
 })
 

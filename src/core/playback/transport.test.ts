@@ -97,7 +97,7 @@ test.each([
   ['the project is closed', (app) => closeProject(app)],
   ['the project is deleted', (app, project) => deleteProject(app, project.id)],
   ['the audio is interrupted', (app) => app.services.controls.interruptions.emit()],
-  ['the app goes to the background', (app) => app.services.controls.backgrounding.emit()],
+  ['the app enters the background', (app) => app.services.controls.backgrounding.emit()],
 ])('stops playing when %s', async (_, causeStop) => {
   const { app, project } = await playTones()
 
@@ -144,13 +144,21 @@ test('silences a track that is deleted during playback', async () => {
   expect(listAudibleTones(app, TONES_HZ)).toEqual([1000])
 })
 
-test('plays a previewed edit until it is canceled', async () => {
+test('plays a previewed edit', async () => {
   const { app } = await playTones()
 
   previewEdit(app, (project) => setTrackMix(project, '400', { volume: 0 }))
+
   expect(listAudibleTones(app, TONES_HZ)).toEqual([1000])
+})
+
+test('restores the mix when a previewed edit is canceled', async () => {
+  const { app } = await playTones()
+  previewEdit(app, (project) => setTrackMix(project, '400', { volume: 0 }))
+  renderSpeaker(app, 8192)
 
   cancelPreviewEdit(app)
+
   expect(listAudibleTones(app, TONES_HZ)).toEqual(TONES_HZ)
 })
 
@@ -171,9 +179,15 @@ test('marks a clip as preparing while it is stretched', async () => {
   expect([...app.stores.playback.getState().preparingClipIds]).toEqual(['clip'])
 })
 
-test('resamples a loop until its stretch is ready, and then restores its pitch', async () => {
+test('resamples a loop while its stretch is pending', async () => {
   const app = await slowDownLoop()
+
   expect(listAudibleTones(app, [200, 400])).toEqual([200])
+})
+
+test('restores the pitch of a loop when its stretch is ready', async () => {
+  const app = await slowDownLoop()
+  renderSpeaker(app, 8192)
 
   await waitForPlaybackState(app, (state) => state.preparingClipIds.size === 0)
 

@@ -15,7 +15,7 @@ async function startAppWithProject(project) {
 test.each([
   ['an arrangement', (app) => arrangeSong(app)],
   ['a regenerated track', (app) => regenerateProjectTrack(app, getOpenProject(app).tracks[0].id)],
-])('takes %s back with one undo', async (_, runAction) => {
+])('reverts %s with one undo', async (_, runAction) => {
   const project = buildStyledProject('phonk')
   const app = await startAppWithProject(project)
   runAction(app)

@@ -15,7 +15,7 @@ async function startWithSavedPatch() {
   return { app, patch: getState(app).userPatches[0] }
 }
 
-test('the working patch survives a restart', async () => {
+test('the working patch persists across a restart', async () => {
   const app = await startTestApp()
 
   setMix(app, 0.75)
@@ -31,7 +31,7 @@ test('an unchanged preset does not count as edited after a restart', async () =>
   expect(selectIsPatchEdited(await getStateAfterRestart(app))).toBe(false)
 })
 
-test('a saved patch survives a restart', async () => {
+test('a saved patch persists across a restart', async () => {
   const { app } = await startWithSavedPatch()
 
   expect((await getStateAfterRestart(app)).userPatches).toMatchObject([{ name: 'Mine', sound: { oscMix: 0.75 } }])
@@ -72,12 +72,20 @@ test('loading a preset over unsaved edits can be undone', async () => {
   expect(getState(app).workingPatch.sound.oscMix).toBe(0.75)
 })
 
-test('a patch that cannot be written is reported and not listed', async () => {
-  const app = await startTestApp()
-  app.services.controls.faults.setState({ isStorageFull: true })
+describe('a patch that cannot be written', () => {
+  let app
 
-  await savePatch(app, 'Mine')
+  beforeAll(async () => {
+    app = await startTestApp()
+    app.services.controls.faults.setState({ isStorageFull: true })
+    await savePatch(app, 'Mine')
+  })
 
-  expect(app.stores.toast.getState().message.text).toBe(commonText.saveFailed)
-  expect(getState(app).userPatches).toEqual([])
+  test('is reported', () => {
+    expect(app.stores.toast.getState().message.text).toBe(commonText.saveFailed)
+  })
+
+  test('is not listed', () => {
+    expect(getState(app).userPatches).toEqual([])
+  })
 })

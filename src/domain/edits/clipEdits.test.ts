@@ -41,8 +41,8 @@ test.each([
   ['a move to an unknown track', (project) => moveClip(project, ADDRESS, { trackId: 'unknown', startBeat: 1 })],
   ['the same gain', (project) => setClipSound(project, ADDRESS, { gainDb: 0 })],
   ['deleting an unknown clip', (project) => deleteClip(project, { ...ADDRESS, clipId: 'unknown' })],
-])('%s returns the same project', (_title, edit) => {
+])('%s returns the same project', (_title, applyEdit) => {
   const project = buildProjectWithClip()
 
-  expect(edit(project)).toBe(project)
+  expect(applyEdit(project)).toBe(project)
 })

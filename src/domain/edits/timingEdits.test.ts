@@ -1,7 +1,7 @@
 import { buildPatternClip, buildProject, buildTrack } from '../../../tests/support/factories'
 import { setBeatsPerBar, setBpm, toggleLoop } from './timingEdits'
 
-test('a tempo change leaves the clips untouched', () => {
+test('a tempo change leaves the clips unchanged', () => {
   const project = buildProject({ tracks: [buildTrack({ clips: [buildPatternClip()] })] })
 
   expect(setBpm(project, 70).tracks).toBe(project.tracks)
@@ -37,7 +37,13 @@ test('the first loop region covers the whole song', () => {
   expect(toggleLoop(project, {})).toMatchObject({ loopEnabled: true, loopRegion: { startBar: 0, endBar: 6 } })
 })
 
-test('switching the loop off and on keeps its region', () => {
+test('toggling an enabled loop disables it', () => {
+  const project = buildProject({ loopEnabled: true, loopRegion: { startBar: 2, endBar: 3 } })
+
+  expect(toggleLoop(project, {}).loopEnabled).toBe(false)
+})
+
+test('toggling the loop twice keeps its region', () => {
   const project = buildProject({ loopEnabled: true, loopRegion: { startBar: 2, endBar: 3 } })
 
   expect(toggleLoop(toggleLoop(project, {}), {})).toEqual(project)

@@ -13,16 +13,16 @@ function buildChainProject(ids) {
   return buildProject({ tracks: [buildTrack({ id: 'track', effects: [...ids].map(buildSlot) })] })
 }
 
-function getIds(project) {
+function getSlotIds(project) {
   return project.tracks[0].effects.map(({ id }) => id).join('')
 }
 
 test('adds an effect at the end of the chain', () => {
-  expect(getIds(addEffect(buildChainProject('ab'), 'track', buildSlot('c')))).toBe('abc')
+  expect(getSlotIds(addEffect(buildChainProject('ab'), 'track', buildSlot('c')))).toBe('abc')
 })
 
 test('removes an effect', () => {
-  expect(getIds(removeEffect(buildChainProject('abc'), ADDRESS_B))).toBe('ac')
+  expect(getSlotIds(removeEffect(buildChainProject('abc'), ADDRESS_B))).toBe('ac')
 })
 
 test.each([
@@ -30,7 +30,7 @@ test.each([
   [2, 'acbd'],
   [99, 'acdb'],
 ])('moves an effect to index %d', (targetIndex, expectedIds) => {
-  expect(getIds(moveEffect(buildChainProject('abcd'), ADDRESS_B, targetIndex))).toBe(expectedIds)
+  expect(getSlotIds(moveEffect(buildChainProject('abcd'), ADDRESS_B, targetIndex))).toBe(expectedIds)
 })
 
 test('changes the parameters of one slot only', () => {
@@ -45,8 +45,8 @@ test.each([
   ['moving an effect to its own index', (project) => moveEffect(project, ADDRESS_B, 1)],
   ['setting the current bypass', (project) => setEffectBypass(project, ADDRESS_B, false)],
   ['setting the current value', (project) => setEffectParams(project, ADDRESS_B, { mix: 0.5 })],
-])('%s returns the same project', (_, edit) => {
+])('%s returns the same project', (_, applyEdit) => {
   const project = buildChainProject('abcdefgh')
 
-  expect(edit(project)).toBe(project)
+  expect(applyEdit(project)).toBe(project)
 })

@@ -4,10 +4,16 @@ import { setDucking } from './ducking'
 const DUCKING = { sourceTrackId: 'kick', depth: 0.5, releaseMs: 100 }
 const PROJECT = buildProject({ tracks: [buildTrack({ id: 'bass', ducking: DUCKING }), buildTrack({ id: 'kick' })] })
 
-test('clamps the depth and the release', () => {
-  const project = setDucking(PROJECT, 'bass', { ...DUCKING, depth: 2, releaseMs: 0 })
+test('clamps the depth to 1', () => {
+  const project = setDucking(PROJECT, 'bass', { ...DUCKING, depth: 2 })
 
-  expect(project.tracks[0].ducking).toEqual({ sourceTrackId: 'kick', depth: 1, releaseMs: 30 })
+  expect(project.tracks[0].ducking).toEqual({ ...DUCKING, depth: 1 })
+})
+
+test('clamps the release to 30 ms', () => {
+  const project = setDucking(PROJECT, 'bass', { ...DUCKING, releaseMs: 0 })
+
+  expect(project.tracks[0].ducking).toEqual({ ...DUCKING, releaseMs: 30 })
 })
 
 test('null turns ducking off', () => {

@@ -8,7 +8,7 @@ test('without the latch, only touched keys sound', () => {
   expect(getActivePitches([[60], [60, 63], [63]], false)).toEqual([63])
 })
 
-test('the latch keeps a chord whose fingers lift one by one', () => {
+test('the latch keeps a chord whose keys are released one by one', () => {
   expect(getActivePitches([[60], [60, 63], [63], []], true)).toEqual([60, 63])
 })
 

@@ -12,7 +12,7 @@ test.each([
   expect(getDropIndex(HEIGHTS, drag)).toBe(expectedIndex)
 })
 
-test('only the passed cards make room for the dragged one', () => {
+test('a drag offsets only the dragged card and the cards that it passed', () => {
   expect(HEIGHTS.map((_, index) => getCardOffset(HEIGHTS, { index: 0, translationY: 40 }, index))).toEqual([
     40, -308, 0,
   ])

@@ -52,7 +52,7 @@ test('scales each repeat by the feedback', async () => {
 test.each([
   ['low cut', { lowCutHz: 1000, highCutHz: 20_000 }],
   ['high cut', { lowCutHz: 20, highCutHz: 1000 }],
-])('takes a further 3 dB off each repeat at the frequency of the %s', async (_, values) => {
+])('attenuates each repeat by a further 3 dB at the frequency of the %s', async (_, values) => {
   expect(await measureRepeatRatio({ feedback: 0.5, ...values }, 1000)).toBeCloseTo(0.5 * Math.SQRT1_2, 2)
 })
 

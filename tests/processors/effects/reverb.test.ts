@@ -54,7 +54,7 @@ test.each([0, 0.6, 1])('is as dense as noise after 150 ms at size %d', async (si
   expect(echoDensity).toBeGreaterThan(0.9)
 })
 
-test.each([0, 0.6, 1])('has no resonance that stands out of its tail at size %d', async (size) => {
+test.each([0, 0.6, 1])('has no resonance 13 dB above the mean power of its tail at size %d', async (size) => {
   const [left] = await renderWet({ size, decayMs: 4000, damping: 0 }, generateImpulse(), 2 * SAMPLE_RATE)
 
   const spectrum = measureSpectrum(left.subarray(SAMPLE_RATE, SAMPLE_RATE + 16_384))

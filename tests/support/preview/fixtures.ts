@@ -31,7 +31,7 @@ function waitForStartup(page) {
   )
 }
 
-export function waitUntilSaved(page) {
+function waitUntilSaved(page) {
   return page.waitForFunction(() => window.previewApp.stores.projects.getState().unsavedProjectIds.length === 0)
 }
 

@@ -13,10 +13,13 @@ test('only the tiles of a long clip that are in the range are listed', () => {
   expect(listVisibleClips([clip], 900, 1500, SCALE)).toEqual([{ clip, startTileIndex: 2, endTileIndex: 5 }])
 })
 
-test('a touch between two hats finds the nearer one', () => {
+test.each([
+  [0.5, 0],
+  [0.7, 1],
+])('a touch at beat %p between two hats finds the nearer one', (beat, expectedIndex) => {
   const hats = [0, 1].map((startBeat) => buildAudioClip({ startBeat, trimEndMs: 100 }))
 
-  expect(findClipAtBeat(hats, 0.5, SCALE)).toBe(hats[0])
+  expect(findClipAtBeat(hats, beat, SCALE)).toBe(hats[expectedIndex])
 })
 
 test('a touch beside a wide clip finds nothing', () => {

@@ -14,19 +14,23 @@ test('a move snaps to the grid', () => {
   expect(dragHandle(BAR_CLIP, 'body', { x: 45 }).startBeat).toBe(6)
 })
 
-test('a move with snapping off follows the finger', () => {
+test('a move with snapping off follows the touch position', () => {
   expect(dragHandle(BAR_CLIP, 'body', { x: 45 }, { gridBeats: 0 }).startBeat).toBe(6.25)
 })
 
-test('a move stops at beat 0 and at the last row', () => {
-  expect(dragHandle(BAR_CLIP, 'body', { x: -900, y: 900 })).toMatchObject({ startBeat: 0, rowIndex: 2 })
+test('a move stops at beat 0', () => {
+  expect(dragHandle(BAR_CLIP, 'body', { x: -900 }).startBeat).toBe(0)
+})
+
+test('a move stops at the last row', () => {
+  expect(dragHandle(BAR_CLIP, 'body', { y: 900 }).rowIndex).toBe(2)
 })
 
 test('a vertical move keeps an off-grid start', () => {
   expect(dragHandle({ ...BAR_CLIP, startBeat: 4.3 }, 'body', { x: 2, y: -100 }).startBeat).toBe(4.3)
 })
 
-test('the end of a looped clip follows the finger', () => {
+test('the end of a looped clip follows the touch position', () => {
   expect(dragHandle({ ...BAR_CLIP, loopCount: 4 }, 'end', { x: -80 }).repeatBeats).toBe(3)
 })
 

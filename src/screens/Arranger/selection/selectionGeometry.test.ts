@@ -7,8 +7,12 @@ function getBounds(repeatBeats) {
   return getSelectionBounds(placement, { zeroX: 0, pointsPerBeat: 20 }, LANE_WIDTH)
 }
 
-test('the frame of a narrow clip starts at the clip and leaves room between its handles', () => {
-  expect(getBounds(0.1)).toMatchObject({ left: 40, right: 40 + MIN_BODY_WIDTH })
+test('the frame of a narrow clip starts at the clip', () => {
+  expect(getBounds(0.1).left).toBe(40)
+})
+
+test('the frame of a narrow clip has the minimum width between its handles', () => {
+  expect(getBounds(0.1).right).toBe(40 + MIN_BODY_WIDTH)
 })
 
 test('the loop handle stays in view when the end of the clip is not', () => {
