@@ -44,13 +44,12 @@ inline jsi::Value stretchBuffer(const JsiCall &call, TaskRunner &tasks) {
   ValueReader reader = call.getReader(1);
   const StretchInput input = readStretchInput(reader, buffer);
   call.throwOnFailure(reader);
-  return tasks.startTask(call, TaskKind::LONG,
-                         [input, inputOwner = buffer.owner](const std::atomic<bool> &isCancelled) {
-                           const DenormalGuard denormalGuard;
-                           auto channels = stretchAudio(input, [&] { return isCancelled.load(); });
-                           if (!channels) throw std::runtime_error("The stretch was cancelled");
-                           return returnBuffer(createPcmBuffer(std::move(*channels)));
-                         });
+  return tasks.startTask(call, TaskKind::LONG, [input, inputOwner = buffer.owner](const std::atomic<bool> &isCanceled) {
+    const DenormalGuard denormalGuard;
+    auto channels = stretchAudio(input, [&] { return isCanceled.load(); });
+    if (!channels) throw std::runtime_error("The stretch was canceled");
+    return returnBuffer(createPcmBuffer(std::move(*channels)));
+  });
 }
 
 inline jsi::Value measurePeaks(const JsiCall &call, TaskRunner &tasks) {

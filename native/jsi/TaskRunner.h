@@ -13,7 +13,7 @@ namespace trunkline {
 // Runs once on the JavaScript thread and creates the value of a finished task.
 using TaskResult = std::function<jsi::Value(jsi::Runtime &)>;
 // Runs on a worker thread, so it must not capture JSI values. It fails by throwing a std::exception.
-using Task = std::function<TaskResult(const std::atomic<bool> &isCancelled)>;
+using Task = std::function<TaskResult(const std::atomic<bool> &isCanceled)>;
 
 // Each kind has its own threads, so that a stretch never delays the decoding of a tapped sample.
 enum class TaskKind { SHORT, LONG, RENDER, RECORDING };
@@ -43,15 +43,15 @@ class TaskRunner {
     const double taskId = ++lastTaskId_;
     callMapMethod(runtime, "set", taskId, call.getObject(call.getArgumentCount() - 1).asFunction(runtime));
 
-    const auto isCancelled = std::make_shared<std::atomic<bool>>(false);
+    const auto isCanceled = std::make_shared<std::atomic<bool>>(false);
     queues_[static_cast<size_t>(kind)]->enqueueJob(
-        [callInvoker = callInvoker_, taskId, task = std::move(task), isCancelled]() mutable {
+        [callInvoker = callInvoker_, taskId, task = std::move(task), isCanceled]() mutable {
           // The task's captures are destroyed first, so that JavaScript holds the last reference to each buffer.
-          auto reportOutcome = runTask(taskId, std::exchange(task, nullptr), *isCancelled);
+          auto reportOutcome = runTask(taskId, std::exchange(task, nullptr), *isCanceled);
           callInvoker->invokeAsync(std::move(reportOutcome));
         });
 
-    return createAction(runtime, [isCancelled] { *isCancelled = true; });
+    return createAction(runtime, [isCanceled] { *isCanceled = true; });
   }
 
  private:
@@ -65,11 +65,11 @@ class TaskRunner {
   }
 
   // Returns the function that reports the outcome on the JavaScript thread.
-  static facebook::react::CallFunc runTask(double taskId, const Task &task, const std::atomic<bool> &isCancelled) {
+  static facebook::react::CallFunc runTask(double taskId, const Task &task, const std::atomic<bool> &isCanceled) {
     TaskResult result;
     std::string errorMessage;
     try {
-      result = task(isCancelled);
+      result = task(isCanceled);
     } catch (const std::exception &error) {
       errorMessage = error.what();
     }

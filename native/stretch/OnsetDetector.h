@@ -17,8 +17,8 @@ class OnsetDetector {
   explicit OnsetDetector(const Signal &signal) : signal_(signal) {}
 
   // Returns the onset frames in ascending order.
-  std::vector<int> detectOnsets(const CancellationCheck &isCancelled) {
-    const std::vector<float> fluxDb = computeFlux(isCancelled);
+  std::vector<int> detectOnsets(const CancellationCheck &isCanceled) {
+    const std::vector<float> fluxDb = computeFlux(isCanceled);
     std::vector<int> onsetFrames;
     for (int hop = 0; hop < static_cast<int>(fluxDb.size()); ++hop) {
       if (!isFluxPeak(fluxDb, hop)) continue;
@@ -84,11 +84,11 @@ class OnsetDetector {
     return riseDb;
   }
 
-  std::vector<float> computeFlux(const CancellationCheck &isCancelled) {
+  std::vector<float> computeFlux(const CancellationCheck &isCanceled) {
     PowersByLag powersByLag{};
     for (int lag = 1; lag <= MAX_LAG_HOPS; ++lag) powersByLag[lag] = measureBandPowers(-lag);
     std::vector<float> fluxDb(signal_.getFrameCount() / HOP_FRAMES);
-    for (int hop = 0; hop < static_cast<int>(fluxDb.size()) && !isCancelled(); ++hop) {
+    for (int hop = 0; hop < static_cast<int>(fluxDb.size()) && !isCanceled(); ++hop) {
       powersByLag[0] = measureBandPowers(hop);
       fluxDb[hop] = measureRiseDb(powersByLag);
       std::copy_backward(powersByLag.begin(), powersByLag.end() - 1, powersByLag.end());

@@ -20,9 +20,9 @@ class PhaseVocoder {
       : residual_(residual), changeAnalyzer_(input), phaseLocker_(residual.channels.size()) {}
 
   // Adds the stretched residual to `output`.
-  void renderGrains(const std::vector<Grain> &grains, Channels &output, const CancellationCheck &isCancelled) {
+  void renderGrains(const std::vector<Grain> &grains, Channels &output, const CancellationCheck &isCanceled) {
     const std::vector<BinChange> loopBinChanges = changeAnalyzer_.analyzeOnset(0).bins;
-    for (size_t index = 0; index < grains.size() && !isCancelled(); ++index) {
+    for (size_t index = 0; index < grains.size() && !isCanceled(); ++index) {
       const Grain &grain = grains[index];
       const int fadeInFrames = index > 0 ? grain.outputFrame - grains[index - 1].outputFrame : 0;
       const int fadeOutFrames = index + 1 < grains.size() ? grains[index + 1].outputFrame - grain.outputFrame : 0;

@@ -32,11 +32,11 @@ struct Onset {
   bool isAnchor;
 };
 
-inline std::vector<Onset> findOnsets(const Signal &input, const CancellationCheck &isCancelled) {
-  const std::vector<int> frames = OnsetDetector(input).detectOnsets(isCancelled);
+inline std::vector<Onset> findOnsets(const Signal &input, const CancellationCheck &isCanceled) {
+  const std::vector<int> frames = OnsetDetector(input).detectOnsets(isCanceled);
   ChangeAnalyzer changeAnalyzer(input);
   std::vector<Onset> onsets;
-  for (size_t index = 0; index < frames.size() && !isCancelled(); ++index) {
+  for (size_t index = 0; index < frames.size() && !isCanceled(); ++index) {
     const int endFrame = input.getFrameCount() + (input.isLoop ? frames.front() : 0);
     const int nextFrame = index + 1 < frames.size() ? frames[index + 1] : endFrame;
     const bool isAnchor = changeAnalyzer.analyzeOnset(frames[index]).newPowerFraction >= MIN_ANCHOR_POWER_FRACTION;
@@ -66,10 +66,10 @@ inline AttackEnvelopes createAttackEnvelopes(const Onset &onset, double ratio) {
 
 // Subtracts each attack from `residual` and adds it to `output`.
 inline void moveAttacks(const Signal &input, const std::vector<Onset> &onsets, double ratio, Channels &residual,
-                        Channels &output, const CancellationCheck &isCancelled) {
+                        Channels &output, const CancellationCheck &isCanceled) {
   AttackExtractor extractor(input);
   for (const Onset &onset : onsets) {
-    if (isCancelled()) return;
+    if (isCanceled()) return;
     const auto [inputEnvelope, outputEnvelope] = createAttackEnvelopes(onset, ratio);
     const Channels attack =
         extractor.extractAttack(onset.frame, std::max(inputEnvelope.getFrameCount(), outputEnvelope.getFrameCount()));
@@ -100,9 +100,9 @@ struct StretchInput {
 };
 
 // Returns `input.channels` at `input.outputFrameCount` frames with the pitch unchanged, or nullopt as soon as
-// `isCancelled` returns true.
+// `isCanceled` returns true.
 inline std::optional<std::vector<std::vector<float>>> stretchAudio(const StretchInput &input,
-                                                                   const std::function<bool()> &isCancelled) {
+                                                                   const std::function<bool()> &isCanceled) {
   const stretch::Signal signal{input.channels, input.isLoop};
   stretch::Channels residualChannels;
   for (const std::span<const float> channel : input.channels)
@@ -112,13 +112,13 @@ inline std::optional<std::vector<std::vector<float>>> stretchAudio(const Stretch
 
   stretch::Channels output(input.channels.size());
   for (std::vector<float> &channel : output) channel.resize(input.outputFrameCount);
-  const std::vector<stretch::Onset> onsets = stretch::findOnsets(signal, isCancelled);
-  stretch::moveAttacks(signal, onsets, ratio, residualChannels, output, isCancelled);
+  const std::vector<stretch::Onset> onsets = stretch::findOnsets(signal, isCanceled);
+  stretch::moveAttacks(signal, onsets, ratio, residualChannels, output, isCanceled);
 
   const stretch::Signal residual{{residualChannels.begin(), residualChannels.end()}, input.isLoop};
   const std::vector<stretch::Anchor> anchors = stretch::createAnchors(onsets, signal.getFrameCount(), ratio);
-  stretch::PhaseVocoder(signal, residual).renderGrains(stretch::planGrains(anchors), output, isCancelled);
-  if (isCancelled()) return std::nullopt;
+  stretch::PhaseVocoder(signal, residual).renderGrains(stretch::planGrains(anchors), output, isCanceled);
+  if (isCanceled()) return std::nullopt;
   return output;
 }
 
