@@ -97,6 +97,7 @@ test('warnings and a failed write', async ({ page, topScreen }) => {
 test('songs that cannot be exported', async ({ page, topScreen }) => {
   await openExportScreen(page, topScreen, buildProject())
   await saveScreenshot(page, 'export-empty-song')
+  await tapButton(topScreen, 'Back')
   const tracks = [buildSampleTrack('Glass Bells', [{ loopCount: 64 }])]
   await openExportScreen(page, topScreen, buildProject({ name: 'Marathon', bpm: 60, tracks }))
   await saveScreenshot(page, 'export-too-long')
