@@ -19,6 +19,7 @@
   src: url('../../src/resources/fonts/BricolageGrotesque-ExtraBold.ttf');
 }
 
+html,
 body {
   margin: 0;
   overscroll-behavior: none;
